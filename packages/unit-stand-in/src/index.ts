@@ -1,0 +1,11 @@
+export { MISHAP_KINDS, type Mishap } from "./model/conditions";
+export { applyControls, type Controls } from "./model/controls";
+export { inspect, type Inspection } from "./model/inspection";
+export type { SimulatedUnit } from "./model/simulated-unit";
+export { Site } from "./model/site";
+export { HOME_NETWORK, type AccessPoint } from "./model/wifi-station";
+export { startStandIn, type RunningStandIn } from "./server/start-stand-in";
+export { inProcessLink } from "./virtual/in-process-link";
+export { QUICK_LINK, TYPICAL_LINK, type LinkModel } from "./virtual/link-model";
+export { virtualFetch } from "./virtual/virtual-fetch";
+export { VirtualRadio } from "./virtual/virtual-radio";
