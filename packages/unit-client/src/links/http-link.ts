@@ -1,0 +1,85 @@
+import axios, { type AxiosRequestConfig } from "axios";
+
+import {
+  decodeText,
+  LinkFault,
+  MAX_REPLY_BYTES,
+  readReply,
+  REPLY_DEADLINE_MS,
+  RPC_PATH,
+  type BodyReader,
+  type Clock,
+  type Fetch,
+  type FetchOptions,
+  type UnitAddress,
+  type UnitLink,
+} from "@relay-control/unit-protocol";
+
+import { Deadline } from "../support/deadline";
+
+/** Null for a body that is too long or not text. On a phone, axios would read all of it first. */
+async function readCapped(reader: BodyReader | undefined): Promise<string | null> {
+  let body = new Uint8Array(0);
+  for (let chunk = await reader?.read(); chunk?.value; chunk = await reader?.read()) {
+    if (body.length + chunk.value.length > MAX_REPLY_BYTES) return null;
+    const longer = new Uint8Array(body.length + chunk.value.length);
+    longer.set(body);
+    longer.set(chunk.value, body.length);
+    body = longer;
+  }
+  try {
+    return decodeText(body);
+  } catch {
+    return null;
+  }
+}
+
+function axiosEnvironment(fetch: Fetch): AxiosRequestConfig["env"] {
+  const confinedFetch = async (url: string, { body, signal }: FetchOptions): Promise<object> => {
+    const response = await fetch(url, {
+      method: "POST",
+      headers: { "Content-Type": "application/json" },
+      body,
+      signal,
+      redirect: "error",
+      credentials: "omit",
+    });
+    const text = await readCapped(response.body?.getReader());
+    return { status: response.status, headers: {}, text: async () => text ?? "" };
+  };
+  // React Native's Request drops the redirect and credentials settings, so axios gets none.
+  return {
+    fetch: confinedFetch,
+    Request: null,
+    Response: null,
+  } as unknown as AxiosRequestConfig["env"];
+}
+
+export type HttpLinks = (address: UnitAddress) => UnitLink;
+
+export function httpLinks(fetch: Fetch, clock: Clock): HttpLinks {
+  const http = axios.create({
+    adapter: "fetch",
+    env: axiosEnvironment(fetch),
+    responseType: "text",
+    // An error body counts under any status.
+    validateStatus: null,
+  });
+
+  return ({ ip, port }) => ({
+    async send(request) {
+      const connection = new AbortController();
+      try {
+        const { data } = await Deadline.run(clock, REPLY_DEADLINE_MS, () =>
+          http
+            .post<string>(`http://${ip}:${port}${RPC_PATH}`, request, { signal: connection.signal })
+            .catch(() => Promise.reject(new LinkFault("dropped"))),
+        );
+        return readReply(request, data);
+      } catch (error) {
+        if (error instanceof LinkFault) connection.abort();
+        throw error;
+      }
+    },
+  });
+}
