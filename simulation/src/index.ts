@@ -1,0 +1,4 @@
+export { MemoryStorage } from "./world/memory-storage";
+export { Phone } from "./world/phone";
+export { VirtualTime } from "./world/virtual-time";
+export { World } from "./world/world";
