@@ -1,0 +1,12 @@
+import { createMMKV } from "react-native-mmkv";
+
+import type { KeyValueStorage } from "@relay-control/unit-client";
+
+const mmkv = createMMKV({ id: "relay-control", recoveryStrategy: "recover-on-error" });
+
+export const storage: KeyValueStorage = {
+  keys: () => mmkv.getAllKeys(),
+  read: (key) => mmkv.getString(key),
+  write: (key, value) => mmkv.set(key, value),
+  remove: (key) => void mmkv.remove(key),
+};
