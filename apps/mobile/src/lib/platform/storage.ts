@@ -2,7 +2,10 @@ import { createMMKV } from "react-native-mmkv";
 
 import type { KeyValueStorage } from "@relay-control/unit-client";
 
+import { keepStorageOutOfBackups } from "./backups";
+
 const mmkv = createMMKV({ id: "relay-control", recoveryStrategy: "recover-on-error" });
+void keepStorageOutOfBackups();
 
 export const storage: KeyValueStorage = {
   keys: () => mmkv.getAllKeys(),
