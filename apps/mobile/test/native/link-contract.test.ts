@@ -1,0 +1,112 @@
+import { describe, expect, test } from "vitest";
+
+import { ERROR_CODES, LinkFault, UnitRefusal } from "@relay-control/unit-protocol";
+
+import { BENCHES } from "./support/link-benches";
+
+const PIN = "0042";
+const OK = { ok: true };
+const CHANNEL = {
+  name: 'Bomba ñ 💡 "norte"',
+  mode: "AC_OFF",
+  timeoutSource: "VIRTUAL",
+  timeoutSec: 45,
+  schedule: { enabled: true, days: 31, start: "18:00", end: "23:30" },
+};
+
+async function failureOf(sent, type) {
+  const error = await sent.catch((thrown) => thrown);
+  expect(error).toBeInstanceOf(type);
+  return error;
+}
+const refusalOf = (sent) => failureOf(sent, UnitRefusal);
+const faultOf = (sent) => failureOf(sent, LinkFault);
+
+describe.each(BENCHES)("a link over $name", ({ transport, start }) => {
+  async function unlocked() {
+    const bench = await start();
+    bench.control({ pin: PIN });
+    const { token } = await bench.send({ op: "auth", pin: PIN });
+    return { ...bench, send: (request) => bench.send({ token, ...request }) };
+  }
+
+  test("reads the status and the config", async () => {
+    const { send, control, inspect } = await unlocked();
+    control({ ac: "LOST", frozen: true });
+    expect(await send({ op: "status" })).toEqual(inspect().status);
+    const { mac, channels, address } = inspect();
+    expect(await send({ op: "getConfig" })).toMatchObject({ mac, ch: channels, ...address });
+  });
+
+  test("carries a change there and back, whatever its characters", async () => {
+    const { send } = await unlocked();
+    expect(await send({ op: "setChannel", ch: 2, ...CHANNEL })).toEqual(OK);
+    expect(await send({ op: "setManual", ch: 2, on: true })).toEqual(OK);
+    expect((await send({ op: "getConfig" })).ch[1]).toMatchObject({ ...CHANNEL, manualOn: true });
+    expect(await send({ op: "resetChannels" })).toEqual(OK);
+    expect((await send({ op: "getConfig" })).ch[1]).toMatchObject({ name: "Channel 2" });
+  });
+
+  test("changes the PIN, and has the unit forget it", async () => {
+    const { send, inspect } = await unlocked();
+    expect(await send({ op: "setPin", old: PIN, new: "987654" })).toEqual(OK);
+    const { token } = await send({ op: "auth", pin: "987654" });
+    expect(await send({ op: "factoryForget", token })).toEqual(OK);
+    expect(inspect().pin).toBeNull();
+  });
+
+  test("counts each wrong PIN once, up to the lock", async () => {
+    const { send, control } = await unlocked();
+    control({ frozen: true });
+    const guess = () => refusalOf(send({ op: "auth", pin: "9999" }));
+    for (const triesLeft of [4, 3, 2, 1]) {
+      expect(await guess()).toMatchObject({ code: "BAD_PIN", triesLeft });
+    }
+    expect(await guess()).toMatchObject({ code: "LOCKED", retrySec: 300 });
+  });
+
+  test("gives each error as a refusal, and stays usable", async () => {
+    const { send, control, inspect } = await unlocked();
+    for (const err of ERROR_CODES) {
+      control({ failNext: { op: "setManual", err } });
+      expect((await refusalOf(send({ op: "setManual", ch: 1, on: true }))).code).toBe(err);
+    }
+    expect(inspect().channels[0].manualOn).toBe(false);
+    expect(await send({ op: "setManual", ch: 1, on: true })).toEqual(OK);
+  });
+
+  test("sets up Wi-Fi over Bluetooth, and only there", async () => {
+    const { send, control, inspect } = await unlocked();
+    const network = { ssid: "Barn ", rssi: -48, password: ' p"u\\m+p=&;7* ' };
+    const join = { op: "wifiSet", ssid: network.ssid, pass: network.password };
+    control({ networks: [network], joinMs: 0 });
+    if (transport === "wifi") {
+      expect((await refusalOf(send({ op: "wifiScan" }))).code).toBe("INVALID");
+      expect((await refusalOf(send(join))).code).toBe("INVALID");
+      return;
+    }
+    expect(await send({ op: "wifiScan" })).toEqual({
+      networks: [{ ssid: "Barn ", rssi: -48, secured: true }],
+    });
+    expect(await send(join)).toEqual({ wifi: "connected", ...inspect().address });
+    expect(inspect().lastJoin).toEqual({ ssid: join.ssid, pass: join.pass });
+  });
+
+  test.each(["cutReply", "invalidReply", "oversizedReply", "endlessReply"])(
+    "%s is a fault, and the next request works",
+    async (kind) => {
+      const { send, control } = await unlocked();
+      control({ mishapNext: { kind } });
+      expect((await faultOf(send({ op: "status" }))).kind).toBe("badReply");
+      expect(await send({ op: "status" })).toMatchObject({ ac: "PRESENT" });
+    },
+  );
+
+  test("silence is a fault, and the request is not sent again", async () => {
+    const { send, control, inspect } = await unlocked();
+    control({ mishapNext: { kind: "lostReply" } });
+    expect((await faultOf(send({ op: "auth", pin: "9999" }))).kind).toBe("silence");
+    expect(inspect().triesLeft).toBe(4);
+    expect(await send({ op: "getConfig" })).toMatchObject({ hasPin: true });
+  });
+});

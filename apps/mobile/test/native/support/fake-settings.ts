@@ -1,0 +1,39 @@
+import { sleep } from "@relay-control/unit-protocol";
+
+import { ANDROID_11, type Model } from "./models";
+
+const READING_MS = 5000;
+
+/** The phone's permissions, and the user who answers its prompts. */
+export class FakeSettings {
+  /** Null until the user has been asked. */
+  isBluetoothAllowed: boolean | null = true;
+  isLocationOn = true;
+  answer: "allow" | "deny" | "never" = "allow";
+  prompts = 0;
+  readonly requested: string[] = [];
+
+  constructor(
+    private readonly model: Model,
+    private readonly clock,
+  ) {}
+
+  async prompt() {
+    if (this.isBluetoothAllowed !== null) return;
+    this.prompts += 1;
+    await (this.answer === "never" ? new Promise(() => {}) : sleep(this.clock, READING_MS));
+    this.isBluetoothAllowed = this.answer === "allow";
+  }
+
+  readonly permissionsAndroid = {
+    check: async (name: string) => this.isBluetoothAllowed === true && this.isDeclared(name),
+    requestMultiple: async (names: string[]) => {
+      this.requested.push(...names);
+      await this.prompt();
+    },
+  };
+
+  private isDeclared(name: string) {
+    return name.includes(this.model === ANDROID_11 ? "LOCATION" : "BLUETOOTH_");
+  }
+}

@@ -1,0 +1,60 @@
+import { expect, test } from "vitest";
+
+import { HOME_NETWORK } from "@relay-control/unit-stand-in";
+
+import { bootPhone } from "./support/boot-phone";
+import { MODELS, MODELS_AT_EACH_MTU } from "./support/models";
+
+const PIN = "0042";
+
+async function setUpUnit({ world, time, links }) {
+  const phone = world.newPhone((platform) => ({ ...platform, ...links }));
+  const setup = phone.client.startSetup();
+  await time.until(() => setup.scan.state.get().units[0]?.name);
+  void setup.choose(setup.scan.state.get().units[0]);
+  await time.until(() => setup.pinDesk.prompt.get() !== null);
+  void setup.pinDesk.submit(PIN);
+  await time.until(() => setup.wifi?.state.get().phase === "choosing");
+  void setup.wifi.join(HOME_NETWORK.ssid, HOME_NETWORK.password);
+  await time.until(() => setup.step.get().lan === "reached");
+  return { phone, owner: phone.client.unit(setup.finish("Pump house")) };
+}
+
+test.each(MODELS_AT_EACH_MTU)("a new user sets up a unit on $label", async ({ model, mtu }) => {
+  const booted = await bootPhone(model);
+  const { world, time, settings, ble, unit, unitId } = booted;
+  settings.isBluetoothAllowed = null;
+  ble.failingConnects = model.os === "android" ? 2 : 0;
+  world.control(1, { maxMtu: mtu, pairing: "slow" });
+
+  const { owner } = await setUpUnit(booted);
+  await time.pass(1000);
+
+  expect(owner.record).toMatchObject({ bleId: unitId, mac: unit.mac, ip: unit.address.ip });
+  expect(world.inspect(1)).toMatchObject({
+    pin: PIN,
+    ssid: HOME_NETWORK.ssid,
+    bluetoothConnected: false,
+  });
+  expect(settings.prompts).toBe(1);
+  expect(ble).toMatchObject({ isScanning: false, connectedWhileScanning: false });
+});
+
+test.each(MODELS)("$name goes on over Bluetooth while the router is dead", async (model) => {
+  const booted = await bootPhone(model);
+  const { world, time, networks, routes } = booted;
+  const { owner } = await setUpUnit(booted);
+  const linkIs = (link) => () => owner.snapshot.get().link === link;
+  owner.watch("open");
+  await time.until(linkIs("wifi"));
+
+  networks.setWifi(null);
+  await time.until(linkIs("bluetooth"));
+  await time.finish(owner.channels.save(2, { ...world.inspect(1).channels[1], mode: "AC_OFF" }));
+  expect(world.inspect(1).relays).toEqual([true, false, true, true, true, true]);
+
+  networks.setWifi({ ip: "192.168.1.77", hasInternet: false });
+  await time.until(linkIs("wifi"));
+  await time.until(() => !world.inspect(1).bluetoothConnected);
+  expect(new Set(routes)).toEqual(new Set(["wifi"]));
+});
