@@ -34,33 +34,37 @@ async function readCapped(reader: BodyReader | undefined): Promise<string | null
   }
 }
 
-function axiosEnvironment(fetch: Fetch): AxiosRequestConfig["env"] {
-  const confinedFetch = async (url: string, { body, signal }: FetchOptions): Promise<object> => {
-    const response = await fetch(url, {
-      method: "POST",
-      headers: { "Content-Type": "application/json" },
-      body,
-      signal,
-      redirect: "error",
-      credentials: "omit",
-    });
-    const text = await readCapped(response.body?.getReader());
-    return { status: response.status, headers: {}, text: async () => text ?? "" };
-  };
-  // React Native's Request drops the redirect and credentials settings, so axios gets none.
-  return {
-    fetch: confinedFetch,
-    Request: null,
-    Response: null,
-  } as unknown as AxiosRequestConfig["env"];
+async function confinedFetch(
+  url: string,
+  { body, signal, fetch }: FetchOptions & { fetch: Fetch },
+): Promise<object> {
+  const response = await fetch(url, {
+    method: "POST",
+    headers: { "Content-Type": "application/json" },
+    body,
+    signal,
+    redirect: "error",
+    credentials: "omit",
+  });
+  const text = await readCapped(response.body?.getReader());
+  return { status: response.status, headers: {}, text: async () => text ?? "" };
 }
+
+// React Native's Request drops the redirect and credentials settings, so axios gets none.
+const AXIOS_ENVIRONMENT = {
+  fetch: confinedFetch,
+  Request: null,
+  Response: null,
+} as unknown as AxiosRequestConfig["env"];
 
 export type HttpLinks = (address: UnitAddress) => UnitLink;
 
 export function httpLinks(fetch: Fetch, clock: Clock): HttpLinks {
   const http = axios.create({
     adapter: "fetch",
-    env: axiosEnvironment(fetch),
+    env: AXIOS_ENVIRONMENT,
+    // Not in `env`: axios keeps each of those for ever, and with it all that the client can reach.
+    fetchOptions: { fetch },
     responseType: "text",
     // An error body counts under any status.
     validateStatus: null,
