@@ -38,8 +38,8 @@ export class BluetoothRoute implements Route {
     private readonly party: BluetoothParty,
   ) {}
 
-  prepare(): Promise<void> {
-    return this.party.contact().line.use("urgent", (line) => this.warmUp(line));
+  prepare(options: SendOptions = {}): Promise<void> {
+    return this.party.contact().line.use(options, (line) => this.warmUp(line));
   }
 
   send<Op extends Operation>(
@@ -47,7 +47,7 @@ export class BluetoothRoute implements Route {
     options: SendOptions = {},
   ): Promise<Exchange<Op>> {
     return retryOnceIfBusy(this.clock, () =>
-      this.party.contact().line.use(options.priority ?? "urgent", async (line) => {
+      this.party.contact().line.use(options, async (line) => {
         if (!isRead(request)) await this.warmUp(line);
         return this.exchange<Op>(line, request, options);
       }),

@@ -7,6 +7,7 @@ import {
 } from "@relay-control/unit-protocol";
 
 import { Deadline } from "../support/deadline";
+import { Lane } from "../support/lane";
 import { Store, type Readable } from "../support/store";
 import type { Session } from "./session";
 import { Unreached, type BluetoothProblem } from "./unreached";
@@ -44,6 +45,7 @@ export type PinQuestion<Result> = {
   unitName: string;
   session: Session;
   problem?: PinProblem | null;
+  isWanted?: () => boolean;
   /** Resolving closes the prompt. Rejecting shows why, and leaves it open for another PIN. */
   check(pin: string, deadline: Deadline): Promise<Result>;
 };
@@ -63,19 +65,27 @@ export function pinProblemOf(error: unknown): PinProblem | null {
 export class PinDesk {
   private readonly store = new Store<PinPrompt | null>(null);
   private question: OpenQuestion | null = null;
+  private readonly turns: Lane;
 
-  constructor(private readonly clock: Clock) {}
+  constructor(private readonly clock: Clock) {
+    this.turns = new Lane(clock);
+  }
 
   get prompt(): Readable<PinPrompt | null> {
     return this.store;
   }
 
-  /** Resolves with null if the user cancels. */
+  /**
+   * Resolves with null if the user cancels. It waits for any open question, so that digits typed
+   * for one unit never go to another.
+   */
   ask<Result>(question: PinQuestion<Result>): Promise<Result | null> {
-    this.cancel();
-    return new Promise((resolve) => {
-      this.question = { ...question, close: resolve };
-      this.show(question, false, question.problem ?? null);
+    return this.turns.run("urgent", async () => {
+      if (question.isWanted?.() === false) return null;
+      return new Promise<Result | null>((resolve) => {
+        this.question = { ...question, close: resolve };
+        this.show(question, false, question.problem ?? null);
+      });
     });
   }
 
@@ -104,6 +114,10 @@ export class PinDesk {
   cancel(): void {
     this.question?.running?.cutShort();
     this.close(null);
+  }
+
+  cancelIfUnwanted(): void {
+    if (this.question?.isWanted?.() === false) this.cancel();
   }
 
   private close(result: unknown): void {

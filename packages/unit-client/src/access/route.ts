@@ -2,6 +2,7 @@ import {
   BUSY_PAUSE_MS,
   holdsPin,
   isRefusal,
+  REPLY_DEADLINE_MS,
   sleep,
   type Clock,
   type Operation,
@@ -22,8 +23,17 @@ export type SendOptions = {
   priority?: Priority;
   /** The request is not sent once this is over. */
   deadline?: Deadline;
+  /** Nor is it sent once this says no. */
+  isWanted?: () => boolean;
   onSend?: () => void;
 };
+
+export function isCalledOff({ deadline, isWanted }: SendOptions): boolean {
+  return deadline?.isOver === true || isWanted?.() === false;
+}
+
+/** A request that took longer sat out a suspended app, and its fate says nothing about now. */
+export const STALE_AFTER_MS = REPLY_DEADLINE_MS * 2;
 
 export type Exchange<Op extends Operation> = {
   reply: ReplyTo<Op>;
@@ -37,7 +47,7 @@ export type Exchange<Op extends Operation> = {
 export interface Route {
   readonly kind: LinkKind;
   /** Resolves once a PIN or a change could go out at once. */
-  prepare(): Promise<void>;
+  prepare(options?: SendOptions): Promise<void>;
   /** Rejects with `Unreached`, a `UnitRefusal` or a `LinkFault`. */
   send<Op extends Operation>(request: RequestOf<Op>, options?: SendOptions): Promise<Exchange<Op>>;
 }
@@ -53,7 +63,7 @@ export async function exchange<Op extends Operation>(
   { clock, session, mac }: Sender,
   options: SendOptions & { withToken: boolean },
 ): Promise<Exchange<Op>> {
-  if (options.deadline?.isOver) throw new Unreached();
+  if (isCalledOff(options)) throw new Unreached();
   const hasPin = holdsPin(request);
   const token = options.withToken && !hasPin ? session.token : undefined;
   const order = (requestsSent += 1);

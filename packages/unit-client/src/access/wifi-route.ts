@@ -12,12 +12,14 @@ import {
 import { isLocalAddress } from "../links/address-rules";
 import type { HttpLinks } from "../links/http-link";
 import type { ClientPlatform } from "../platform";
-import type { Lane, Priority } from "../support/lane";
+import type { Lane } from "../support/lane";
 import {
   exchange,
+  isCalledOff,
   isConfig,
   macIn,
   retryOnceIfBusy,
+  STALE_AFTER_MS,
   type Exchange,
   type Route,
   type SendOptions,
@@ -44,7 +46,7 @@ export type WifiParty = {
   address(): UnitAddress | null;
   onProven?(address: UnitAddress): void;
   onConfig?(config: Exchange<"getConfig">): void;
-  onProblem(problem: WifiProblem): void;
+  onProblem(problem: WifiProblem, address: UnitAddress | null): void;
   onStranger?(mac: string, address: UnitAddress): void;
 };
 
@@ -66,8 +68,10 @@ export class WifiRoute implements Route {
     this.proof = null;
   }
 
-  prepare(): Promise<void> {
-    return this.inLane("urgent", (address) => this.prove(address, CHANGE_PROOF_MS));
+  prepare(options: SendOptions = {}): Promise<void> {
+    return retryOnceIfBusy(this.lan.clock, () =>
+      this.inLane(options, (address) => this.prove(address, CHANGE_PROOF_MS)),
+    );
   }
 
   send<Op extends Operation>(
@@ -75,7 +79,7 @@ export class WifiRoute implements Route {
     options: SendOptions = {},
   ): Promise<Exchange<Op>> {
     return retryOnceIfBusy(this.lan.clock, () =>
-      this.inLane(options.priority ?? "urgent", async (address) => {
+      this.inLane(options, async (address) => {
         if (isRead(request)) return this.exchange<Op>(address, request, options);
         await this.prove(address, holdsPin(request) ? PIN_PROOF_MS : CHANGE_PROOF_MS);
         return this.exchange<Op>(address, request, options).catch(async (error: unknown) => {
@@ -88,14 +92,16 @@ export class WifiRoute implements Route {
   }
 
   private async inLane<Result>(
-    priority: Priority,
+    options: SendOptions,
     job: (address: UnitAddress) => Promise<Result>,
   ): Promise<Result> {
+    const { allowLoopback, laneTo, network } = this.lan;
     const address = this.party.address();
-    if (!address) throw this.fail("noAddress");
-    if (!isLocalAddress(address.ip, this.lan.allowLoopback)) throw this.fail("notLocal");
-    return this.lan.laneTo(keyOf(address)).run(priority, async () => {
-      if (!(await this.lan.network.ensureWifi())) throw this.fail("phoneOffWifi");
+    if (!address) throw this.fail("noAddress", address);
+    if (!isLocalAddress(address.ip, allowLoopback)) throw this.fail("notLocal", address);
+    return laneTo(keyOf(address)).run(options.priority ?? "urgent", async () => {
+      if (isCalledOff(options)) throw new Unreached();
+      if (!(await network.ensureWifi())) throw this.fail("phoneOffWifi", address);
       return job(address);
     });
   }
@@ -117,8 +123,11 @@ export class WifiRoute implements Route {
     const { clock, linkTo, network } = this.lan;
     const { party } = this;
     const sender = { clock, session: party.session(), mac: party.mac };
-    const lateAfterMs = this.slowestRecentMs * 2 + LATE_MARGIN_MS;
-    const stopWatching = clock.after(lateAfterMs, () => party.onProblem("late"));
+    const staleAt = clock.now() + STALE_AFTER_MS;
+    const isStale = (): boolean => clock.now() > staleAt;
+    const stopWatching = clock.after(this.slowestRecentMs * 2 + LATE_MARGIN_MS, () => {
+      if (!isStale()) party.onProblem("late", address);
+    });
     const withToken = !isRead(request);
 
     const exchanged = await exchange<Op>(linkTo(address), request, sender, {
@@ -129,16 +138,17 @@ export class WifiRoute implements Route {
       .catch((error: unknown) => {
         if (!(error instanceof LinkFault)) throw error;
         network.reportFailure();
-        this.fail(error.kind === "badReply" ? "badReply" : "noAnswer");
+        if (!isStale()) this.fail(error.kind === "badReply" ? "badReply" : "noAnswer", address);
         throw error;
       });
+    if (isStale()) throw new LinkFault("silence");
     const tookMs = exchanged.receivedAt - exchanged.sentAt;
     this.slowestRecentMs = Math.max(tookMs, this.slowestRecentMs * SLOWNESS_DECAY);
 
     const mac = macIn(exchanged.reply);
     if (mac === undefined) return exchanged;
     if (mac !== party.mac) {
-      const failure = this.fail("otherUnit");
+      const failure = this.fail("otherUnit", address);
       party.onStranger?.(mac, address);
       throw failure;
     }
@@ -148,9 +158,9 @@ export class WifiRoute implements Route {
     return exchanged;
   }
 
-  private fail(problem: WifiProblem): Unreached {
+  private fail(problem: WifiProblem, address: UnitAddress | null): Unreached {
     this.forgetProof();
-    this.party.onProblem(problem);
+    this.party.onProblem(problem, address);
     return new Unreached();
   }
 }

@@ -49,6 +49,7 @@ export class BluetoothLink implements UnitLink {
     radio: Radio,
     id: string,
     private readonly clock: Clock,
+    private readonly onClosed: () => void = () => {},
   ) {
     this.connection = radio.connect(id, () => this.close());
   }
@@ -81,10 +82,12 @@ export class BluetoothLink implements UnitLink {
   }
 
   close(fault = new LinkFault("dropped")): void {
+    if (this.ended) return;
     this.ended = true;
     this.connection.close();
     this.awaited?.reject(fault);
     this.awaited = null;
+    this.onClosed();
   }
 
   private exchange(request: RequestOf<Operation>): Promise<string> {
@@ -98,6 +101,8 @@ export class BluetoothLink implements UnitLink {
         silence.reset(Math.min(REPLY_DEADLINE_MS, giveUpAt - this.clock.now()));
       const write = async (): Promise<void> => {
         for (const chunk of frameLine(JSON.stringify(request), this.mtu)) {
+          // After a suspended app, the rest of a change must not go out.
+          if (silence.isOver) throw new LinkFault("silence");
           await this.connection.write(chunk);
           this.mayBePairing = false;
           onProgress();

@@ -35,9 +35,9 @@ export class Deadline {
     return this.leftMs <= 0;
   }
 
-  /** Moves the limit to `ms` from now, unless the work has already been given up. */
+  /** Moves the limit to `ms` from now, unless time is up already. */
   reset(ms: number): void {
-    if (this.stopTimer) this.arm(ms);
+    if (!this.isOver) this.arm(ms);
   }
 
   cutShort(): void {

@@ -46,6 +46,7 @@ function outcomeOf(error: unknown): Outcome {
 /** Runs what the user asks of one unit: one action at a time, each under the PIN rules. */
 export class ActionRunner {
   private readonly lane: Lane;
+  private isOpen = true;
 
   constructor(
     private readonly context: ClientContext,
@@ -53,6 +54,12 @@ export class ActionRunner {
     private readonly links: UnitLinks,
   ) {
     this.lane = new Lane(context.clock);
+  }
+
+  /** From now on nothing is sent, and no PIN is asked for. */
+  close(): void {
+    this.isOpen = false;
+    this.context.pinDesk.cancelIfUnwanted();
   }
 
   /** Asks for the PIN until the unit takes one, and resolves with it. Null if it never does. */
@@ -67,6 +74,7 @@ export class ActionRunner {
       purpose,
       unitName: state.stored.record.name,
       session: links.contact.session,
+      isWanted: () => this.isOpen,
       check: async (pin, deadline) => {
         try {
           await sendAuth({ op: "auth", pin }, { deadline });
@@ -113,11 +121,14 @@ export class ActionRunner {
     const { clock } = this.context;
     const timeToSend = (): number => {
       const leftMs = intent.at + SEND_WITHIN_MS - clock.now();
-      if (leftMs <= 0) throw new Unreached();
+      if (leftMs <= 0 || !this.isOpen) throw new Unreached();
       return Math.min(leftMs, SEND_WITHIN_MS);
     };
     return {
-      write: (write) => confirmedWrite(clock, this.links, write, timeToSend()),
+      write: (write) => {
+        const isWanted = (): boolean => this.isOpen && write.isWanted?.() !== false;
+        return confirmedWrite(clock, this.links, { ...write, isWanted }, timeToSend());
+      },
       promptly: (step) => Deadline.run(clock, timeToSend(), step),
     };
   }

@@ -68,7 +68,7 @@ export class BluetoothWatch {
     const startedAt = clock.now();
     const wasConnected = state.bluetooth === "connected";
     const letGoOfFormer = this.letGo;
-    this.letGo = line.hold();
+    this.letGo = line.hold(() => this.takeLoss());
     letGoOfFormer?.();
     try {
       const mayHaveMoved =
@@ -92,6 +92,13 @@ export class BluetoothWatch {
       this.show(wasConnected ? "searching" : problem);
       return wasConnected ? 0 : RETRY_MS;
     }
+  }
+
+  /** Reconnects at once, where the next poll would find out up to 3 s later. */
+  private takeLoss(): void {
+    if (this.state.bluetooth !== "connected") return;
+    this.show("searching");
+    this.kick();
   }
 
   private show(standing: BluetoothStanding | null): void {

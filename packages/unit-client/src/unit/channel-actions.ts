@@ -7,6 +7,7 @@ import {
   planSave,
   previewSave,
   requestSchema,
+  type ChannelConfig,
   type ChannelSettings,
   type ChannelWrite,
   type Clock,
@@ -14,18 +15,23 @@ import {
   type SavePreview,
 } from "@relay-control/unit-protocol";
 
+import { Unreached } from "../access/unreached";
 import { tidyName } from "../names";
-import type { ActionRunner, Intent, Outcome } from "./action-runner";
+import type { Action, ActionRunner, Intent, Outcome } from "./action-runner";
 import type { Write } from "./confirmed-write";
 import type { UnitLinks } from "./unit-links";
 import type { UnitState } from "./unit-state";
 
-function channelWrite(request: ChannelWrite): Write {
-  return {
-    request,
-    isShownBy: ({ ch }) =>
-      ch.some((config) => config.i === request.ch && holdsWrite(config, request)),
-  };
+/** The check that a config holds each of the writes that `writesFor` names for the channel. */
+function holding(
+  channel: number,
+  writesFor: (config: ChannelConfig) => ChannelWrite[],
+): Write["isShownBy"] {
+  return ({ ch }) =>
+    ch.some(
+      (config) =>
+        config.i === channel && writesFor(config).every((write) => holdsWrite(config, write)),
+    );
 }
 
 function isAtFactorySettings({ ch }: ConfigReply): boolean {
@@ -59,8 +65,9 @@ export class ChannelActions {
     return this.runner.run(
       "change",
       async (action) => {
-        // The safe order of writes depends on what the unit holds now.
-        if (!this.state.isConfigCurrent) {
+        // Which writes a Manual save needs, and their safe order, depend on what the unit holds
+        // now. Another phone may have changed that since the last poll.
+        if (wanted.mode === "MANUAL" || !this.state.config(channel)) {
           await action.promptly((deadline) => this.links.readConfig({ deadline }));
         }
         const current = this.state.config(channel);
@@ -68,7 +75,11 @@ export class ChannelActions {
         const isValid = requests.every((request) => requestSchema.safeParse(request).success);
         if (!current || !isValid) return "refused";
         for (const request of requests) {
-          if ((await action.write(channelWrite(request))) !== "done") return "unconfirmed";
+          // The last read-back must show the whole save, not just its last write.
+          const isShownBy = holding(channel, (config) =>
+            request === requests.at(-1) ? planSave(config, wanted) : [request],
+          );
+          if ((await action.write({ request, isShownBy })) !== "done") return "unconfirmed";
           intent.at = this.clock.now();
         }
         return "done";
@@ -90,19 +101,7 @@ export class ChannelActions {
 
     const intent = { at: this.clock.now() };
     const outcome = this.runner
-      .run(
-        "change",
-        async (action) => {
-          for (;;) {
-            const sent = state.sending.get(channel) === true;
-            const result = await action.write(
-              channelWrite({ op: "setManual", ch: channel, on: sent }),
-            );
-            if (state.sending.get(channel) === sent) return result;
-          }
-        },
-        intent,
-      )
+      .run("change", (action) => this.sendLastTap(action, channel), intent)
       .finally(() => {
         switching.delete(channel);
         state.sending.delete(channel);
@@ -116,5 +115,20 @@ export class ChannelActions {
     return this.runner.run("reset", (action) =>
       action.write({ request: { op: "resetChannels" }, isShownBy: isAtFactorySettings }),
     );
+  }
+
+  private async sendLastTap(action: Action, channel: number): Promise<Outcome> {
+    for (;;) {
+      const on = this.state.sending.get(channel) === true;
+      const request = { op: "setManual", ch: channel, on } as const;
+      const isWanted = (): boolean => this.state.sending.get(channel) === on;
+      const isShownBy = holding(channel, () => [request]);
+      try {
+        const outcome = await action.write({ request, isShownBy, isWanted });
+        if (isWanted()) return outcome;
+      } catch (error) {
+        if (isWanted() || !(error instanceof Unreached)) throw error;
+      }
+    }
   }
 }

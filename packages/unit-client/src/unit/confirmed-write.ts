@@ -17,6 +17,8 @@ export type Write = {
   request: UnitRequest;
   /** Whether a config read after the write shows that it took. */
   isShownBy(config: ConfigReply): boolean;
+  /** Asked in the instant before it goes out. */
+  isWanted?: () => boolean;
 };
 
 /**
@@ -26,7 +28,7 @@ export type Write = {
 export async function confirmedWrite(
   clock: Clock,
   links: UnitLinks,
-  { request, isShownBy }: Write,
+  { request, isShownBy, isWanted }: Write,
   sendWithinMs: number,
 ): Promise<"done" | "unconfirmed"> {
   let wasSent = false;
@@ -36,7 +38,7 @@ export async function confirmedWrite(
       if (!wasSent) deadline.reset(CONFIRM_DEADLINE_MS);
       wasSent = true;
     };
-    await links.deliver(request, { deadline, onSend }).catch((error: unknown) => {
+    await links.deliver(request, { deadline, isWanted, onSend }).catch((error: unknown) => {
       if (!(error instanceof LinkFault)) throw error;
     });
     for (;;) {

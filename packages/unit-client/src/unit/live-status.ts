@@ -61,8 +61,8 @@ export class LiveStatus {
 
   /** Whether a newer reply tells the same story, so that showing it would change no state. */
   isContinuedBy({ reply, receivedAt }: Exchange<"status">): boolean {
-    const story = ({ ac, synced, ch }: StatusReply): string =>
-      [ac, synced, ...ch.map(({ i, s }) => i + s)].join();
+    const story = ({ mac, ac, synced, ch }: StatusReply): string =>
+      [mac, ac, synced, ...ch.map(({ i, s }) => i + s)].join();
     const expected: WallTime = this.summary.time + receivedAt - this.summary.fetchedAt;
     return (
       story(reply) === story(this.reply) &&

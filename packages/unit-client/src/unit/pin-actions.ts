@@ -1,4 +1,4 @@
-import { LinkFault, pinSchema, type Clock } from "@relay-control/unit-protocol";
+import { LinkFault, pinSchema, UnitRefusal, type Clock } from "@relay-control/unit-protocol";
 
 import { Deadline } from "../support/deadline";
 import { SEND_WITHIN_MS, type ActionRunner, type Outcome } from "./action-runner";
@@ -31,9 +31,11 @@ export class PinActions {
       let wasSent = false;
       const onSend = (): void => void (wasSent = true);
       try {
-        await action.promptly((deadline) =>
-          links.deliver({ op: "setPin", old, new: newPin }, { deadline, onSend }),
-        );
+        await action.promptly(async (deadline) => {
+          await links.deliver({ op: "setPin", old, new: newPin }, { deadline, onSend });
+          // The app was suspended meanwhile, and the new PIN must not be tried this late.
+          if (deadline.isOver) throw new LinkFault("silence");
+        });
       } catch (error) {
         if (!(error instanceof LinkFault) || !wasSent) throw error;
         return this.findOutWhichPin(newPin);
@@ -54,7 +56,10 @@ export class PinActions {
     const { state, links, runner } = this;
     const letGo = links.contact.line.hold();
     try {
-      if (!(await this.isReachable())) return state.isFactoryFresh ? "forgotten" : "kept";
+      const isReachable = await this.isReachable();
+      // Someone may have given it a PIN since it was last seen without one.
+      if (!isReachable) return state.isFactoryFresh ? "maybeKept" : "kept";
+      if (state.isFactoryFresh) return "forgotten";
       const outcome = await runner.run("delete", (action) =>
         action.write({ request: { op: "factoryForget" }, isShownBy: ({ hasPin }) => !hasPin }),
       );
@@ -66,11 +71,13 @@ export class PinActions {
     }
   }
 
+  /** Also finds out whether the unit has a PIN now. */
   private isReachable(): Promise<boolean> {
-    this.links.wifi.route.forgetProof();
-    return this.links.reach().then(
+    return Deadline.run(this.clock, SEND_WITHIN_MS, (deadline) =>
+      this.links.readConfig({ deadline }),
+    ).then(
       () => true,
-      () => false,
+      (error: unknown) => error instanceof UnitRefusal && !this.state.isFactoryFresh,
     );
   }
 

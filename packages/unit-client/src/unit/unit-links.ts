@@ -1,7 +1,14 @@
-import type { Cancel, Operation, RequestOf, UnitAddress } from "@relay-control/unit-protocol";
+import {
+  isRefusal,
+  UnitRefusal,
+  type Cancel,
+  type Operation,
+  type RequestOf,
+  type UnitAddress,
+} from "@relay-control/unit-protocol";
 
 import type { Contact } from "../access/bluetooth-route";
-import type { Exchange, Route, SendOptions } from "../access/route";
+import { isCalledOff, type Exchange, type Route, type SendOptions } from "../access/route";
 import { Unreached } from "../access/unreached";
 import type { ClientContext } from "../context";
 import { BluetoothWatch } from "./bluetooth-watch";
@@ -56,12 +63,20 @@ export class UnitLinks {
   }
 
   /** Resolves with a link on which the unit has just answered. */
-  reach(): Promise<Route> {
-    return this.onFirstWorkingRoute((route) => route.prepare().then(() => route));
+  private reach(options: SendOptions): Promise<Route> {
+    return this.onFirstWorkingRoute(options, (route, raced) =>
+      route.prepare(raced).then(() => route),
+    );
   }
 
   readConfig(options: SendOptions): Promise<Exchange<"getConfig">> {
-    return this.onFirstWorkingRoute((route) => route.send({ op: "getConfig" }, options));
+    return this.onFirstWorkingRoute(options, (route, raced) =>
+      route.send({ op: "getConfig" }, raced),
+    ).catch((error: unknown) => {
+      // Only a unit with a PIN guards its config.
+      if (isRefusal(error, "BAD_TOKEN")) this.state.isFactoryFresh = false;
+      throw error;
+    });
   }
 
   /** Sends on one link only. It tries again just when the first try certainly did nothing. */
@@ -69,10 +84,10 @@ export class UnitLinks {
     request: RequestOf<Op>,
     options: SendOptions,
   ): Promise<Exchange<Op>> {
-    const route = await this.reach();
+    const route = await this.reach(options);
     return route.send<Op>(request, options).catch(async (error: unknown) => {
-      if (!(error instanceof Unreached) || options.deadline?.isOver) throw error;
-      return (await this.reach()).send<Op>(request, options);
+      if (!(error instanceof Unreached) || isCalledOff(options)) throw error;
+      return (await this.reach(options)).send<Op>(request, options);
     });
   }
 
@@ -88,22 +103,33 @@ export class UnitLinks {
   }
 
   /** Wi-Fi goes first, and Bluetooth joins in once Wi-Fi looks bad. So `attempt` may run twice. */
-  private onFirstWorkingRoute<Result>(attempt: (route: Route) => Promise<Result>): Promise<Result> {
+  private onFirstWorkingRoute<Result>(
+    options: SendOptions,
+    attempt: (route: Route, raced: SendOptions) => Promise<Result>,
+  ): Promise<Result> {
     const { state, wifi, bluetooth } = this;
-    if (state.wifiProblem !== null && this.contact.line.isAdmitted) return attempt(bluetooth.route);
+    if (state.wifiProblem !== null && this.contact.line.isAdmitted) {
+      return attempt(bluetooth.route, options);
+    }
 
+    let isDecided = false;
     let stopListening: Cancel | undefined;
-    const viaWifi = attempt(wifi.route);
-    const viaBluetooth = new Promise<unknown>((start) => {
+    const raced = { ...options, isWanted: () => !isDecided && !isCalledOff(options) };
+    const viaWifi = attempt(wifi.route, raced);
+    const viaBluetooth = new Promise<unknown>((start, skip) => {
       stopListening = state.snapshot.subscribe(({ wifiProblem }) => wifiProblem && start(null));
       if (state.wifiProblem !== null) start(null);
-      viaWifi.catch(start);
-    }).then(() => attempt(bluetooth.route));
+      // A unit that refuses has been reached, and would say the same over Bluetooth.
+      viaWifi.catch((error: unknown) => (error instanceof UnitRefusal ? skip(error) : start(null)));
+    }).then(() => attempt(bluetooth.route, raced));
 
     return Promise.any([viaWifi, viaBluetooth])
       .catch(({ errors: [, error] }: AggregateError) => {
-        throw error instanceof Unreached ? error : new Unreached();
+        throw error instanceof Unreached || error instanceof UnitRefusal ? error : new Unreached();
       })
-      .finally(stopListening);
+      .finally(() => {
+        isDecided = true;
+        stopListening?.();
+      });
   }
 }

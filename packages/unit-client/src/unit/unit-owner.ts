@@ -119,6 +119,7 @@ export class UnitOwner {
 
   retire(): void {
     this.retired = true;
+    this.runner.close();
     this.applyAttention();
     this.links.contact.session.clear();
   }

@@ -1,21 +1,17 @@
 import {
   CHANNEL_NUMBERS,
   channelOutlook,
-  REPLY_DEADLINE_MS,
   type ChannelConfig,
   type Clock,
 } from "@relay-control/unit-protocol";
 
-import type { Exchange, LinkKind } from "../access/route";
+import { STALE_AFTER_MS, type Exchange, type LinkKind } from "../access/route";
 import type { WifiProblem } from "../access/unreached";
 import { keepIfEqual, Store } from "../support/store";
 import { LiveStatus } from "./live-status";
 import { Liveness } from "./liveness";
 import type { BluetoothStanding, ChannelView, Reach, UnitSnapshot } from "./snapshot";
 import type { StoredUnit } from "./stored-unit";
-
-/** A reply that took longer sat out a suspended app, and says nothing about now. */
-const STALE_REPLY_MS = REPLY_DEADLINE_MS * 2;
 
 /** All that is known of one unit. Replies come in here, and snapshots go out. */
 export class UnitState {
@@ -36,7 +32,7 @@ export class UnitState {
     readonly stored: StoredUnit,
     clock: Clock,
   ) {
-    this.liveness = new Liveness(clock);
+    this.liveness = new Liveness(clock, () => this.publish());
     this.snapshot = new Store(this.describe([]));
   }
 
@@ -69,11 +65,11 @@ export class UnitState {
 
   takeStatus(exchanged: Exchange<"status">, link: LinkKind): void {
     const { order, sentAt, receivedAt } = exchanged;
-    if (order < (this.status?.order ?? 0) || receivedAt - sentAt > STALE_REPLY_MS) return;
+    if (order < (this.status?.order ?? 0) || receivedAt - sentAt > STALE_AFTER_MS) return;
     this.status = new LiveStatus(exchanged, this.status);
     // Both links poll for a moment after Wi-Fi returns.
     this.link = this.wifiProblem === null ? "wifi" : link;
-    this.liveness.heard();
+    this.liveness.heard(sentAt);
     this.stored.markSeen(receivedAt);
     this.publish();
   }

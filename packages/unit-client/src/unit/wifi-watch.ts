@@ -32,7 +32,7 @@ export class WifiWatch {
       address: () => this.guess ?? this.savedAddress,
       onProven: (address) => this.takeProof(address),
       onConfig: (config) => state.takeConfig(config),
-      onProblem: (problem) => this.takeProblem(problem),
+      onProblem: (problem, address) => this.takeProblem(problem, address),
       onStranger: host.onStranger,
     });
     this.beat = new Beat(lan.clock, () => this.poll());
@@ -74,7 +74,7 @@ export class WifiWatch {
       this.setProblem(null);
     } catch (error) {
       // The route has reported every other kind of failure.
-      if (error instanceof UnitRefusal) this.takeProblem("badReply");
+      if (error instanceof UnitRefusal) this.takeProblem("badReply", null);
     }
     return this.reader.restAfter(startedAt);
   }
@@ -87,10 +87,11 @@ export class WifiWatch {
     this.setProblem(null);
   }
 
-  private takeProblem(problem: WifiProblem): void {
+  private takeProblem(problem: WifiProblem, address: UnitAddress | null): void {
     this.goodPollsInARow = 0;
     if (problem === "late") return this.setProblem(this.state.wifiProblem ?? problem);
-    this.guess = null;
+    // A request that was still out to the former address says nothing of the guess.
+    if (address === this.guess) this.guess = null;
     this.reader.recheck();
     this.state.liveness.missed();
     this.setProblem(problem);
