@@ -24,7 +24,7 @@ export class Phone {
   client: RelayClient;
 
   constructor(
-    private readonly time: VirtualTime,
+    readonly time: VirtualTime,
     site: Site,
     link: LinkModel,
     adapt: (platform: ClientPlatform) => ClientPlatform = (platform) => platform,
