@@ -106,3 +106,21 @@ test("deleting an unreachable unit does not claim that it has no PIN", async () 
   world.control(1, { pin: PIN, wifi: "silent", bluetooth: "away" });
   expect(await time.finish(phone.client.deleteUnit(owner.record.id))).toBe("maybeKept");
 });
+
+test("a disposed client does not go on with a change of PIN", async () => {
+  const { world, time, phone, owner } = await openDashboard();
+  const outcome = owner.pin.change("1357");
+  await phone.enterPin(PIN);
+  phone.client.dispose();
+
+  expect(await time.finish(outcome)).toBe("unreachable");
+  expect(world.inspect(1).pin).toBe(PIN);
+});
+
+test("a change that may have taken is unconfirmed, even if the unit now needs setup", async () => {
+  const { world, time, owner } = await openDashboard(IN_MANUAL);
+  world.site.unit(1).onExchange = ({ op }) => {
+    if (op === "setManual") world.control(1, { pin: null, channels: { 1: MANUAL_OFF } });
+  };
+  expect(await time.finish(owner.channels.switchManual(1, true))).toBe("unconfirmed");
+});

@@ -1,11 +1,13 @@
+import { REPLY_DEADLINE_MS } from "@relay-control/unit-protocol";
+
 import type { Faults } from "./faults";
 import type { Scene } from "./scene";
 import { LATEST_DELIVERY_MS } from "./unit-judge";
 import type { User } from "./user";
 
 const RECOVERY_MS = 10_000;
-/** A screen's second of lingering, and one request that was already out. */
-const WIND_DOWN_MS = 4000;
+/** A request may be out, with setup's check of the LAN and its pause waiting behind it. */
+const WIND_DOWN_MS = 2 * REPLY_DEADLINE_MS + 1000;
 
 function hasRecovered(user: User, since: number): boolean {
   const { reach, status, bluetooth } = user.ownerOf(user.openUnit)!.snapshot.get();

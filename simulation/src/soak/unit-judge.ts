@@ -86,10 +86,13 @@ export class UnitJudge {
   /** Each PIN and each change that the unit takes must use up one word of a user's, meant for it. */
   private account(request: UnitRequest): void {
     const { unit, scene, ledger } = this;
-    const earliest = scene.world.time.now() - LATEST_DELIVERY_MS - 1000;
+    const ageOf = ({ sentAt }: Dispatch): number => scene.world.time.now() - sentAt;
+    const isPrompt = (one: Dispatch): boolean => ageOf(one) <= scene.world.link.bluetoothWriteMs;
+    // Requests can be identical. This is the one just sent, or else the oldest that is still out.
     const candidates = [...ledger.dispatches]
-      .filter((one) => one.sentAt >= earliest && isDeepStrictEqual(one.request, request))
-      .reverse()
+      .filter((one) => ageOf(one) <= LATEST_DELIVERY_MS + 1000)
+      .filter((one) => isDeepStrictEqual(one.request, request))
+      .sort((a, b) => Number(isPrompt(b)) - Number(isPrompt(a)))
       .flatMap((dispatch) => dispatch.wishes.map((wish) => ({ dispatch, wish })));
     const own = candidates.filter(({ wish }) => wish.unit === unit);
     const match = own.find(

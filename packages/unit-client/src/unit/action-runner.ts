@@ -46,7 +46,6 @@ function outcomeOf(error: unknown): Outcome {
 /** Runs what the user asks of one unit: one action at a time, each under the PIN rules. */
 export class ActionRunner {
   private readonly lane: Lane;
-  private isOpen = true;
 
   constructor(
     private readonly context: ClientContext,
@@ -54,12 +53,6 @@ export class ActionRunner {
     private readonly links: UnitLinks,
   ) {
     this.lane = new Lane(context.clock);
-  }
-
-  /** From now on nothing is sent, and no PIN is asked for. */
-  close(): void {
-    this.isOpen = false;
-    this.context.pinDesk.cancelIfUnwanted();
   }
 
   /** Asks for the PIN until the unit takes one, and resolves with it. Null if it never does. */
@@ -74,7 +67,7 @@ export class ActionRunner {
       purpose,
       unitName: state.stored.record.name,
       session: links.contact.session,
-      isWanted: () => this.isOpen,
+      isWanted: () => !state.isRetired,
       check: async (pin, deadline) => {
         try {
           await sendAuth({ op: "auth", pin }, { deadline });
@@ -113,7 +106,8 @@ export class ActionRunner {
       if (outcome === "unconfirmed") state.awaitsRefetch = true;
       if (outcome !== "cancelled") links.pollNow();
       letGo();
-      return state.isFactoryFresh && outcome !== "done" ? "needsSetup" : outcome;
+      const mayHaveTaken = outcome === "done" || outcome === "unconfirmed";
+      return state.isFactoryFresh && !mayHaveTaken ? "needsSetup" : outcome;
     });
   }
 
@@ -121,14 +115,11 @@ export class ActionRunner {
     const { clock } = this.context;
     const timeToSend = (): number => {
       const leftMs = intent.at + SEND_WITHIN_MS - clock.now();
-      if (leftMs <= 0 || !this.isOpen) throw new Unreached();
+      if (leftMs <= 0 || this.state.isRetired) throw new Unreached();
       return Math.min(leftMs, SEND_WITHIN_MS);
     };
     return {
-      write: (write) => {
-        const isWanted = (): boolean => this.isOpen && write.isWanted?.() !== false;
-        return confirmedWrite(clock, this.links, { ...write, isWanted }, timeToSend());
-      },
+      write: (write) => confirmedWrite(clock, this.links, write, timeToSend()),
       promptly: (step) => Deadline.run(clock, timeToSend(), step),
     };
   }

@@ -82,8 +82,9 @@ export class UnitLinks {
   /** Sends on one link only. It tries again just when the first try certainly did nothing. */
   async deliver<Op extends Operation>(
     request: RequestOf<Op>,
-    options: SendOptions,
+    asked: SendOptions,
   ): Promise<Exchange<Op>> {
+    const options = { ...asked, isWanted: () => !this.state.isRetired && !isCalledOff(asked) };
     const route = await this.reach(options);
     return route.send<Op>(request, options).catch(async (error: unknown) => {
       if (!(error instanceof Unreached) || isCalledOff(options)) throw error;

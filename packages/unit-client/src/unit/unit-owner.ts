@@ -29,7 +29,6 @@ export class UnitOwner {
   private readonly runner: ActionRunner;
   private readonly watchers = new Set<{ attention: "listed" | "open" }>();
   private stopLingering: Cancel | null = null;
-  private retired = false;
   private lastSwapAt = -Infinity;
 
   constructor(
@@ -59,7 +58,7 @@ export class UnitOwner {
     if (attention === "open") this.links.bluetooth.retry();
     this.applyAttention();
     return () => {
-      if (!this.watchers.delete(watcher) || this.retired) return;
+      if (!this.watchers.delete(watcher) || this.state.isRetired) return;
       this.stopLingering?.();
       this.stopLingering = this.context.clock.after(LINGER_MS, () => this.applyAttention());
     };
@@ -113,13 +112,14 @@ export class UnitOwner {
   applyAttention(): void {
     this.stopLingering?.();
     const wanted = [...this.watchers].map(({ attention }) => attention);
-    const isShown = wanted.length > 0 && !this.retired && this.context.foreground.isActive();
+    const isShown =
+      wanted.length > 0 && !this.state.isRetired && this.context.foreground.isActive();
     this.links.setAttention(isShown ? (wanted.includes("open") ? "open" : "listed") : "none");
   }
 
   retire(): void {
-    this.retired = true;
-    this.runner.close();
+    this.state.isRetired = true;
+    this.context.pinDesk.cancelIfUnwanted();
     this.applyAttention();
     this.links.contact.session.clear();
   }

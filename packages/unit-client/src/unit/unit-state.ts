@@ -23,6 +23,8 @@ export class UnitState {
   wifiProblem: WifiProblem | null = null;
   bluetooth: BluetoothStanding | null = null;
   isFactoryFresh = false;
+  /** Deleted, or its client is disposed of: no PIN is asked for, and no change is sent. */
+  isRetired = false;
   /** A write may have landed that no read has seen. */
   awaitsRefetch = false;
   private link: LinkKind = "wifi";
