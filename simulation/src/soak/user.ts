@@ -143,6 +143,7 @@ export class User {
       case "rename":
         return owner.rename(`${unit.advertisedName} no. ${dice.between(1, 99)}`);
       case "delete":
+        if ([...judge.wishes].some((wish) => wish.unit === unit && wish.aim === TO_DELETE)) return;
         return this.ask(unit, TO_DELETE, async () => {
           const fate = await this.client.deleteUnit(owner.record.id);
           return fate === "forgotten" ? "done" : (fate ?? "cancelled");
