@@ -39,7 +39,7 @@ export const requestSchema = z.discriminatedUnion("op", [
     ssid: ssidSchema,
     pass: wifiPasswordSchema,
   }),
-  z.object({ op: z.literal("setPin"), ...addressed, old: z.nullable(pinSchema), new: pinSchema }),
+  z.object({ op: z.literal("setPin"), ...credentials, old: z.nullable(pinSchema), new: pinSchema }),
   z.object({ op: z.literal("resetChannels"), ...credentials }),
   z.object({ op: z.literal("factoryForget"), ...credentials }),
 ]);

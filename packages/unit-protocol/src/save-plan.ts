@@ -39,10 +39,11 @@ export function planSave(current: ChannelConfig, wanted: ChannelSettings): Chann
   if (holdsWrite(current, setManual)) return [setChannel];
   if (holdsWrite(current, setChannel)) return [setManual];
 
-  // On goes last, so that the new schedule and timeout govern it. Off goes first, so that a lifted
-  // schedule can't let the load on, unless the rest of the save only delays it.
-  const onlyDelays =
-    dequal(current.schedule, schedule) &&
-    effectiveTimeoutSec(afterWrite(current, setChannel)) > effectiveTimeoutSec(current);
-  return manualOn || onlyDelays ? [setChannel, setManual] : [setManual, setChannel];
+  // Under one schedule, the longer timeout governs between the writes, so nothing switches early.
+  const addedDelaySec = dequal(current.schedule, schedule)
+    ? effectiveTimeoutSec(afterWrite(current, setChannel)) - effectiveTimeoutSec(current)
+    : 0;
+  // Otherwise on goes last and off goes first, so that a lifted schedule can't let the load on.
+  const manualGoesLast = addedDelaySec === 0 ? manualOn : addedDelaySec > 0;
+  return manualGoesLast ? [setChannel, setManual] : [setManual, setChannel];
 }

@@ -30,12 +30,14 @@ export function previewSave(
   }
   if (seen.ac === "UNKNOWN" && followsAc(inputs.config)) return null;
 
+  const gate = gateAt(inputs.config.schedule, seen.time);
   if (motion.closed !== before.closed) {
     const mayBeCounting = before.settled && !before.closed && effectiveTimeoutSec(current) > 0;
     const inSec = mayBeCounting ? effectiveTimeoutSec(inputs.config) : 0;
+    // The gate may shut before that hidden countdown ends.
+    if (seen.time + inSec * 1000 >= gate.changesAt) return null;
     return { kind: "switches", on: motion.closed, inSec, atMost: inSec > 0 };
   }
-  const gate = gateAt(inputs.config.schedule, seen.time);
   if (motion.target && !gate.open) {
     return { kind: "outsideSchedule", until: seen.synced ? gate.changesAt : null };
   }
