@@ -1,0 +1,102 @@
+import fc from "fast-check";
+import { expect, test } from "vitest";
+
+import { channelOutlook, parseWallTime } from "../src";
+import { channelAfter, clockOf, histories, holdsFor, sightingOf } from "./support/histories";
+import { isGateOpen, secondsToMove } from "./support/naive-channel";
+import { channel, during } from "./support/samples";
+
+const HORIZON_SEC = 700;
+const at = (time) => parseWallTime(`2026-03-02T${time}`);
+const evenings = channel({ timeoutSec: 60, schedule: during("18:00", "23:30", 31) });
+const standby = channel({ mode: "AC_OFF", timeoutSec: 45 });
+const seen = (s, time, fields) => ({
+  s,
+  r: 0,
+  ac: "PRESENT",
+  synced: true,
+  time: at(time),
+  ...fields,
+});
+
+test.each([
+  [
+    standby,
+    seen("PENDING", "12:00:00", { r: 32, ac: "LOST" }),
+    { kind: "switching", on: true, cause: "powerLost" },
+  ],
+  [standby, seen("OFF", "12:00:00"), { kind: "steady", on: false, cause: "powerPresent" }],
+  [evenings, seen("OFF", "12:00:00"), { kind: "outsideSchedule", until: at("18:00:00") }],
+  [evenings, seen("ON", "19:00:00"), { kind: "onUntil", until: at("23:30:00") }],
+  [evenings, seen("OFF", "12:00:00", { synced: false }), { kind: "outsideSchedule", until: null }],
+])("explains a tile (%#)", (config, sighting, outlook) => {
+  expect(channelOutlook(config, sighting)).toEqual(outlook);
+});
+
+test.each([
+  ["on against its mode", standby, seen("ON", "12:00:00")],
+  ["on outside its schedule", evenings, seen("ON", "12:00:00")],
+  ["off inside its schedule", evenings, seen("OFF", "19:00:00")],
+  ["counting from beyond its timeout", standby, seen("PENDING", "12:00:00", { r: 46 })],
+  ["following an unknown AC", standby, seen("OFF", "12:00:00", { ac: "UNKNOWN" })],
+  ["due on as its gate shuts", evenings, seen("PENDING", "23:29:30", { r: 30 })],
+])("says nothing of a channel that is %s", (_, config, sighting) => {
+  expect(channelOutlook(config, sighting)).toBeNull();
+});
+
+/** Each kind of prediction, held against what the naive channel goes on to do. */
+const CHECKS = {
+  switching({ on }, naive) {
+    expect(naive.closed).toBe(!on);
+    expect(secondsToMove(naive, HORIZON_SEC)).toBe(naive.report.r);
+  },
+  steady({ on }, naive, synced) {
+    expect(naive.report.s).toBe(on ? "ON" : "OFF");
+    const isScheduleUnspoken = on && !synced && naive.config.schedule.enabled;
+    if (!isScheduleUnspoken) expect(secondsToMove(naive, HORIZON_SEC)).toBeNull();
+  },
+  onUntil({ until }, naive) {
+    const seconds = clockOf(until) - naive.clock;
+    expect(naive.closed).toBe(true);
+    expect(secondsToMove(naive, HORIZON_SEC)).toBe(seconds <= HORIZON_SEC ? seconds : null);
+    expect(firstGateMove(naive)).toBe(clockOf(until));
+  },
+  outsideSchedule({ until }, naive, synced) {
+    expect([naive.target, naive.gateOpen, naive.closed]).toEqual([true, false, false]);
+    if (synced) expect(firstGateMove(naive)).toBe(clockOf(until));
+  },
+};
+
+function firstGateMove({ config, clock, gateOpen }) {
+  let minute = Math.floor(clock / 60) + 1;
+  while (isGateOpen(config.schedule, minute * 60) === gateOpen) minute += 1;
+  return minute * 60;
+}
+
+test("each prediction is what a second-by-second channel then does", () => {
+  const cases = [...Object.keys(CHECKS), "countdown cut short by the gate", "silent"];
+  // A last change of mode leaves many channels in the middle of a countdown.
+  const lastEdits = fc.constantFrom({}, { mode: "MANUAL", manualOn: false, timeoutSec: 120 });
+  holdsFor(
+    fc.tuple(histories, lastEdits, fc.boolean()),
+    cases,
+    ([history, edit, synced], reach) => {
+      const naive = channelAfter(history);
+      naive.configure(edit);
+      const outlook = channelOutlook(naive.config, sightingOf(naive, synced));
+      const isPending = naive.report.s === "PENDING";
+      reach(outlook?.kind ?? "silent");
+      if (!outlook) {
+        const racesGate = isPending && !isGateOpenThrough(naive, naive.report.r);
+        return expect(racesGate || naive.ac === "UNKNOWN").toBe(true);
+      }
+      if (isPending && outlook.kind === "onUntil") reach("countdown cut short by the gate");
+      if (!synced) expect(outlook.until ?? null).toBeNull();
+      CHECKS[outlook.kind](outlook, naive, synced);
+    },
+  );
+});
+
+function isGateOpenThrough(naive, seconds) {
+  return !naive.config.schedule.enabled || firstGateMove(naive) > naive.clock + seconds;
+}
