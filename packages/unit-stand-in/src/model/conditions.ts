@@ -1,6 +1,12 @@
 import * as z from "zod/mini";
 
-import { ERROR_CODES, intBetween, LARGEST_MTU, DEFAULT_MTU } from "@relay-control/unit-protocol";
+import {
+  ERROR_CODES,
+  intBetween,
+  LARGEST_MTU,
+  DEFAULT_MTU,
+  replySchemas,
+} from "@relay-control/unit-protocol";
 
 export const delaySchema = intBetween(0, 600_000);
 
@@ -32,8 +38,10 @@ export const NORMAL_CONDITIONS: Conditions = {
   joinDropsBluetoothMs: null,
 };
 
+const operationSchema = z.enum(Object.keys(replySchemas));
+
 export const plannedErrorSchema = z.strictObject({
-  op: z.string(),
+  op: operationSchema,
   err: z.enum(ERROR_CODES),
   left: z.optional(z.int()),
   retrySec: z.optional(z.int()),
@@ -54,7 +62,7 @@ export const MISHAP_KINDS = [
 
 /** Something that goes wrong with one request: the next with this `op`, or the next of any. */
 export const mishapSchema = z.strictObject({
-  op: z.optional(z.string()),
+  op: z.optional(operationSchema),
   kind: z.enum(MISHAP_KINDS),
   delayMs: z.optional(delaySchema),
 });

@@ -36,7 +36,7 @@ export const controlsSchema = z.partial(
     knobSec: z.partialRecord(channelKeySchema, timeoutSecSchema),
     channels: z.partialRecord(
       channelKeySchema,
-      z.partial(z.omit(channelConfigSchema, { i: true })),
+      z.partial(z.omit(z.strictObject(channelConfigSchema.shape), { i: true })),
     ),
     advanceSec: z.number().check(z.gte(0), z.lte(10 * 365 * 86_400)),
     ...conditionsSchema.shape,

@@ -1,3 +1,5 @@
+import * as z from "zod/mini";
+
 import {
   LOCK_SEC,
   MAX_REPLY_BYTES,
@@ -19,12 +21,14 @@ export type Delivery = { text: string } | "nothing" | "endless";
 
 export const FILLER = new Uint8Array(1024).fill(0x20);
 
+const namedSchema = z.object({ op: z.string() });
+
 function opOf(body: unknown): string {
-  return typeof body === "object" && body !== null && "op" in body ? String(body.op) : "?";
+  return namedSchema.safeParse(body).data?.op ?? "?";
 }
 
 function errorReplyFor(unit: SimulatedUnit, { err, left, retrySec }: PlannedError): object {
-  if (err === "BAD_PIN") return { err, left: left ?? unit.guard.triesLeft - 1 };
+  if (err === "BAD_PIN") return { err, left: left ?? Math.max(1, unit.guard.triesLeft - 1) };
   return err === "LOCKED" ? { err, retrySec: retrySec ?? LOCK_SEC } : { err };
 }
 

@@ -1,6 +1,7 @@
 import {
   afterWrite,
   factorySettings,
+  holdsPin,
   isRead,
   needsBluetooth,
   requestSchema,
@@ -25,9 +26,10 @@ function isInvalid(unit: SimulatedUnit, request: UnitRequest, origin: Origin): b
 
 function checkAccess(unit: SimulatedUnit, request: UnitRequest, origin: Origin): ErrorReply | null {
   const { guard } = unit;
+  if (holdsPin(request) && guard.lockReply) return guard.lockReply;
   if (request.op === "auth") return guard.check(request.pin);
 
-  const hasToken = "token" in request && guard.isLive(request.token);
+  const hasToken = guard.isLive(request.token);
   if (origin !== "wifi" && guard.pin !== null) {
     if (hasToken) guard.admit(origin);
     if (!guard.hasAdmitted(origin)) return BAD_TOKEN;

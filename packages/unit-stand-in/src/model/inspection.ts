@@ -24,6 +24,7 @@ export type Inspection = Conditions & {
   networks: AccessPoint[];
   lastJoin: WifiStation["lastJoin"];
   bluetoothConnected: boolean;
+  openHttp: number;
   mostHttpAtOnce: number;
 };
 
@@ -48,6 +49,7 @@ export function inspect(unit: SimulatedUnit): Inspection {
     networks: unit.station.accessPoints,
     lastJoin: unit.station.lastJoin,
     bluetoothConnected: unit.peer !== null,
+    openHttp: unit.openHttpCount,
     mostHttpAtOnce: unit.mostHttpAtOnce,
   };
 }

@@ -22,9 +22,12 @@ export class PinGuard {
     return this.lockSecLeft > 0 ? 0 : PIN_TRIES - this.wrongTries;
   }
 
-  /** Null for the right PIN. */
+  get lockReply(): ErrorReply | null {
+    return this.lockSecLeft > 0 ? { err: "LOCKED", retrySec: this.lockSecLeft } : null;
+  }
+
+  /** Null for the right PIN. The caller looks at the lock first. */
   check(pin: string): ErrorReply | null {
-    if (this.lockSecLeft > 0) return { err: "LOCKED", retrySec: this.lockSecLeft };
     if (pin === this.pin) {
       this.wrongTries = 0;
       return null;

@@ -3,6 +3,7 @@ import {
   CHANNEL_NUMBERS,
   factorySettings,
   MOTION_AT_START,
+  msToNextEvent,
   passTime,
   reportChannel,
   type AcState,
@@ -86,13 +87,19 @@ export class RelayBank {
     }
   }
 
+  /** Goes from one event to the next, so that the log misses no move and keeps their order. */
   private catchUp(): void {
     const now = this.time.elapsedMs;
-    for (const channel of this.channels) {
-      const inputs = this.inputsFor(channel.config);
-      this.move(channel, passTime(channel.motion, inputs, now - this.caughtUpTo));
+    while (this.caughtUpTo < now) {
+      const waits = this.channels.map(({ config, motion }) =>
+        Math.max(1, msToNextEvent(motion, this.inputsFor(config))),
+      );
+      const stepMs = Math.min(now - this.caughtUpTo, ...waits);
+      for (const channel of this.channels) {
+        this.move(channel, passTime(channel.motion, this.inputsFor(channel.config), stepMs));
+      }
+      this.caughtUpTo += stepMs;
     }
-    this.caughtUpTo = now;
   }
 
   private move(channel: Channel, motion: ChannelMotion): void {

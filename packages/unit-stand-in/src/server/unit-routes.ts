@@ -1,3 +1,4 @@
+import { isUtf8 } from "node:buffer";
 import { once } from "node:events";
 
 import type { HttpBindings } from "@hono/node-server";
@@ -19,32 +20,37 @@ function resetConnection(context: Context<UnitEnv>): Response {
   return RESPONSE_ALREADY_SENT;
 }
 
+/** A body that is not UTF-8 reads as empty, which the unit calls INVALID. */
+async function readText(context: Context<UnitEnv>): Promise<string> {
+  const body = Buffer.from(await context.req.arrayBuffer());
+  return isUtf8(body) ? body.toString() : "";
+}
+
 /** One address on the pretend LAN, answered by whichever unit holds it at the time. */
 export function unitRoutes(holder: () => SimulatedUnit | undefined): Hono<UnitEnv> {
+  const respond = async (context: Context<UnitEnv>, text: string): Promise<Response> => {
+    const unit = holder();
+    if (!unit) return resetConnection(context);
+    const release = unit.acceptHttp(() => resetConnection(context));
+    const hungUp = once(context.env.outgoing, "close").then(release, release);
+
+    const delivery = await deliverOverWifi(unit, text);
+    if (delivery === "nothing") return hungUp.then(() => RESPONSE_ALREADY_SENT);
+    release();
+    if (delivery !== "endless") {
+      return context.body(delivery.text, 200, { "Content-Type": "application/json" });
+    }
+    return stream(context, async (body) => {
+      while (!body.aborted) await body.write(FILLER).then(() => body.sleep(1));
+    });
+  };
+
   return new Hono<UnitEnv>()
     .use(async (context, next) => (holder()?.network ? next() : resetConnection(context)))
     .use(cors({ maxAge: 600 }))
     .post(
       RPC_PATH,
-      bodyLimit({
-        maxSize: MAX_REQUEST_BYTES,
-        onError: (context) => context.json({ err: "INVALID" }),
-      }),
-      async (context) => {
-        const unit = holder();
-        if (!unit) return resetConnection(context);
-        const release = unit.acceptHttp(() => resetConnection(context));
-        const hungUp = once(context.env.outgoing, "close").then(release, release);
-
-        const delivery = await deliverOverWifi(unit, await context.req.text());
-        if (delivery === "nothing") return hungUp.then(() => RESPONSE_ALREADY_SENT);
-        release();
-        if (delivery !== "endless") {
-          return context.body(delivery.text, 200, { "Content-Type": "application/json" });
-        }
-        return stream(context, async (body) => {
-          while (!body.aborted) await body.write(FILLER).then(() => body.sleep(1));
-        });
-      },
+      bodyLimit({ maxSize: MAX_REQUEST_BYTES, onError: (context) => respond(context, "") }),
+      async (context) => respond(context, await readText(context)),
     );
 }

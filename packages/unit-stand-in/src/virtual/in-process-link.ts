@@ -16,7 +16,8 @@ export function inProcessLink(unit: SimulatedUnit, posingAs: "wifi" | "bluetooth
   const origin: Origin = posingAs === "wifi" ? "wifi" : { drop: () => {} };
   return {
     async send(request) {
-      if (origin === "wifi" && !unit.network) throw new LinkFault("dropped");
+      const isInReach = origin === "wifi" ? unit.network : unit.conditions.bluetooth === "up";
+      if (!isInReach) throw new LinkFault("dropped");
       const text = JSON.stringify(request);
       const delivery = await (origin === "wifi"
         ? deliverOverWifi(unit, text)
