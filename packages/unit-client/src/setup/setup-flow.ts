@@ -58,6 +58,7 @@ export class SetupFlow {
     return this.attempt?.wifi ?? null;
   }
 
+  /** Cancelling at `pinDesk` goes back to the scan. */
   async choose(unit: FoundUnit): Promise<void> {
     this.close();
     const first = new FirstContact(this.context, unit.id, unit.name ?? "");
@@ -66,7 +67,9 @@ export class SetupFlow {
     this.attempt = attempt;
     this.step.set({ name: "pin", unit, problem: null });
     try {
-      if (!(await first.getIn(this.pinDesk, isCurrent)) || !isCurrent()) return;
+      const isIn = await first.getIn(this.pinDesk, isCurrent);
+      if (!isCurrent()) return;
+      if (!isIn) return this.backToScan();
     } catch (error) {
       attempt.letGo();
       if (isCurrent()) this.step.set({ name: "pin", unit, problem: bluetoothProblemOf(error) });

@@ -32,6 +32,7 @@ export class UnitScan {
   readonly state = new Store<ScanState>({ phase: "starting", units: [] });
   private readonly radioCheck: Beat;
   private waitsForRadio = true;
+  private fault: ScanFault | null = null;
   private wanted = false;
   private stopListening: Cancel | null = null;
 
@@ -68,18 +69,27 @@ export class UnitScan {
     } else if (this.waitsForRadio) {
       this.waitsForRadio = false;
       this.listen();
+    } else if (this.fault) {
+      this.state.patch({ phase: this.fault });
     }
     return RADIO_CHECK_MS;
   }
 
   private listen(): void {
-    const end = (phase: ScanPhase): void => {
+    const finish = (): void => {
       this.stopListening?.();
-      this.state.patch({ phase });
+      this.state.patch({ phase: "finished" });
     };
+    // A radio that is turned off also fails its scan, so it is asked before the fault is shown.
+    const fail = (fault: ScanFault): void => {
+      this.stopListening?.();
+      this.fault = fault;
+      this.radioCheck.kick();
+    };
+    this.fault = null;
     this.state.patch({ phase: "scanning" });
-    const stopTimer = this.clock.after(SCAN_DURATION_MS, () => end("finished"));
-    const stopScan = this.radio.scan((unit) => this.merge(unit), end);
+    const stopTimer = this.clock.after(SCAN_DURATION_MS, finish);
+    const stopScan = this.radio.scan((unit) => this.merge(unit), fail);
     this.stopListening = () => {
       this.stopListening = null;
       stopTimer();

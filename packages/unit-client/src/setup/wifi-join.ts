@@ -2,20 +2,21 @@ import {
   isRefusal,
   JOIN_FAILURES,
   LinkFault,
+  REPLY_DEADLINE_MS,
   sleep,
   UnitRefusal,
   WIFI_JOIN_DEADLINE_MS,
   type Cancel,
   type Clock,
-  type ConfigReply,
   type JoinFailure,
   type UnitAddress,
   type WifiNetwork,
 } from "@relay-control/unit-protocol";
 
 import type { BluetoothLine } from "../access/bluetooth-line";
+import type { PinPurpose } from "../access/pin-desk";
 import type { Route } from "../access/route";
-import { bluetoothProblemOf, Unreached, type BluetoothProblem } from "../access/unreached";
+import { bluetoothProblemOf, type BluetoothProblem } from "../access/unreached";
 import { askingAgainIfRefused, type Unlock } from "../access/with-token";
 import type { ClientContext } from "../context";
 import { Deadline } from "../support/deadline";
@@ -45,13 +46,12 @@ export type WifiJoinHost = {
   onJoined(address: UnitAddress): void;
 };
 
+type JoinResult = UnitAddress | WifiFailure;
+type CurrentNetwork = { ssid: string; address: UnitAddress };
+
 function failureOf(error: unknown): WifiFailure {
   if (isRefusal(error, "BUSY")) return "busy";
   return error instanceof UnitRefusal ? "refused" : bluetoothProblemOf(error);
-}
-
-function addressIn({ ip, port }: ConfigReply): UnitAddress | null {
-  return ip === null ? null : { ip, port };
 }
 
 /** Puts a unit on a Wi-Fi network over Bluetooth, in setup or later. */
@@ -65,9 +65,10 @@ export class WifiJoin {
   });
   private readonly clock: Clock;
   private readonly letGo: Cancel;
-  private currentAddress: UnitAddress | null = null;
-  private joining: Deadline | null = null;
+  private current: CurrentNetwork | null = null;
   private closed = false;
+  private isUnlocking = false;
+  private readonly isWanted = (): boolean => !this.closed;
 
   constructor(
     private readonly context: ClientContext,
@@ -86,39 +87,34 @@ export class WifiJoin {
   async join(ssid: string, pass: string): Promise<void> {
     if (this.state.get().phase !== "choosing") return;
     // Once sent, a join is only asked after, even if a PIN is needed on the way.
-    const progress = { mayBeJoining: false };
+    let mayBeJoining = false;
     await this.step("joining", async () => {
-      this.state.patch({ attempt: { ssid, endsAt: this.clock.now() + WIFI_JOIN_DEADLINE_MS } });
-      const result = await Deadline.run(this.clock, WIFI_JOIN_DEADLINE_MS, (deadline) => {
-        this.joining = deadline;
-        return this.joinOrFindOut(ssid, pass, progress, deadline);
-      }).catch((error: unknown) => {
-        if (error instanceof LinkFault) return "unconfirmed" as const;
-        throw error;
-      });
+      const endsAt = this.clock.now() + WIFI_JOIN_DEADLINE_MS;
+      this.state.patch({ attempt: { ssid, endsAt } });
+      const answer = mayBeJoining ? null : await this.sendJoin(ssid, pass);
+      mayBeJoining = true;
+      const result = answer ?? (await this.findOut(ssid, endsAt));
       if (typeof result === "string") this.state.patch({ failure: result });
       else this.finish(result);
     });
   }
 
   keepCurrentNetwork(): void {
-    if (this.currentAddress && this.state.get().phase !== "joining")
-      this.finish(this.currentAddress);
+    if (this.current && this.state.get().phase !== "joining") this.finish(this.current.address);
   }
 
   close(): void {
     if (this.closed) return;
     const { phase } = this.state.get();
     this.closed = true;
-    this.joining?.cutShort();
-    this.context.pinDesk.cancel();
+    if (this.isUnlocking) this.context.pinDesk.cancel();
     // A scan or a join would otherwise keep the unit from other phones for many seconds.
     if (phase === "scanning" || phase === "joining") this.host.line.hangUp();
     this.letGo();
   }
 
   private async begin(): Promise<void> {
-    if (this.host.needsFreshPin && !(await this.host.unlock("wifi"))) {
+    if (this.host.needsFreshPin && !(await this.unlock("wifi"))) {
       return this.state.patch({ phase: "abandoned" });
     }
     await this.scan();
@@ -127,11 +123,8 @@ export class WifiJoin {
   private scan(): Promise<void> {
     this.state.patch({ attempt: null });
     return this.step("scanning", async () => {
-      const { reply: config } = await this.host.route.send({ op: "getConfig" });
-      this.currentAddress = addressIn(config);
-      this.state.patch({ currentSsid: this.currentAddress && config.ssid });
-      if (this.closed) return;
-      const { reply } = await this.host.route.send({ op: "wifiScan" });
+      await this.readNetwork();
+      const { reply } = await this.host.route.send({ op: "wifiScan" }, { isWanted: this.isWanted });
       this.state.patch({ networks: listNetworks(reply.networks) });
     });
   }
@@ -140,40 +133,59 @@ export class WifiJoin {
   private async step(phase: "scanning" | "joining", job: () => Promise<void>): Promise<void> {
     if (this.closed) return;
     this.state.patch({ phase, failure: null });
-    const unlock: Unlock = async (purpose) => !this.closed && this.host.unlock(purpose);
+    const unlock: Unlock = (purpose) => this.unlock(purpose);
     await askingAgainIfRefused(unlock, job).catch((error: unknown) =>
       this.state.patch({ failure: failureOf(error) }),
     );
     if (this.state.get().phase === phase) this.state.patch({ phase: "choosing" });
   }
 
-  private async joinOrFindOut(
-    ssid: string,
-    pass: string,
-    progress: { mayBeJoining: boolean },
-    deadline: Deadline,
-  ): Promise<UnitAddress | WifiFailure> {
-    const { route } = this.host;
-    if (!progress.mayBeJoining) {
-      try {
-        const { reply } = await route.send({ op: "wifiSet", ssid, pass }, { deadline });
-        if (reply.wifi === "connected") return { ip: reply.ip, port: reply.port };
-        return JOIN_FAILURES.find((known) => known === reply.reason) ?? "refused";
-      } catch (error) {
-        if (error instanceof Unreached || error instanceof UnitRefusal) throw error;
-        progress.mayBeJoining = true;
-      }
+  /** Null if no answer came, so that the unit may or may not be joining. */
+  private async sendJoin(ssid: string, pass: string): Promise<JoinResult | null> {
+    const { host, isWanted } = this;
+    try {
+      const { reply } = await Deadline.run(this.clock, WIFI_JOIN_DEADLINE_MS, (deadline) =>
+        host.route.send({ op: "wifiSet", ssid, pass }, { deadline, isWanted }),
+      );
+      if (reply.wifi === "connected") return { ip: reply.ip, port: reply.port };
+      return JOIN_FAILURES.find((known) => known === reply.reason) ?? "refused";
+    } catch (error) {
+      if (!(error instanceof LinkFault)) throw error;
+      // The read that follows must not queue behind a reply that is not coming.
+      if (error.kind === "silence" && !this.closed) host.line.hangUp();
+      return null;
     }
-    // Joining can knock Bluetooth out, and the reply with it. The config shows whether it took.
-    while (!deadline.isOver) {
-      const config = await route.send({ op: "getConfig" }, { deadline }).catch((error: unknown) => {
+  }
+
+  /** Reads the config until it shows the join. It reads once even if the time is already up. */
+  private async findOut(ssid: string, endsAt: number): Promise<JoinResult> {
+    for (;;) {
+      const network = await Deadline.run(
+        this.clock,
+        Math.max(endsAt - this.clock.now(), REPLY_DEADLINE_MS),
+        (deadline) => this.readNetwork(deadline),
+      ).catch((error: unknown) => {
         if (isRefusal(error, "BAD_TOKEN")) throw error;
       });
-      const address = config?.reply.ssid === ssid && addressIn(config.reply);
-      if (address) return address;
+      if (network?.ssid === ssid) return network.address;
+      if (this.closed || this.clock.now() + ASK_AGAIN_MS >= endsAt) return "unconfirmed";
       await sleep(this.clock, ASK_AGAIN_MS);
     }
-    return "unconfirmed";
+  }
+
+  private async readNetwork(deadline?: Deadline): Promise<CurrentNetwork | null> {
+    const { host, isWanted } = this;
+    const { reply } = await host.route.send({ op: "getConfig" }, { deadline, isWanted });
+    const { ssid, ip, port } = reply;
+    this.current = ssid === null || ip === null ? null : { ssid, address: { ip, port } };
+    this.state.patch({ currentSsid: this.current?.ssid ?? null });
+    return this.current;
+  }
+
+  private async unlock(purpose: PinPurpose): Promise<boolean> {
+    if (this.closed) return false;
+    this.isUnlocking = true;
+    return this.host.unlock(purpose).finally(() => (this.isUnlocking = false));
   }
 
   private finish(address: UnitAddress): void {
