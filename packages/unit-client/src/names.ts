@@ -4,22 +4,29 @@ export const MAX_UNIT_NAME_LENGTH = 32;
 
 export type NameFlaw = "empty" | "tooLong";
 
+/** Soft hyphens, word breaks and direction marks, which come along unseen with pasted text. */
+const STOWAWAYS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
+/** Joiners and marks belong in emoji and in many scripts, but show nothing by themselves. */
+const VISIBLE = /[^ \p{Cf}\p{Mn}]/u;
+
 /** One spelling for what looks the same: composed accents, single spaces, none at the ends. */
 export function tidyName(typed: string): string {
   return typed
+    .replace(STOWAWAYS, "")
     .normalize("NFC")
-    .replace(/[\s\u200B\u2060]+/g, " ")
+    .replace(/[\s\p{Cc}]+/gu, " ")
     .trim();
 }
 
 export function nameFlaw(typed: string, maxLength: number): NameFlaw | null {
-  const length = codePointLength(tidyName(typed));
-  if (length === 0) return "empty";
-  return length > maxLength ? "tooLong" : null;
+  const name = tidyName(typed);
+  if (!VISIBLE.test(name)) return "empty";
+  return codePointLength(name) > maxLength ? "tooLong" : null;
 }
 
-/** Also blind to the curly apostrophe that iOS types in place of a straight one. */
+/** Also blind to the curly quotes that iOS types in place of straight ones. */
 export function isSameName(typed: string, name: string): boolean {
-  const fold = (text: string): string => tidyName(text).toUpperCase().replace(/[‘’]/g, "'");
+  const fold = (text: string): string =>
+    tidyName(text).toUpperCase().replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
   return fold(typed) === fold(name);
 }

@@ -6,7 +6,7 @@ import type { KeyValueStorage } from "../platform";
 
 export const STORAGE_FORMAT = 1;
 
-const envelopeSchema = z.object({ format: z.int(), data: z.optional(z.unknown()) });
+const envelopeSchema = z.object({ format: z.int().check(z.gte(1)), data: z.optional(z.unknown()) });
 
 export type StoredEntry<Data> = { data: Data } | "missing" | "damaged" | "newer";
 
