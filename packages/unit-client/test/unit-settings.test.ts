@@ -1,0 +1,126 @@
+import { describe, expect, test } from "vitest";
+
+import { dashboard, dashboardOver, PIN } from "./support/rig";
+
+const NEW_PIN = "013579";
+const LINKS = ["wifi", "bluetooth"];
+
+test("renaming needs no PIN, and lasts", async () => {
+  const { owner, phone, http } = await dashboard({ token: false });
+  owner.rename("  Pump   house ");
+  expect(() => owner.rename(" ")).toThrow(RangeError);
+  phone.relaunch();
+  expect([phone.client.unit(owner.record.id).record.name, http]).toEqual(["Pump house", []]);
+});
+
+describe.each(LINKS)("over %s, with a live token", (link) => {
+  test("changing the PIN asks for the old one, and stays connected", async () => {
+    const { owner, phone, time, look, view } = await dashboardOver(link);
+    const changing = owner.pin.change(NEW_PIN);
+    await phone.enterPin(PIN);
+    expect([await time.finish(changing), look().pin]).toEqual(["done", NEW_PIN]);
+    await time.pass(15_000);
+    expect(view().link).toBe(link);
+  });
+
+  test.each([
+    ["lostReply", NEW_PIN, "done"],
+    ["lostRequest", PIN, "refused"],
+  ])("a PIN change with a %s asks which PIN works", async (kind, pin, outcome) => {
+    const { owner, phone, time, control, prompt, look, count } = await dashboardOver(link);
+    control({ mishapNext: { op: "setPin", kind } });
+    const changing = owner.pin.change(NEW_PIN);
+    await phone.enterPin(PIN);
+    await time.until(() => prompt()?.purpose === "whichPin");
+    await time.pass(20_000);
+    expect([look().pin, look().triesLeft, count("auth")]).toEqual([pin, 5, 1]);
+    await phone.enterPin(pin);
+    expect(await time.finish(changing)).toBe(outcome);
+  });
+
+  test("a reset asks for the PIN, and restores all six", async () => {
+    const { owner, phone, time, view, look } = await dashboardOver(link, {
+      channels: { 1: { name: "Pump", mode: "AC_OFF" }, 6: { timeoutSec: 9 } },
+    });
+    const resetting = owner.channels.resetAll();
+    await phone.enterPin(PIN);
+    expect(await time.finish(resetting)).toBe("done");
+    expect(view().channels.map(({ config }) => config)).toMatchObject(
+      [1, 2, 3, 4, 5, 6].map((i) => ({ name: `Channel ${i}`, mode: "AC_ON", timeoutSec: 0 })),
+    );
+    expect(look().relays).toEqual(Array(6).fill(true));
+  });
+
+  test.each([null, "lostReply"])("a delete with mishap %s leaves nothing", async (kind) => {
+    const { owner, phone, time, look, control } = await dashboardOver(link);
+    const { relayMoves } = look();
+    if (kind) control({ mishapNext: { op: "factoryForget", kind } });
+    const deleting = phone.client.deleteUnit(owner.record.id);
+    await phone.enterPin(PIN);
+    expect(await time.finish(deleting)).toBe("forgotten");
+    await time.pass(10_000);
+    expect(look()).toMatchObject({ pin: null, bluetoothConnected: false, relayMoves });
+    expect([phone.storage.keys(), phone.client.unitIds.get()]).toEqual([[], []]);
+    expect(time.pendingTimers).toBe(0);
+  });
+
+  test("a wrong PIN deletes nothing", async () => {
+    const { owner, phone, time, look, stored } = await dashboardOver(link);
+    const deleting = phone.client.deleteUnit(owner.record.id);
+    await phone.enterPin("0000");
+    phone.client.pinDesk.cancel();
+    expect([await time.finish(deleting), look().pin]).toEqual([null, PIN]);
+    expect(stored()).toContain(owner.record.mac);
+  });
+
+  test("changing Wi-Fi asks for the PIN, and follows the unit to its new address", async () => {
+    const { owner, phone, time, look, world, view } = await dashboardOver(link);
+    const wifi = owner.changeWifi();
+    await phone.enterPin(PIN);
+    await time.until(() => wifi.state.get().phase === "choosing");
+    const joining = wifi.join("Farmhouse", "orchard-gate-7");
+    world.site.assign(world.site.unit(1), { ip: "10.1.1.4", port: 80 });
+    await time.finish(joining);
+    wifi.close();
+    await time.pass(10_000);
+    expect(look()).toMatchObject({ ssid: "Farmhouse", bluetoothConnected: false });
+    expect(view()).toMatchObject({ link: "wifi", record: { ip: "10.1.1.4" } });
+  });
+});
+
+test("a PIN change that was only acknowledged is not called done", async () => {
+  const { owner, phone, time, control, prompt } = await dashboard();
+  control({ mishapNext: { op: "setPin", kind: "notApplied" } });
+  const changing = owner.pin.change(NEW_PIN);
+  await phone.enterPin(PIN);
+  await time.until(() => prompt()?.purpose === "whichPin");
+  phone.client.pinDesk.cancel();
+  expect(await time.finish(changing)).toBe("unconfirmed");
+});
+
+test("a unit out of reach is deleted with no PIN, and said to keep its own", async () => {
+  const { owner, owners, phone, time, control, stored } = await dashboard({ units: 2 });
+  control({ wifi: "silent", bluetooth: "away" });
+  expect(await time.finish(phone.client.deleteUnit(owner.record.id))).toBe("kept");
+  expect(stored()).not.toContain(owner.record.id);
+  expect(phone.client.unitIds.get()).toEqual([owners[1].record.id]);
+});
+
+test("Cancel on the Wi-Fi change's PIN sends nothing", async () => {
+  const { owner, phone, time, count, prompt } = await dashboard();
+  const wifi = owner.changeWifi();
+  await time.until(() => prompt() !== null);
+  phone.client.pinDesk.cancel();
+  await time.pass(5000);
+  expect([wifi.state.get().phase, count("wifiScan")]).toEqual(["abandoned", 0]);
+});
+
+test("closing a Wi-Fi change leaves another action's PIN sheet open", async () => {
+  const { owner, phone, time, prompt } = await dashboard();
+  const wifi = owner.changeWifi();
+  await phone.enterPin(PIN);
+  void owner.channels.resetAll();
+  await time.until(() => prompt() !== null);
+  wifi.close();
+  expect(prompt()?.purpose).toBe("reset");
+});
