@@ -59,6 +59,7 @@ test.each([
 
 test.each([
   ["Bluetooth drops at 2 s and the unit joins at 6", { joinDropsBluetoothMs: 2000, joinMs: 6000 }],
+  ["the unit takes 28 s", { joinMs: 28_000 }],
   ["the reply is cut", { mishapNext: { op: "wifiSet", kind: "cutReply" } }],
   ["the reply is lost", { mishapNext: { op: "wifiSet", kind: "lostReply" } }],
 ])("if %s, the address is read from the unit", async (_, controls) => {
@@ -71,11 +72,11 @@ test.each([
 test.each([
   ["a drop hides a wrong password", { joinDropsBluetoothMs: 500 }],
   ["the request is lost", { mishapNext: { op: "wifiSet", kind: "lostRequest" } }],
-])("if %s, the join is unconfirmed after its 30 s", async (_, controls) => {
+])("if %s, the join is unconfirmed as its 30 s end", async (_, controls) => {
   const { join, wifi, time } = await setupAt("wifi", controls);
   await join("Workshop", "wrong");
   expect(wifi()).toMatchObject({ phase: "choosing", failure: "unconfirmed" });
-  expect(Math.abs(time.now() - wifi().attempt.endsAt)).toBeLessThan(2000);
+  expect(wifi().attempt.endsAt - time.now()).toSatisfy((leftMs) => leftMs >= 0 && leftMs <= 1000);
 });
 
 test("a unit that is out of range is called so, and the join can be tried again", async () => {

@@ -24,6 +24,8 @@ import { Store } from "../support/store";
 import { listNetworks } from "./networks";
 
 const ASK_AGAIN_MS = 1000;
+/** A reply is overdue by then, and the rest of the wait goes to reading the config. */
+const REPLY_WAIT_MS = WIFI_JOIN_DEADLINE_MS - REPLY_DEADLINE_MS;
 
 export type WifiFailure = JoinFailure | "unconfirmed" | "busy" | "refused" | BluetoothProblem;
 
@@ -144,7 +146,7 @@ export class WifiJoin {
   private async sendJoin(ssid: string, pass: string): Promise<JoinResult | null> {
     const { host, isWanted } = this;
     try {
-      const { reply } = await Deadline.run(this.clock, WIFI_JOIN_DEADLINE_MS, (deadline) =>
+      const { reply } = await Deadline.run(this.clock, REPLY_WAIT_MS, (deadline) =>
         host.route.send({ op: "wifiSet", ssid, pass }, { deadline, isWanted }),
       );
       if (reply.wifi === "connected") return { ip: reply.ip, port: reply.port };
@@ -157,13 +159,13 @@ export class WifiJoin {
     }
   }
 
-  /** Reads the config until it shows the join. It reads once even if the time is already up. */
-  private async findOut(ssid: string, endsAt: number): Promise<JoinResult> {
+  /** Reads the config until it shows the join. */
+  private async findOut(ssid: string, waitEndsAt: number): Promise<JoinResult> {
+    // An app that was suspended through the wait still gets one read.
+    const endsAt = Math.max(waitEndsAt, this.clock.now() + REPLY_DEADLINE_MS);
     for (;;) {
-      const network = await Deadline.run(
-        this.clock,
-        Math.max(endsAt - this.clock.now(), REPLY_DEADLINE_MS),
-        (deadline) => this.readNetwork(deadline),
+      const network = await Deadline.run(this.clock, endsAt - this.clock.now(), (deadline) =>
+        this.readNetwork(deadline),
       ).catch((error: unknown) => {
         if (isRefusal(error, "BAD_TOKEN")) throw error;
       });
