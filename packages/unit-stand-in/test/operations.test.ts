@@ -1,18 +1,10 @@
 import { expect, test } from "vitest";
 
-import { bench, INVALID, NO_SCHEDULE, OK, PIN, setChannel } from "./support/bench";
+import { channel } from "../../unit-protocol/test/support/samples";
+import { bench, INVALID, OK, PIN, setChannel } from "./support/bench";
 
 const SIX = [1, 2, 3, 4, 5, 6];
-const FACTORY_CHANNELS = SIX.map((i) => ({
-  i,
-  name: `Channel ${i}`,
-  mode: "AC_ON",
-  manualOn: false,
-  timeoutSource: "VIRTUAL",
-  timeoutSec: 0,
-  knobSec: 0,
-  schedule: NO_SCHEDULE,
-}));
+const FACTORY_CHANNELS = SIX.map((i) => channel({ i, name: `Channel ${i}` }));
 
 test("a factory-fresh unit has power, six closed relays, no PIN and no network", async () => {
   const { connect, look } = bench({ time: "2026-03-02T19:05:11" });
