@@ -36,13 +36,13 @@ async function readCapped(reader: BodyReader | undefined): Promise<string | null
 
 async function confinedFetch(
   url: string,
-  { body, signal, fetch }: FetchOptions & { fetch: Fetch },
+  { body, fetch, hangUp }: { body: string; fetch: Fetch; hangUp: FetchOptions["signal"] },
 ): Promise<object> {
   const response = await fetch(url, {
     method: "POST",
     headers: { "Content-Type": "application/json" },
     body,
-    signal,
+    signal: hangUp,
     redirect: "error",
     credentials: "omit",
   });
@@ -73,10 +73,12 @@ export function httpLinks(fetch: Fetch, clock: Clock): HttpLinks {
   return ({ ip, port }) => ({
     async send(request) {
       const connection = new AbortController();
+      // Not as `signal`: axios stops passing that on once it has a reply, even one left half read.
+      const fetchOptions = { hangUp: connection.signal };
       try {
         const { data } = await Deadline.run(clock, REPLY_DEADLINE_MS, () =>
           http
-            .post<string>(`http://${ip}:${port}${RPC_PATH}`, request, { signal: connection.signal })
+            .post<string>(`http://${ip}:${port}${RPC_PATH}`, request, { fetchOptions })
             .catch(() => Promise.reject(new LinkFault("dropped"))),
         );
         return readReply(request, data);
