@@ -76,6 +76,8 @@ export class Faults {
       case "swap":
         return set({ swapAddressWith: ((unit.number + dice.between(0, 1)) % 3) + 1 });
       case "wifiLost":
+        // A join cures `down`, which would bring a dead router back.
+        if (!this.hasRouter) return;
         set({ wifi: dice.pick(["silent", "down"] as const) });
         return this.endLater(() => set({ wifi: this.usualWifi }));
       case "routerLost":
