@@ -4,7 +4,7 @@ import { socketRadio } from "./socket-radio";
 const NETWORK_EVENTS = ["online", "offline"];
 
 // The stand-in writes its address into the page that it serves.
-const standInUrl =
+export const standInUrl =
   document.querySelector<HTMLMetaElement>("meta[name=stand-in]")?.content ??
   process.env.EXPO_PUBLIC_STAND_IN_URL ??
   "";

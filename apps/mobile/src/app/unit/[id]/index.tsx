@@ -1,0 +1,4 @@
+import { DashboardScreen } from "@/components/dashboard/dashboard-screen";
+import { unitRoute } from "@/components/unit/unit-route";
+
+export default unitRoute(DashboardScreen);

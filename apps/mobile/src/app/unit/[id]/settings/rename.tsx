@@ -1,0 +1,4 @@
+import { RenameScreen } from "@/components/unit-settings/rename-screen";
+import { unitRoute } from "@/components/unit/unit-route";
+
+export default unitRoute(RenameScreen);

@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { CHANNEL_MODES, type ChannelSettings } from "@relay-control/unit-protocol";
+
+import { Card, Section } from "@/components/ui/card";
+import { Choice } from "@/components/ui/choice";
+import { Toggle } from "@/components/ui/toggle";
+import { Words } from "@/components/ui/words";
+import type { ChannelEdits } from "@/lib/channel-draft";
+
+type ModeSectionProps = { settings: ChannelSettings; edit(change: ChannelEdits): void };
+
+export function ModeSection({ settings: { mode, manualOn }, edit }: ModeSectionProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Section label={t("mode.title")}>
+      <Choice
+        label={t("mode.title")}
+        options={CHANNEL_MODES}
+        value={mode}
+        labelOf={(option) => t(`mode.${option}.name`)}
+        onChange={(option) => edit({ mode: option })}
+      />
+      <Words kind="small" tone="muted">
+        {t(`mode.${mode}.hint`)}
+      </Words>
+      {mode === "MANUAL" && (
+        <Card>
+          <Toggle
+            asRow
+            label={t("mode.manualOn")}
+            on={manualOn}
+            onChange={(on) => edit({ manualOn: on })}
+          />
+        </Card>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ChannelConfig } from "@relay-control/unit-protocol";
+
+import { Page } from "@/components/ui/page";
+import { Placard } from "@/components/ui/placard";
+import { LinkBanner } from "@/components/unit/link-banner";
+import { goBackTo } from "@/lib/navigation";
+import type { ChannelRef } from "@/state/channel-edits";
+import { useUnit } from "@/state/units";
+
+type WithConfigProps = ChannelRef & { children(config: ChannelConfig): ReactNode };
+
+/** Holds an editor back until there is a config to edit. */
+export function WithConfig({ id, channel, children }: WithConfigProps): ReactNode {
+  const { t } = useTranslation();
+  const config = useUnit(id, (unit) => unit.channels[channel - 1]?.config);
+  if (config) return children(config);
+  return (
+    <Page title={t("channel.numbered", { channel })} onBack={() => goBackTo(`/unit/${id}`)}>
+      <LinkBanner id={id} />
+      <Placard glyph="unknown" title={t("channel.noConfig")} text={t("channel.noConfigHint")} />
+    </Page>
+  );
+}

@@ -1,0 +1,91 @@
+import { router } from "expo-router";
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { twJoin } from "tailwind-merge";
+
+import { Badge } from "@/components/ui/badge";
+import { Glyph } from "@/components/ui/glyph";
+import { Toggle } from "@/components/ui/toggle";
+import { Words } from "@/components/ui/words";
+import { CHANNEL_LOOKS } from "@/constants/state-looks";
+import { TONE_BORDER } from "@/constants/tones";
+import { useSecondsLeft } from "@/hooks/use-seconds-left";
+import { useTimeFormat } from "@/hooks/use-time-format";
+import { outlookLine } from "@/lib/channel-words";
+import type { ChannelRef } from "@/state/channel-edits";
+import { switchChannel } from "@/state/unit-actions";
+import { useChannel, useUnit } from "@/state/units";
+
+export const ChannelTile = memo(function ChannelTile({ id, channel }: ChannelRef): ReactNode {
+  const { t } = useTranslation();
+  const format = useTimeFormat();
+  const view = useChannel(id, channel);
+  const isLive = useUnit(id, (unit) => unit.reach === "live");
+  const secondsLeft = useSecondsLeft(view.switchesAt);
+  const { config, sending, switchesAt } = view;
+  const state = view.state ?? "UNKNOWN";
+  const name = config?.name ?? t("channel.numbered", { channel });
+  const tone = isLive ? CHANNEL_LOOKS[state].tone : "muted";
+  const isManual = config?.mode === "MANUAL";
+  const isLit = tone === "good" || tone === "warning";
+
+  const liveLine =
+    sending === null ? outlookLine(t, format, view, secondsLeft) : t("dashboard.sending");
+  const line = isLive ? liveLine : view.state && t("dashboard.lastKnown");
+  return (
+    <View
+      testID={`tile-${channel}`}
+      className={twJoin(
+        "flex-1 overflow-hidden rounded-card border bg-card",
+        isLit ? TONE_BORDER[tone] : "border-hairline",
+      )}
+    >
+      <Pressable
+        role="button"
+        accessibilityHint={t("dashboard.editHint")}
+        disabled={!isLive}
+        onPress={() => router.navigate(`/unit/${id}/channel/${channel}`)}
+        className="grow gap-1.5 p-3 active:bg-selected"
+      >
+        <View className="flex-row items-baseline gap-2">
+          <Words kind="strong" tone={isLive ? "ink" : "muted"} numberOfLines={2} className="flex-1">
+            {name}
+          </Words>
+          <Words kind="smallValue" tone="muted">
+            {channel}
+          </Words>
+        </View>
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
+          <Glyph name={CHANNEL_LOOKS[state].glyph} tone={tone} />
+          <Words testID="state" kind="title" tone={tone}>
+            {t(`state.${state}`)}
+          </Words>
+          {switchesAt !== null && (
+            <Words testID="countdown" kind="value" tone={tone}>
+              {t("common.seconds", { seconds: secondsLeft })}
+            </Words>
+          )}
+        </View>
+        <Words kind="caption" tone="muted" className="min-h-8 grow">
+          {line}
+        </Words>
+        <View className={twJoin("flex-row flex-wrap gap-1", isManual && "pr-12")}>
+          {config?.schedule.enabled && <Badge glyph="schedule" label={t("dashboard.scheduled")} />}
+          {config && <Badge label={t(`mode.${config.mode}.name`)} />}
+        </View>
+      </Pressable>
+      {isManual && (
+        <View className="absolute right-1 bottom-0.5">
+          <Toggle
+            label={t("dashboard.switch", { name })}
+            on={sending ?? config.manualOn}
+            busy={sending !== null}
+            disabled={!isLive}
+            onChange={(on) => switchChannel(id, channel, name, on)}
+          />
+        </View>
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,56 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+
+import { CHANNEL_NUMBERS } from "@relay-control/unit-protocol";
+
+import { Page } from "@/components/ui/page";
+import { RoundButton } from "@/components/ui/round-button";
+import { LinkBanner } from "@/components/unit/link-banner";
+import type { UnitScreenProps } from "@/components/unit/unit-route";
+import { goBack } from "@/lib/navigation";
+import { useUnit } from "@/state/units";
+
+import { ChannelTile } from "./channel-tile";
+import { LiveWarnings } from "./live-warnings";
+import { StatusCard } from "./status-card";
+
+/** In points at the normal text size. Under it, the tiles stand in one column. */
+const WIDTH_FOR_TWO_COLUMNS = 310;
+
+function TileGrid({ id }: UnitScreenProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const columns = width / fontScale >= WIDTH_FOR_TWO_COLUMNS ? 2 : 1;
+  return CHANNEL_NUMBERS.filter((_, index) => index % columns === 0).map((first) => (
+    <View key={first} className="flex-row gap-2">
+      {CHANNEL_NUMBERS.slice(first - 1, first - 1 + columns).map((channel) => (
+        <ChannelTile key={channel} id={id} channel={channel} />
+      ))}
+    </View>
+  ));
+}
+
+export function DashboardScreen({ id }: UnitScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const name = useUnit(id, (unit) => unit.record.name);
+  const ip = useUnit(id, (unit) => unit.record.ip);
+  const openSettings = (): void => router.navigate(`/unit/${id}/settings`);
+  return (
+    <Page
+      title={name}
+      subtitle={ip ?? t("devices.noAddress")}
+      onBack={goBack}
+      corner={
+        <RoundButton glyph="settings" label={t("unitSettings.title")} onPress={openSettings} />
+      }
+      notices="dashboard"
+      layout="dense"
+    >
+      <LinkBanner id={id} />
+      <StatusCard id={id} />
+      <TileGrid id={id} />
+      <LiveWarnings id={id} />
+    </Page>
+  );
+}

@@ -1,0 +1,67 @@
+import { LegendList } from "@legendapp/list/react-native";
+import { router, useFocusEffect } from "expo-router";
+import { useCallback, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { ActionButton } from "@/components/ui/action-button";
+import { Banner } from "@/components/ui/banner";
+import { Page } from "@/components/ui/page";
+import { Placard } from "@/components/ui/placard";
+import { RoundButton } from "@/components/ui/round-button";
+import { unreadableRecords, useUnitIds, watchUnits } from "@/state/units";
+
+import { DeviceRow } from "./device-row";
+
+const ROW_HEIGHT = 78;
+
+function addUnit(): void {
+  router.navigate("/setup");
+}
+
+function UnreadableRecords(): ReactNode {
+  const { t } = useTranslation();
+  return (["newer", "damaged"] as const)
+    .filter((kind) => unreadableRecords[kind] > 0)
+    .map((kind) => (
+      <View key={kind} className="pb-2">
+        <Banner tone="warning" text={t(`devices.${kind}`, { count: unreadableRecords[kind] })} />
+      </View>
+    ));
+}
+
+export function DevicesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const ids = useUnitIds();
+  useFocusEffect(useCallback(() => watchUnits(ids, "listed"), [ids]));
+
+  if (ids.length === 0) {
+    return (
+      <Page title={t("devices.title")} notices="devices" layout="dense">
+        <UnreadableRecords />
+        <Placard glyph="units" title={t("devices.empty")} text={t("devices.emptyHint")}>
+          <ActionButton glyph="add" label={t("devices.add")} onPress={addUnit} />
+        </Placard>
+      </Page>
+    );
+  }
+  return (
+    <Page
+      title={t("devices.title")}
+      subtitle={t("devices.count", { count: ids.length })}
+      corner={<RoundButton glyph="add" label={t("devices.add")} onPress={addUnit} />}
+      notices="devices"
+      layout="list"
+    >
+      <UnreadableRecords />
+      <LegendList
+        data={ids}
+        keyExtractor={(id) => id}
+        renderItem={({ item }) => <DeviceRow key={item} id={item} />}
+        estimatedItemSize={ROW_HEIGHT}
+        recycleItems={false}
+        style={{ flex: 1 }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactNode } from "react";
+
+import type { TimeFieldProps } from "./time-field";
+
+/** The browser chooses this field's clock. It is empty while half typed, which changes nothing. */
+export function TimeField({ label, value, onChange }: TimeFieldProps): ReactNode {
+  return (
+    <input
+      type="time"
+      aria-label={label}
+      defaultValue={value}
+      onChange={({ target }) => target.value && onChange(target.value)}
+      onBlur={({ target }) => (target.value = value)}
+      className="min-h-[44px] rounded-card bg-selected px-4 font-value text-sm text-ink scheme-dark"
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { nameFlaw } from "@relay-control/unit-client";
+
+import { TextField } from "@/components/ui/text-field";
+
+type NameFieldProps = {
+  label: string;
+  value: string;
+  maxLength: number;
+  onChange(name: string): void;
+  onSubmit?: () => void;
+  /** Shown while the name itself is fine. */
+  otherError?: string | null;
+};
+
+/** Takes any length and says what is wrong, since cutting a paste short would lose text. */
+export function NameField({
+  label,
+  value,
+  maxLength,
+  onChange,
+  onSubmit,
+  otherError,
+}: NameFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const flaw = nameFlaw(value, maxLength);
+  return (
+    <TextField
+      label={label}
+      value={value}
+      error={flaw ? t(`name.${flaw}`, { max: maxLength }) : otherError}
+      autoComplete="off"
+      onChangeText={onChange}
+      onSubmitEditing={onSubmit}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { ssidFlaw, wifiPasswordFlaw } from "@relay-control/unit-client";
+import {
+  MAX_SSID_BYTES,
+  MAX_WIFI_PASSWORD_BYTES,
+  type WifiNetwork,
+} from "@relay-control/unit-protocol";
+
+import { ActionButton } from "@/components/ui/action-button";
+import { RoundButton } from "@/components/ui/round-button";
+import { TextField, VERBATIM } from "@/components/ui/text-field";
+import { Words } from "@/components/ui/words";
+import { visibleSsid } from "@/lib/visible-ssid";
+import { joinNetwork } from "@/state/wifi";
+
+export type JoinTarget = WifiNetwork | "hidden";
+
+type JoinFormProps = { target: JoinTarget; disabled: boolean; onCancel(): void };
+
+/** The password lives in this component alone, and goes when it does. */
+export function JoinForm({ target, disabled, onCancel }: JoinFormProps): ReactNode {
+  const { t } = useTranslation();
+  const [typedSsid, setTypedSsid] = useState("");
+  const [password, setPassword] = useState("");
+  const [isRevealed, setIsRevealed] = useState(false);
+  const [wasTried, setWasTried] = useState(false);
+  const isHidden = target === "hidden";
+  const ssid = isHidden ? typedSsid : target.ssid;
+  const nameFlaw = ssidFlaw(ssid);
+  const passwordFlaw = wifiPasswordFlaw(password, !isHidden && target.secured);
+  const isShown = (flaw: string | null): boolean => flaw === "tooLong" || wasTried;
+
+  const join = (): void => {
+    setWasTried(true);
+    if (!nameFlaw && !passwordFlaw) joinNetwork(ssid, password);
+  };
+  const nameError =
+    nameFlaw && isShown(nameFlaw) ? t(`wifi.ssid.${nameFlaw}`, { max: MAX_SSID_BYTES }) : null;
+  return (
+    <>
+      {isHidden ? (
+        <TextField
+          {...VERBATIM}
+          label={t("wifi.ssid.label")}
+          value={typedSsid}
+          error={nameError}
+          onChangeText={setTypedSsid}
+        />
+      ) : (
+        <Words kind="strong">{nameError ?? t("wifi.joinNamed", { ssid: visibleSsid(ssid) })}</Words>
+      )}
+      {(isHidden || target.secured) && (
+        <TextField
+          {...VERBATIM}
+          label={isHidden ? t("wifi.password.optional") : t("wifi.password.label")}
+          value={password}
+          error={
+            passwordFlaw && isShown(passwordFlaw)
+              ? t(`wifi.password.${passwordFlaw}`, { max: MAX_WIFI_PASSWORD_BYTES })
+              : null
+          }
+          secureTextEntry={!isRevealed}
+          importantForAutofill="no"
+          onChangeText={setPassword}
+          onSubmitEditing={join}
+          accessory={
+            <RoundButton
+              bare
+              glyph={isRevealed ? "hide" : "show"}
+              label={isRevealed ? t("wifi.password.hide") : t("wifi.password.show")}
+              onPress={() => setIsRevealed(!isRevealed)}
+            />
+          }
+        />
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        <ActionButton
+          kind="plain"
+          className="grow basis-32"
+          label={t("common.cancel")}
+          onPress={onCancel}
+        />
+        <ActionButton
+          className="grow basis-32"
+          label={t("wifi.join")}
+          disabled={disabled}
+          onPress={join}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { LegendList } from "@legendapp/list/react-native";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { networkKey } from "@relay-control/unit-client";
+import type { WifiNetwork } from "@relay-control/unit-protocol";
+
+import { Card } from "@/components/ui/card";
+import { ListRow } from "@/components/ui/list-row";
+import { SignalBars } from "@/components/ui/signal-bars";
+import { visibleSsid } from "@/lib/visible-ssid";
+
+const ROW_HEIGHT = 80;
+
+type NetworkListProps = {
+  networks: WifiNetwork[];
+  header: ReactElement;
+  footer: ReactElement;
+  onPick(network: WifiNetwork): void;
+};
+
+function NetworkRow({
+  network,
+  onPick,
+}: { network: WifiNetwork } & Pick<NetworkListProps, "onPick">): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card testID="network" className="mb-2">
+      <ListRow
+        glyph={network.secured ? "locked" : "wifi"}
+        title={visibleSsid(network.ssid)}
+        detail={network.secured ? t("wifi.secured") : t("wifi.open")}
+        trailing={<SignalBars rssi={network.rssi} />}
+        onPress={() => onPick(network)}
+      />
+    </Card>
+  );
+}
+
+export function NetworkList({ networks, header, footer, onPick }: NetworkListProps): ReactNode {
+  return (
+    <LegendList
+      data={networks}
+      keyExtractor={networkKey}
+      renderItem={({ item }) => <NetworkRow network={item} onPick={onPick} />}
+      estimatedItemSize={ROW_HEIGHT}
+      recycleItems
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      keyboardShouldPersistTaps="handled"
+      style={{ flex: 1 }}
+    />
+  );
+}

@@ -1,0 +1,125 @@
+import type { TFunction } from "i18next";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { networkKey, type WifiFailure, type WifiJoinState } from "@relay-control/unit-client";
+
+import { ActionButton } from "@/components/ui/action-button";
+import { Banner } from "@/components/ui/banner";
+import { Card } from "@/components/ui/card";
+import { ListRow } from "@/components/ui/list-row";
+import { Page } from "@/components/ui/page";
+import { Placard } from "@/components/ui/placard";
+import { RoundButton } from "@/components/ui/round-button";
+import { Words } from "@/components/ui/words";
+import { goBack } from "@/lib/navigation";
+import { visibleSsid } from "@/lib/visible-ssid";
+import { keepCurrentNetwork, rescanNetworks } from "@/state/wifi";
+
+import { JoinForm, type JoinTarget } from "./join-form";
+import { JoinProgress } from "./join-progress";
+import { NetworkList } from "./network-list";
+
+function failureText(t: TFunction, failure: WifiFailure, ssid = ""): string {
+  switch (failure) {
+    case "WRONG_PASSWORD":
+    case "NOT_FOUND":
+    case "TIMEOUT":
+    case "unconfirmed":
+      return t(`wifi.failure.${failure}`, { ssid: visibleSsid(ssid) });
+    case "busy":
+    case "refused":
+      return t(`outcome.${failure}`);
+    default:
+      return t(`bluetooth.${failure}`);
+  }
+}
+
+function ListIntro({ wifi: { phase, networks, currentSsid } }: { wifi: WifiJoinState }): ReactNode {
+  const { t } = useTranslation();
+  const hint = phase === "scanning" ? "scanning" : networks.length > 0 ? "pick" : "none";
+  return (
+    <View className="gap-4 pb-2">
+      {currentSsid !== null && (
+        <Card className="gap-3 p-4">
+          <Words kind="small">{t("wifi.current", { ssid: visibleSsid(currentSsid) })}</Words>
+          <ActionButton
+            kind="plain"
+            label={t("wifi.keep")}
+            disabled={phase === "joining"}
+            onPress={keepCurrentNetwork}
+          />
+        </Card>
+      )}
+      {phase === "scanning" && networks.length === 0 ? (
+        <Placard title={t("wifi.scanning")} />
+      ) : (
+        <Words kind="small" tone="muted">
+          {t(`wifi.${hint}`)}
+        </Words>
+      )}
+    </View>
+  );
+}
+
+type WifiPageProps = { subtitle: string; wifi: WifiJoinState; children?: ReactNode };
+
+/** Setup's third step, which a unit's settings use again. The list stays through any failure. */
+export function WifiPage({ subtitle, wifi, children }: WifiPageProps): ReactNode {
+  const { t } = useTranslation();
+  const [target, setTarget] = useState<JoinTarget | null>(null);
+  const { phase, networks, attempt, failure } = wifi;
+  const isJoining = phase === "joining";
+  const pick = (picked: JoinTarget): void => void (isJoining || setTarget(picked));
+
+  const footer = (target || failure) && (
+    <>
+      {failure && <Banner tone="danger" text={failureText(t, failure, attempt?.ssid)} />}
+      {isJoining && attempt && <JoinProgress {...attempt} />}
+      {/* Hidden rather than removed, so that a mistyped password is there to mend. */}
+      <View className={isJoining ? "hidden" : "gap-3"}>
+        {target && (
+          <JoinForm
+            key={target === "hidden" ? target : networkKey(target)}
+            target={target}
+            disabled={phase !== "choosing"}
+            onCancel={() => setTarget(null)}
+          />
+        )}
+      </View>
+    </>
+  );
+  const hiddenRow = (
+    <Card className="mb-4">
+      <ListRow glyph="add" title={t("wifi.hidden")} onPress={() => pick("hidden")} />
+    </Card>
+  );
+  return (
+    <Page
+      title={t("wifi.title")}
+      subtitle={subtitle}
+      onBack={goBack}
+      corner={
+        <RoundButton
+          glyph="retry"
+          label={t("wifi.rescan")}
+          disabled={phase !== "choosing"}
+          onPress={rescanNetworks}
+        />
+      }
+      footer={footer}
+      layout="list"
+    >
+      {phase !== "unlocking" && (
+        <NetworkList
+          networks={networks}
+          header={<ListIntro wifi={wifi} />}
+          footer={hiddenRow}
+          onPick={pick}
+        />
+      )}
+      {children}
+    </Page>
+  );
+}

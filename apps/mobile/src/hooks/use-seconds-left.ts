@@ -1,0 +1,21 @@
+import { useCallback, useSyncExternalStore } from "react";
+
+/** Whole seconds to a moment on the phone's clock, rounded up. It ticks as each one ends. */
+export function useSecondsLeft(endsAt: number | null): number {
+  const subscribe = useCallback(
+    (onTick: () => void) => {
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      const tick = (): void => {
+        onTick();
+        const leftMs = (endsAt ?? 0) - Date.now();
+        if (leftMs > 0) timer = setTimeout(tick, leftMs % 1000 || 1000);
+      };
+      tick();
+      return () => clearTimeout(timer);
+    },
+    [endsAt],
+  );
+  return useSyncExternalStore(subscribe, () =>
+    Math.max(0, Math.ceil(((endsAt ?? 0) - Date.now()) / 1000)),
+  );
+}

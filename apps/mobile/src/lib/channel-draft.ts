@@ -1,0 +1,44 @@
+import { dequal } from "dequal/lite";
+
+import { nameFlaw, tidyName, type NameFlaw } from "@relay-control/unit-client";
+import {
+  MAX_CHANNEL_NAME_LENGTH,
+  MAX_TIMEOUT_SEC,
+  type ChannelConfig,
+  type ChannelSettings,
+} from "@relay-control/unit-protocol";
+
+/** Only what the user has touched, so that a reload changes the rest and nothing else. */
+export type ChannelEdits = Partial<Omit<ChannelSettings, "timeoutSec">> & { timeoutText?: string };
+
+export type ChannelDraft = {
+  settings: ChannelSettings;
+  timeoutText: string;
+  nameFlaw: NameFlaw | null;
+  isTimeoutFlawed: boolean;
+  isChanged: boolean;
+};
+
+/** Takes stray spaces, full-width digits and a trailing unit. Null for anything else. */
+export function parseTimeout(typed: string): number | null {
+  const digits = /^(\d+)\s*s?$/i.exec(typed.normalize("NFKC").trim())?.[1];
+  return digits !== undefined && Number(digits) <= MAX_TIMEOUT_SEC ? Number(digits) : null;
+}
+
+export function draftOf(config: ChannelConfig, edits: ChannelEdits): ChannelDraft {
+  const { i: _i, knobSec: _knobSec, ...saved } = config;
+  const { timeoutText = String(saved.timeoutSec), ...edited } = edits;
+  const timeoutSec = parseTimeout(timeoutText);
+  const settings = { ...saved, ...edited, timeoutSec: timeoutSec ?? saved.timeoutSec };
+  // The toggle is out of sight in other modes, so it is not part of their draft.
+  if (settings.mode !== "MANUAL") settings.manualOn = saved.manualOn;
+  const isTimeoutFlawed = timeoutSec === null && settings.timeoutSource === "VIRTUAL";
+  const comparable = (one: ChannelSettings): object => ({ ...one, name: tidyName(one.name) });
+  return {
+    settings,
+    timeoutText,
+    nameFlaw: nameFlaw(settings.name, MAX_CHANNEL_NAME_LENGTH),
+    isTimeoutFlawed,
+    isChanged: isTimeoutFlawed || !dequal(comparable(settings), comparable(saved)),
+  };
+}

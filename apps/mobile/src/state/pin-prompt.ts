@@ -1,0 +1,23 @@
+import { observable } from "@legendapp/state";
+import { useSelector } from "@legendapp/state/react";
+
+import type { PinPrompt } from "@relay-control/unit-client";
+
+import { client } from "./client";
+import { mirror } from "./mirror";
+
+const prompt$ = observable<PinPrompt | null>(null);
+
+mirror(client.pinDesk.prompt, (prompt) => prompt$.set(prompt));
+
+export function usePinPrompt(): PinPrompt | null {
+  return useSelector(prompt$);
+}
+
+export function submitPin(pin: string): void {
+  void client.pinDesk.submit(pin);
+}
+
+export function cancelPin(): void {
+  client.pinDesk.cancel();
+}
