@@ -17,7 +17,7 @@ import { showWifiJoin } from "./wifi";
 const FIRST_STEP: SetupStep = { name: "scan" };
 const NO_SCAN: ScanState = { phase: "starting", units: [] };
 
-const step$ = observable<SetupStep>(FIRST_STEP);
+const step$ = observable<{ step: SetupStep }>({ step: FIRST_STEP });
 const scan$ = observable<ScanState>(NO_SCAN);
 const prompt$ = observable<PinPrompt | null>(null);
 let flow: SetupFlow | null = null;
@@ -30,7 +30,7 @@ export function beginSetup(): Cancel {
     mirror(started.pinDesk.prompt, (prompt) => prompt$.set(prompt)),
     mirror(started.step, (step) => {
       showWifiJoin(step.name === "wifi" ? started.wifi : null);
-      step$.set(step);
+      step$.set({ step });
     }),
   ];
   return () => {
@@ -38,13 +38,13 @@ export function beginSetup(): Cancel {
     for (const stop of mirrors) stop();
     if (flow !== started) return;
     showWifiJoin(null);
-    step$.set(FIRST_STEP);
+    step$.set({ step: FIRST_STEP });
     scan$.set(NO_SCAN);
   };
 }
 
 export function useSetupStep(): SetupStep {
-  return useSelector(step$);
+  return useSelector(() => step$.get().step);
 }
 
 export function useScan(): ScanState {

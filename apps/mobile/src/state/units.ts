@@ -24,7 +24,7 @@ mirror(client.unitIds, (ids) => {
 export const unreadableRecords = client.unreadable;
 
 export function useUnitIds(): string[] {
-  return useSelector(unitIds$);
+  return useSelector(() => unitIds$.get() as string[]);
 }
 
 /** Renders again only when what `pick` returns is another value. */

@@ -97,7 +97,7 @@ export class WifiJoin {
       mayBeJoining = true;
       const result = answer ?? (await this.findOut(ssid, endsAt));
       if (typeof result === "string") this.state.patch({ failure: result });
-      else this.finish(result);
+      else this.finish(result, ssid);
     });
   }
 
@@ -190,9 +190,9 @@ export class WifiJoin {
     return this.host.unlock(purpose).finally(() => (this.isUnlocking = false));
   }
 
-  private finish(address: UnitAddress): void {
+  private finish(address: UnitAddress, currentSsid = this.state.get().currentSsid): void {
     if (this.closed || this.state.get().phase === "joined") return;
-    this.state.patch({ phase: "joined" });
+    this.state.patch({ phase: "joined", currentSsid });
     this.host.onJoined(address);
   }
 }

@@ -38,7 +38,7 @@ export function ScheduleFields({ schedule, onChange }: ScheduleFieldsProps): Rea
           {WEEKDAYS.map((weekday) => (
             <Chip
               key={weekday}
-              role="checkbox"
+              kind="checkbox"
               label={format.weekday(weekday, "short")}
               fullLabel={format.weekday(weekday, "long")}
               chosen={includesDay(schedule.days, weekday)}

@@ -7,7 +7,7 @@ import { feelTick } from "@/lib/haptics";
 import { Words } from "./words";
 
 type ChipProps = {
-  role: "radio" | "checkbox";
+  kind: "radio" | "checkbox";
   label: string;
   /** For a screen reader, where the label is cut short. */
   fullLabel?: string;
@@ -15,10 +15,10 @@ type ChipProps = {
   onPress(): void;
 };
 
-export function Chip({ role, label, fullLabel, chosen, onPress }: ChipProps): ReactNode {
+export function Chip({ kind, label, fullLabel, chosen, onPress }: ChipProps): ReactNode {
   return (
     <Pressable
-      role={role}
+      role={kind}
       aria-label={fullLabel}
       aria-checked={chosen}
       onPress={() => {
@@ -53,7 +53,7 @@ export function Choice<Option extends string>(props: ChoiceProps<Option>): React
       {options.map((option) => (
         <Chip
           key={option}
-          role="radio"
+          kind="radio"
           label={labelOf(option)}
           chosen={option === value}
           onPress={() => onChange(option)}

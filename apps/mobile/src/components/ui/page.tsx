@@ -42,7 +42,13 @@ export function Page(props: PageProps): ReactNode {
             {onBack && <RoundButton glyph="back" label={t("common.back")} onPress={onBack} />}
           </View>
           <View className="flex-1">
-            <Words role="heading" kind="title" numberOfLines={2} className="text-center">
+            <Words
+              role="heading"
+              aria-level={1}
+              kind="title"
+              numberOfLines={2}
+              className="text-center"
+            >
               {title}
             </Words>
             {subtitle !== undefined && (

@@ -76,7 +76,7 @@ export function Sheet({ title, text, onDismiss, children }: SheetProps): ReactNo
               style={{ paddingBottom: insets.bottom + 16 }}
             >
               <View className="gap-1">
-                <Words role="heading" kind="title" className="text-center">
+                <Words role="heading" aria-level={2} kind="title" className="text-center">
                   {title}
                 </Words>
                 {text !== undefined && (

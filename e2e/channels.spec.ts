@@ -1,0 +1,150 @@
+import { expect, test } from "./support/fixtures";
+
+test("acceptance 5: an AC OFF channel counts down and lights when the mains is cut", async ({
+  app,
+  context,
+}) => {
+  await app.addUnit();
+  await app.edit(2);
+  await app.choose("AC OFF");
+  await app.field("Timeout in seconds").fill("10");
+  await expect(app.text("Saving turns Channel 2 off in 10 s.")).toBeVisible();
+  await app.press("Save");
+  await expect(app.state(2)).toHaveText("Off");
+
+  const controls = await context.newPage();
+  await controls.goto(app.standIn.controlUrl);
+  const unit = controls.getByRole("region", { name: "Unit 1" });
+  await expect(unit.getByLabel("Lamp 2 dark")).toBeVisible();
+  await unit.getByRole("button", { name: "Cut the mains" }).click();
+  await expect(app.state(2)).toHaveText("Pending");
+  await expect(app.tile(2)).toContainText(/On in (10|[5-9]) s · power lost/);
+  await expect(app.tile(2)).toContainText(/On in [1-3] s/);
+  await expect(app.state(2)).toHaveText("On");
+  await expect(unit.getByLabel("Lamp 2 lit")).toBeVisible();
+});
+
+test("acceptance 6: the ring is dragged to 45 s and saved with the PIN", async ({ app, page }) => {
+  await app.addUnitAndRelaunch();
+  await app.edit(1);
+  const ring = page.getByRole("slider", { name: "Timeout" });
+  await ring.scrollIntoViewIfNeeded();
+  const box = (await ring.boundingBox())!;
+  const moveTo = (seconds: number) => {
+    const angle = (seconds / 600) * 2 * Math.PI;
+    return page.mouse.move(
+      box.x + box.width / 2 + 96 * Math.sin(angle),
+      box.y + box.height / 2 - 96 * Math.cos(angle),
+    );
+  };
+  await moveTo(0);
+  await page.mouse.down();
+  for (const seconds of [-10, -30]) await moveTo(seconds);
+  await expect(app.field("Timeout in seconds")).toHaveValue("0");
+  for (const seconds of [0, 15, 30, 45]) await moveTo(seconds);
+  await expect(app.field("Timeout in seconds")).toHaveValue("45");
+  await page.mouse.up();
+  await app.press("Save");
+  await app.typePin();
+  await app.edit(1);
+  await expect(ring).toHaveAttribute("aria-valuenow", "45");
+  expect(app.unit().channels[0].timeoutSec).toBe(45);
+});
+
+test("acceptance 7: five wrong PINs lock the unit and apply nothing", async ({ app }) => {
+  await app.addUnitAndRelaunch();
+  await app.edit(1);
+  await app.choose("AC OFF");
+  await app.press("Save");
+  for (const left of [4, 3, 2, 1]) {
+    await app.typePin("0000");
+    await expect(app.sheet).toContainText(`${left} attempt`);
+  }
+  await app.typePin("0000");
+  await expect(app.sheet).toContainText(/Try again in 4:5\d/);
+  await app.press("Cancel");
+  await app.press("Save");
+  await expect(app.sheet).toContainText(/Try again in 4:\d\d/);
+  await expect(app.button("1")).toBeDisabled();
+  expect(app.unit().received).not.toContain("setChannel");
+});
+
+test("acceptance 8: a schedule with no days can't be saved", async ({ app, page }) => {
+  await app.addUnit();
+  await app.edit(1);
+  await app.press(/^Schedule/);
+  await page.getByRole("switch", { name: "Use a schedule" }).click();
+  for (const day of await page.getByRole("checkbox").all()) await day.click();
+  await expect(app.text("Pick at least one day")).toBeVisible();
+  await expect(app.button("Save")).toBeDisabled();
+  await page.getByRole("checkbox", { name: "Monday" }).click();
+  await app.field("End").fill("08:00");
+  await expect(app.text("Start and end must be different")).toBeVisible();
+  await expect(app.button("Save")).toBeDisabled();
+});
+
+test("acceptance 9: Monday's overnight window holds on Tuesday at 01:00", async ({ app, page }) => {
+  await app.addUnit({ time: "2026-03-02T12:00:00" });
+  await app.edit(3);
+  await app.choose("Always");
+  await app.press(/^Schedule/);
+  await page.getByRole("switch", { name: "Use a schedule" }).click();
+  for (const day of (await page.getByRole("checkbox").all()).slice(1)) await day.click();
+  await app.field("Start").fill("22:00");
+  await app.field("End").fill("02:00");
+  await expect(page.getByTestId("week-1").getByTestId("window")).toHaveCount(1);
+  await app.press("Save");
+  await expect(app.text("Saving turns Channel 3 off now.")).toBeVisible();
+  await app.press("Save");
+  await expect(app.tile(3)).toContainText("Off · outside schedule until Mon 22:00");
+  app.control({ time: "2026-03-03T01:00:00" });
+  await expect(app.state(3)).toHaveText("On");
+  await expect(app.tile(3)).toContainText("On until 02:00");
+  expect(app.unit().relays[2]).toBe(true);
+});
+
+test("field case 5: an acknowledged change that did nothing is not confirmed", async ({ app }) => {
+  await app.addUnit({ channels: { 1: { mode: "MANUAL" } } });
+  app.control({ mishapNext: { op: "setManual", kind: "notApplied" } });
+  await app.tile(1).getByRole("switch").click();
+  await expect(app.tile(1)).toContainText("Sending…");
+  await expect(app.text("Not confirmed")).toBeVisible();
+  await expect(app.state(1)).toHaveText("Off");
+  await expect(app.tile(1).getByRole("switch")).not.toBeChecked();
+  expect(await app.stored()).not.toMatch(/manualOn\\*":true/);
+});
+
+test("field case 6: a restart asks for the PIN once and keeps the draft", async ({ app, page }) => {
+  const tokens: string[] = [];
+  page.on("request", (request) =>
+    tokens.push(...(request.postData()?.match(/"token":"\w+"/) ?? [])),
+  );
+  await app.addUnit();
+  await app.edit(1);
+  await app.field("Channel name").fill("  Bomba ñ 💧 ");
+  app.control({ restart: true });
+  await app.press("Save");
+  await expect(app.sheet).toHaveCount(1);
+  await app.typePin();
+  await expect(app.tile(1)).toBeVisible();
+  expect(app.unit().channels[0].name).toBe("Bomba ñ 💧");
+  expect(tokens).toHaveLength(2);
+  expect(tokens[1]).not.toBe(tokens[0]);
+});
+
+test("leaving unsaved edits asks first, and the ring follows the knob", async ({ app }) => {
+  await app.addUnit();
+  await app.edit(1);
+  await app.field("Timeout in seconds").fill("30");
+  await app.choose("Physical knob");
+  app.control({ knobSec: { 1: 120 } });
+  await expect(app.field("Timeout in seconds")).toHaveValue("120");
+  await app.press("Back");
+  await app.press("Keep editing");
+  await app.choose("Virtual ring");
+  await expect(app.field("Timeout in seconds")).toHaveValue("30");
+  await app.press("Back");
+  await app.press("Discard");
+  await expect(app.tile(1)).toBeVisible();
+  expect(app.unit().received).not.toContain("setChannel");
+});
