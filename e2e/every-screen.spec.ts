@@ -6,7 +6,7 @@ const EVENINGS = { enabled: true, days: 31, start: "18:00", end: "23:30" };
 const NIGHTS = { enabled: true, days: 31, start: "22:00", end: "06:00" };
 const CHANNELS = {
   1: { name: "Well pump", timeoutSec: 240 },
-  2: { name: "Emergency lights", mode: "AC_OFF" },
+  2: { name: "Exit lights", mode: "AC_OFF" },
   3: { name: "Yard lights", mode: "ALWAYS", schedule: EVENINGS },
   4: { name: "Irrigation", mode: "ALWAYS", timeoutSec: 45, schedule: NIGHTS },
   5: { name: "Workshop fan", mode: "MANUAL" },
@@ -37,6 +37,7 @@ for (const width of [390, 320]) {
       await app.press("Back");
     };
 
+    await page.clock.install({ time: "2026-03-02T19:05:00" });
     app.control({ channels: CHANNELS, time: "2026-03-02T19:05:00" });
     await app.open();
     await check("empty", "No units yet");
@@ -55,6 +56,7 @@ for (const width of [390, 320]) {
     await check("dashboard", "Off in");
     await app.edit(4);
     await app.field("Timeout in seconds").fill("135");
+    await app.field("Timeout in seconds").blur();
     await check("channel", "keeps Irrigation off");
     await visit(/^Schedule/, "schedule", "Runs past midnight");
     await app.press("Back");

@@ -99,3 +99,19 @@ test("field case 4: a state is marked as last known until a good reply replaces 
   await expect(app.state(1)).toHaveText("Off");
   await expect(app.tile(1)).not.toContainText("Last known");
 });
+
+test("a unit that was made factory-fresh is set up again under the same record", async ({
+  app,
+}) => {
+  await app.addUnit();
+  app.control({ reset: true });
+  await app.press("Set up again");
+  await app.press(/Already added/);
+  await app.typePin("1111");
+  await app.typePin("1111");
+  await app.join();
+  await expect(app.field("Unit name")).toHaveValue("Barn");
+  await app.nameUnit();
+  await app.press("Back");
+  await expect(app.text("1 unit")).toBeVisible();
+});

@@ -79,3 +79,16 @@ test("an unknown route or unit has a way back", async ({ app }) => {
     await expect(app.text("No units yet")).toBeVisible();
   }
 });
+
+test("a unit that neither link reaches is removed with a warning", async ({ app }) => {
+  await app.addUnit();
+  app.control({ wifi: "silent", bluetooth: "away" });
+  await app.press("Device settings");
+  await app.press(/^Delete unit/);
+  await app.field(/to confirm/).fill("Barn");
+  await expect(app.text("it will keep its PIN")).toBeVisible();
+  await app.press("Delete unit");
+  await expect(app.text("but the unit keeps its PIN")).toBeVisible({ timeout: 40_000 });
+  await expect(app.text("No units yet")).toBeVisible();
+  expect(app.unit().pin).not.toBeNull();
+});

@@ -25,10 +25,10 @@ export async function checkLan(
   });
   for (let tries = 1; isWanted(); tries += 1) {
     try {
-      await route.prepare();
+      await route.prepare({ isWanted });
       return null;
     } catch {
-      if (tries === TRIES) break;
+      if (tries === TRIES || !isWanted()) break;
       await sleep(lan.clock, PAUSE_MS);
     }
   }

@@ -49,7 +49,12 @@ export const ChannelTile = memo(function ChannelTile({ id, channel }: ChannelRef
         className="grow gap-1.5 p-3 active:bg-selected"
       >
         <View className="flex-row items-baseline gap-2">
-          <Words kind="strong" tone={isLive ? "ink" : "muted"} numberOfLines={2} className="flex-1">
+          <Words
+            kind="strong"
+            tone={isLive ? "ink" : "muted"}
+            numberOfLines={2}
+            className="min-w-0 flex-1"
+          >
             {name}
           </Words>
           <Words kind="smallValue" tone="muted">
@@ -71,8 +76,8 @@ export const ChannelTile = memo(function ChannelTile({ id, channel }: ChannelRef
           {line}
         </Words>
         <View className={twJoin("flex-row flex-wrap gap-1", isManual && "pr-12")}>
-          {config?.schedule.enabled && <Badge glyph="schedule" label={t("dashboard.scheduled")} />}
           {config && <Badge label={t(`mode.${config.mode}.name`)} />}
+          {config?.schedule.enabled && <Badge label={t("dashboard.scheduled")} />}
         </View>
       </Pressable>
       {isManual && (

@@ -27,6 +27,7 @@ export function Chip({ kind, label, fullLabel, chosen, onPress }: ChipProps): Re
       }}
       className={twJoin(
         "min-h-[44px] min-w-[44px] grow items-center justify-center rounded-card border px-1.5",
+        kind === "checkbox" && "max-w-20",
         chosen ? "border-ink bg-ink active:bg-muted" : "border-hairline bg-card active:bg-pressed",
       )}
     >

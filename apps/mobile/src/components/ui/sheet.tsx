@@ -66,6 +66,7 @@ export function Sheet({ title, text, onDismiss, children }: SheetProps): ReactNo
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
           enablePanDownToClose
+          overDragResistanceFactor={0}
           enableContentPanningGesture={false}
           topInset={insets.top}
           onClose={onDismiss}
