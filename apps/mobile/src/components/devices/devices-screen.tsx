@@ -9,7 +9,7 @@ import { Banner } from "@/components/ui/banner";
 import { Page } from "@/components/ui/page";
 import { Placard } from "@/components/ui/placard";
 import { RoundButton } from "@/components/ui/round-button";
-import { unreadableRecords, useUnitIds, watchUnits } from "@/state/units";
+import { unreadableRecords, useUnitIds, watchListedUnits } from "@/state/units";
 
 import { DeviceRow } from "./device-row";
 
@@ -33,7 +33,7 @@ function UnreadableRecords(): ReactNode {
 export function DevicesScreen(): ReactNode {
   const { t } = useTranslation();
   const ids = useUnitIds();
-  useFocusEffect(useCallback(() => watchUnits(ids, "listed"), [ids]));
+  useFocusEffect(useCallback(() => watchListedUnits(ids), [ids]));
 
   if (ids.length === 0) {
     return (

@@ -5,7 +5,7 @@ import { CHANNEL_NUMBERS } from "@relay-control/unit-protocol";
 
 import { DeadEnd } from "@/components/shell/dead-ends";
 import type { ChannelRef } from "@/state/channel-edits";
-import { useUnitIds, watchUnits } from "@/state/units";
+import { useUnitIds, watchOpenUnit } from "@/state/units";
 
 export type UnitScreenProps = { id: string };
 
@@ -14,7 +14,7 @@ export function unitRoute(Screen: ComponentType<UnitScreenProps>): ComponentType
   return function UnitRoute(): ReactNode {
     const { id } = useLocalSearchParams<{ id: string }>();
     const exists = useUnitIds().includes(id);
-    useEffect(() => watchUnits([id], "open"), [id]);
+    useEffect(() => watchOpenUnit(id), [id]);
     return exists ? <Screen key={id} id={id} /> : <DeadEnd kind="noUnit" />;
   };
 }
