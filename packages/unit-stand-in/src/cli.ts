@@ -4,15 +4,9 @@ import { isIPv4 } from "node:net";
 import { InvalidArgumentError, program } from "commander";
 
 import { startStandIn, type StandInOptions } from "./server/start-stand-in";
+import { wholeNumber } from "./whole-number";
 
 const APP_PORT = 8081;
-
-function wholeNumber(min: number, max: number): (text: string) => number {
-  return (text) => {
-    if (/^\d+$/.test(text) && Number(text) >= min && Number(text) <= max) return Number(text);
-    throw new InvalidArgumentError(`Give a whole number from ${min} to ${max}.`);
-  };
-}
 
 // Units report this as their IP, so it has to be one that a phone can dial.
 function ownAddress(text: string): string {

@@ -9,3 +9,4 @@ export { inProcessLink } from "./virtual/in-process-link";
 export { QUICK_LINK, TYPICAL_LINK, type LinkModel } from "./virtual/link-model";
 export { virtualFetch } from "./virtual/virtual-fetch";
 export { VirtualRadio } from "./virtual/virtual-radio";
+export { wholeNumber } from "./whole-number";

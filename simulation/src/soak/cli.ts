@@ -1,13 +1,14 @@
 import { program } from "commander";
 
-import { wholeNumberFrom } from "../whole-number";
+import { wholeNumber } from "@relay-control/unit-stand-in";
+
 import { soakRun } from "./run";
 
 const options = program
   .name("soak")
   .description("Plays random actions on two phones and three units among random faults.")
-  .option("--runs <count>", "how many runs", wholeNumberFrom(1), 200)
-  .option("--seed <number>", "the first run's seed; each later run adds 1", wholeNumberFrom(0), 1)
+  .option("--runs <count>", "how many runs", wholeNumber(1), 200)
+  .option("--seed <number>", "the first run's seed; each later run adds 1", wholeNumber(0), 1)
   .option("--trace", "print every action, fault and request")
   .parse()
   .opts<{ runs: number; seed: number; trace?: boolean }>();

@@ -5,7 +5,7 @@ import { twJoin } from "tailwind-merge";
 
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from "@relay-control/unit-protocol";
 
-import { ActionButton } from "@/components/ui/action-button";
+import { ConfirmRow } from "@/components/ui/confirm-row";
 import { Announcement } from "@/components/ui/announcement";
 import { Glyph } from "@/components/ui/glyph";
 import { Words } from "@/components/ui/words";
@@ -110,21 +110,13 @@ export function Keypad({
           <Glyph name="erase" size={24} />
         </Key>
       </View>
-      <View className="flex-row flex-wrap gap-2 pt-2">
-        {onCancel && (
-          <ActionButton
-            kind="plain"
-            className="grow basis-32"
-            label={t("common.cancel")}
-            onPress={onCancel}
-          />
-        )}
-        <ActionButton
-          className="grow basis-32"
+      <View className="pt-2">
+        <ConfirmRow
           label={busy ? t("pin.checking") : t("pin.confirm")}
           busy={busy}
           disabled={!canConfirm}
           onPress={confirm}
+          onCancel={onCancel}
         />
       </View>
     </View>

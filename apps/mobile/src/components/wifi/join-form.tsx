@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { ssidFlaw, wifiPasswordFlaw } from "@relay-control/unit-client";
 import {
@@ -9,7 +8,7 @@ import {
   type WifiNetwork,
 } from "@relay-control/unit-protocol";
 
-import { ActionButton } from "@/components/ui/action-button";
+import { ConfirmRow } from "@/components/ui/confirm-row";
 import { RoundButton } from "@/components/ui/round-button";
 import { TextField, VERBATIM } from "@/components/ui/text-field";
 import { Words } from "@/components/ui/words";
@@ -76,20 +75,7 @@ export function JoinForm({ target, disabled, onCancel }: JoinFormProps): ReactNo
           }
         />
       )}
-      <View className="flex-row flex-wrap gap-2">
-        <ActionButton
-          kind="plain"
-          className="grow basis-32"
-          label={t("common.cancel")}
-          onPress={onCancel}
-        />
-        <ActionButton
-          className="grow basis-32"
-          label={t("wifi.join")}
-          disabled={disabled}
-          onPress={join}
-        />
-      </View>
+      <ConfirmRow label={t("wifi.join")} disabled={disabled} onPress={join} onCancel={onCancel} />
     </>
   );
 }

@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { ActionButton, type ActionButtonProps } from "./action-button";
+
+const SHARE_OF_ROW = "grow basis-32";
+
+type ConfirmRowProps = ActionButtonProps & { onCancel?: () => void };
+
+/** A main button, beside Cancel if there is one. They stack when the text is large. */
+export function ConfirmRow({ onCancel, ...button }: ConfirmRowProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {onCancel && (
+        <ActionButton
+          kind="plain"
+          className={SHARE_OF_ROW}
+          label={t("common.cancel")}
+          onPress={onCancel}
+        />
+      )}
+      <ActionButton {...button} className={SHARE_OF_ROW} />
+    </View>
+  );
+}
