@@ -67,7 +67,8 @@ const config: ExpoConfig = {
       // Units speak plain HTTP. The development inspector would record the PINs in it.
       {
         android: { usesCleartextTraffic: true, networkInspector: false },
-        ios: { networkInspector: false },
+        // The iOS 27 SDK stops an app at launch unless it has the scene life cycle.
+        ios: { enableSceneSupport: true, networkInspector: false },
       },
     ],
     ["react-native-ble-plx", { neverForLocation: true }],

@@ -113,6 +113,15 @@ describe("iOS", () => {
     expect(info.UIBackgroundModes ?? []).toEqual([]);
   });
 
+  test("has the scene life cycle, without which the iOS 27 SDK stops it at launch", () => {
+    expect(readInfo().UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: "EXExpoAppSceneDelegate" }],
+    });
+    const appDelegate = readFileSync(inIos("AppDelegate.swift"), "utf8");
+    expect(appDelegate).toContain("ExpoReactNativeFactoryProvider");
+    expect(appDelegate).not.toContain("UIWindow(frame:");
+  });
+
   test("asks for two things, in our words and in each language", () => {
     const info = readInfo();
     expect(Object.keys(info).filter((key) => key.endsWith("UsageDescription"))).toEqual(USAGE_KEYS);
