@@ -5,7 +5,9 @@ import { expect, onTestFinished, test } from "vitest";
 
 import { MAX_REPLY_BYTES } from "@relay-control/unit-protocol";
 
+import { bootPhone } from "./support/boot-phone";
 import { realHttpLinks } from "./support/link-benches";
+import { MODELS } from "./support/models";
 
 const AUTH = { op: "auth", pin: "1234" } as const;
 const GOOD_REPLY = JSON.stringify({ token: "abc" });
@@ -76,4 +78,11 @@ test("no connection is used twice", async () => {
   for (let count = 0; count < 3; count += 1) await link.send(AUTH);
   expect(requests.map(({ headers }) => headers.connection)).toEqual(["close", "close", "close"]);
   expect(new Set(requests.map(({ socket }) => socket)).size).toBe(3);
+});
+
+test("the phone's fetch keeps the headers that it is given", async () => {
+  const { port, requests } = await serve();
+  const { links } = await bootPhone(MODELS[0], { fetch });
+  await links.fetch(`http://127.0.0.1:${port}/rpc`, { headers: { "Cache-Control": "no-store" } });
+  expect(requests[0].headers).toMatchObject({ "cache-control": "no-store", connection: "close" });
 });

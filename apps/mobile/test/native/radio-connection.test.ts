@@ -131,6 +131,15 @@ describe.each(MODELS)("a connection on $name", (model) => {
     expect(await readStatus()).toMatchObject({ ac: "PRESENT" });
   });
 
+  test("is in the background under the pairing dialog, on Android only", async () => {
+    const { world, foreground, readStatus } = await boot(model);
+    const seen: boolean[] = [];
+    foreground.onChange(() => seen.push(foreground.isActive()));
+    world.control(1, { pairing: "slow" });
+    await readStatus();
+    expect(seen).toEqual([model.os === "ios", true]);
+  });
+
   test.each([
     { pairing: "refused", pairsOnSubscribe: false, kind: "pairingRefused" },
     { pairing: "refused", pairsOnSubscribe: true, kind: "pairingRefused" },

@@ -7,8 +7,8 @@ import { MODELS, MODELS_AT_EACH_MTU } from "./support/models";
 
 const PIN = "0042";
 
-async function setUpUnit({ world, time, links }) {
-  const phone = world.newPhone((platform) => ({ ...platform, ...links }));
+async function setUpUnit({ world, time, links, foreground }) {
+  const phone = world.newPhone((platform) => ({ ...platform, ...links, foreground }));
   const setup = phone.client.startSetup();
   await time.until(() => setup.scan.state.get().units[0]?.name);
   void setup.choose(setup.scan.state.get().units[0]);

@@ -7,6 +7,7 @@ import { BluetoothLink } from "@relay-control/unit-client";
 import * as protocol from "@relay-control/unit-protocol";
 import { virtualFetch } from "@relay-control/unit-stand-in";
 
+import { FakeAppState } from "./fake-app-state";
 import { FakeBlePlx } from "./fake-ble-plx";
 import { FakeNetworks } from "./fake-networks";
 import { FakeSettings } from "./fake-settings";
@@ -20,7 +21,7 @@ export async function bootPhone(model: Model, { units = 1, fetch = null } = {}) 
   const world = new World(units);
   const { time } = world;
   const events = new EventEmitter();
-  const settings = new FakeSettings(model, time);
+  const settings = new FakeSettings(model, time, new FakeAppState(model));
   const ble = new FakeBlePlx(model, world, settings, events);
   const networks = new FakeNetworks(model, time, settings, events);
 
@@ -40,6 +41,7 @@ export async function bootPhone(model: Model, { units = 1, fetch = null } = {}) 
     vi.importActual(`@/lib/platform/phone-system.${model.os}.ts`),
   );
   vi.doMock("react-native", () => ({
+    AppState: settings.appState,
     Platform: { OS: model.os, Version: model.version },
     PermissionsAndroid: settings.permissionsAndroid,
     NativeModules: {
@@ -55,6 +57,7 @@ export async function bootPhone(model: Model, { units = 1, fetch = null } = {}) 
     },
   }));
   const { phoneLinks: links } = await import("@/lib/platform/phone-links");
+  const { foreground } = await import("@/lib/platform/foreground");
 
   const unit = world.site.unit(1);
   const unitId = ble.idOf(unit);
@@ -65,5 +68,18 @@ export async function bootPhone(model: Model, { units = 1, fetch = null } = {}) 
     await time.finish(link.open());
     return link;
   };
-  return { world, time, events, settings, ble, networks, routes, links, unit, unitId, openLink };
+  return {
+    world,
+    time,
+    events,
+    settings,
+    ble,
+    networks,
+    routes,
+    links,
+    foreground,
+    unit,
+    unitId,
+    openLink,
+  };
 }

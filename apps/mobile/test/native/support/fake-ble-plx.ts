@@ -39,7 +39,7 @@ export class FakeBlePlx {
   constructor(
     readonly model: Model,
     private readonly world,
-    private readonly settings: FakeSettings,
+    readonly settings: FakeSettings,
     private readonly events,
   ) {
     this.clock = world.site.clock;

@@ -13,6 +13,7 @@ const SUPERVISION_TIMEOUT = { attErrorCode: 8 };
 export class FakeGatt {
   phase: "connecting" | "connected" | "ended" = "connecting";
   isDiscovered = false;
+  private hasWritten = false;
   mtu = 23;
   private readonly virtual;
   private readonly pending = new Set<(error: Error) => void>();
@@ -93,7 +94,7 @@ export class FakeGatt {
       const chunk = Buffer.from(base64, "base64");
       this.ble.writtenSizes.push(chunk.length);
       await this.subscribed;
-      await this.virtual.write(chunk).catch(({ kind }) => {
+      await this.pairAndWrite(chunk).catch(({ kind }) => {
         if (kind === "pairingStale") this.end(bleError("disconnected", { attErrorCode: 6 }));
         throw bleError("writeFailed", kind === "pairingRefused" ? this.refusal : {});
       });
@@ -106,6 +107,14 @@ export class FakeGatt {
     if (this.isIos && this.phase === "connected") await sleep(this.ble.clock, IOS_DISCONNECT_MS);
     this.end(bleError("cancelled"));
     return this.device;
+  }
+
+  /** The first write raises the pairing dialog, unless the pairing needs no answer. */
+  private pairAndWrite(chunk: Buffer) {
+    const asksUser = !this.hasWritten && ["slow", "refused"].includes(this.unit.conditions.pairing);
+    this.hasWritten = true;
+    const written = this.virtual.write(chunk);
+    return asksUser ? this.ble.settings.appState.showDialog(written) : written;
   }
 
   private get refusal() {

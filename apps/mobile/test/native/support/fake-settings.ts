@@ -1,5 +1,6 @@
 import { sleep } from "@relay-control/unit-protocol";
 
+import type { FakeAppState } from "./fake-app-state";
 import { ANDROID_11, type Model } from "./models";
 
 const READING_MS = 5000;
@@ -16,12 +17,15 @@ export class FakeSettings {
   constructor(
     private readonly model: Model,
     private readonly clock,
+    readonly appState: FakeAppState,
   ) {}
 
   async prompt() {
     if (this.isBluetoothAllowed !== null) return;
     this.prompts += 1;
-    await (this.answer === "never" ? new Promise(() => {}) : sleep(this.clock, READING_MS));
+    await this.appState.showDialog(
+      this.answer === "never" ? new Promise(() => {}) : sleep(this.clock, READING_MS),
+    );
     this.isBluetoothAllowed = this.answer === "allow";
   }
 
