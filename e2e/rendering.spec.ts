@@ -1,5 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { recordRenders } from "./support/renders";
+import { ringTrack } from "./support/touch";
 
 const TILES = "[data-testid^=tile-]";
 
@@ -21,12 +22,12 @@ test("a drag renders only the ring's readout", async ({ app, page }) => {
   const renders = await recordRenders(page);
   await app.addUnit({ frozen: true });
   await app.edit(1);
-  const { x, y, width } = (await page.getByRole("slider").boundingBox())!;
-  await page.mouse.move(x + width / 2, y + 22);
+  const at = await ringTrack(page);
+  await page.mouse.move(at(0).x, at(0).y);
   await page.mouse.down();
   await expect(app.button("One second less")).toBeDisabled();
   await renders.clear();
-  await page.mouse.move(x + width - 22, y + width / 2, { steps: 20 });
+  await page.mouse.move(at(150).x, at(150).y, { steps: 20 });
   await expect(app.field("Timeout in seconds")).toHaveValue("150");
   const ofReadout = await renders.count("[aria-label='Timeout in seconds']");
   expect(ofReadout).toBeGreaterThan(0);

@@ -1,5 +1,6 @@
 import { factorySettings } from "@relay-control/unit-protocol";
 
+import { PIN } from "./support/app";
 import { expect, test } from "./support/fixtures";
 
 test("acceptance 11: reset returns all six channels to their defaults", async ({ app }) => {
@@ -91,4 +92,28 @@ test("a unit that neither link reaches is removed with a warning", async ({ app 
   await expect(app.text("but the unit keeps its PIN")).toBeVisible({ timeout: 40_000 });
   await expect(app.text("No units yet")).toBeVisible();
   expect(app.unit().pin).not.toBeNull();
+});
+
+test("a unit's screen that is opened by its address leads back up to Devices", async ({ app }) => {
+  await app.addUnit();
+  await app.open(`${new URL(app.page.url()).pathname}/settings/delete`);
+  for (const landmark of ["to confirm", "Firmware", "Unit time"]) {
+    await expect(app.text(landmark)).toBeVisible();
+    await app.press("Back");
+  }
+  await expect(app.text("1 unit")).toBeVisible();
+});
+
+test("a setup begun on one unit's Dashboard can end on another's", async ({ app }) => {
+  await app.addUnit();
+  app.control({ reset: true });
+  app.control({ pin: PIN }, 2);
+  await app.press("Set up again");
+  await app.press(/Relay-A002/);
+  await app.typePin();
+  await app.press("Keep current network");
+  await app.nameUnit("Yard");
+  await expect(app.page.getByRole("heading", { name: "Yard" })).toBeVisible();
+  await app.press("Device settings");
+  await expect(app.text(app.unit(2).mac)).toBeVisible();
 });

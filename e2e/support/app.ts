@@ -29,8 +29,8 @@ export class App {
   text(text: string | RegExp) {
     return this.page.getByText(text).filter({ visible: true }).first();
   }
-  button(name: string | RegExp, within: Page | Locator = this.page) {
-    return within.getByRole("button", { name, exact: true });
+  button(name: string | RegExp, scope: Page | Locator = this.page) {
+    return scope.getByRole("button", { name, exact: true });
   }
   field(name: string | RegExp) {
     return this.page.getByLabel(name, { exact: true }).filter({ visible: true });

@@ -1,11 +1,14 @@
 import { useEffect } from "react";
 
+import { toAsciiDigits } from "@/lib/digits";
+
 import type { DigitKeys } from "./use-digit-keys";
 
 export function useDigitKeys({ onDigit, onErase, onConfirm }: DigitKeys): void {
   useEffect(() => {
     const onKey = ({ key, target }: KeyboardEvent): void => {
-      if (/^[0-9]$/.test(key)) onDigit(key);
+      const digit = toAsciiDigits(key);
+      if (/^\d$/.test(digit)) onDigit(digit);
       else if (key === "Backspace") onErase();
       // On a button, Enter presses that button.
       else if (key === "Enter" && !(target instanceof HTMLButtonElement)) onConfirm();

@@ -8,6 +8,8 @@ import {
   type ChannelSettings,
 } from "@relay-control/unit-protocol";
 
+import { toAsciiDigits } from "./digits";
+
 /** Only what the user has touched, so that a reload changes the rest and nothing else. */
 export type ChannelEdits = Partial<Omit<ChannelSettings, "timeoutSec">> & { timeoutText?: string };
 
@@ -15,13 +17,16 @@ export type ChannelDraft = {
   settings: ChannelSettings;
   timeoutText: string;
   nameFlaw: NameFlaw | null;
-  isTimeoutFlawed: boolean;
+  isTimeoutInvalid: boolean;
   isChanged: boolean;
 };
 
-/** Takes stray spaces, full-width digits and a trailing unit. Null for anything else. */
+/** Takes digits of any script, stray spaces, direction marks and a trailing unit. Otherwise null. */
 export function parseTimeout(typed: string): number | null {
-  const digits = /^(\d+)\s*s?$/i.exec(typed.normalize("NFKC").trim())?.[1];
+  const text = toAsciiDigits(typed)
+    .replace(/\p{Cf}/gu, "")
+    .trim();
+  const digits = /^(\d+)\s*[sｓ]?$/i.exec(text)?.[1];
   return digits !== undefined && Number(digits) <= MAX_TIMEOUT_SEC ? Number(digits) : null;
 }
 
@@ -32,13 +37,13 @@ export function draftOf(config: ChannelConfig, edits: ChannelEdits): ChannelDraf
   const settings = { ...saved, ...edited, timeoutSec: timeoutSec ?? saved.timeoutSec };
   // The toggle is out of sight in other modes, so it is not part of their draft.
   if (settings.mode !== "MANUAL") settings.manualOn = saved.manualOn;
-  const isTimeoutFlawed = timeoutSec === null && settings.timeoutSource === "VIRTUAL";
+  const isTimeoutInvalid = timeoutSec === null && settings.timeoutSource === "VIRTUAL";
   const comparable = (one: ChannelSettings): object => ({ ...one, name: tidyName(one.name) });
   return {
     settings,
     timeoutText,
     nameFlaw: nameFlaw(settings.name, MAX_CHANNEL_NAME_LENGTH),
-    isTimeoutFlawed,
-    isChanged: isTimeoutFlawed || !dequal(comparable(settings), comparable(saved)),
+    isTimeoutInvalid,
+    isChanged: isTimeoutInvalid || !dequal(comparable(settings), comparable(saved)),
   };
 }

@@ -10,16 +10,16 @@ function play(feedback: Promise<void>): void {
   feedback.catch(() => {});
 }
 
-export function feelTick(): void {
+export function vibrateTick(): void {
   if (Math.abs(Date.now() - tickedAt) < TICK_GAP_MS) return;
   tickedAt = Date.now();
   play(selectionAsync());
 }
 
-export function feelSuccess(): void {
+export function vibrateSuccess(): void {
   play(notificationAsync(NotificationFeedbackType.Success));
 }
 
-export function feelFailure(): void {
+export function vibrateError(): void {
   play(notificationAsync(NotificationFeedbackType.Error));
 }

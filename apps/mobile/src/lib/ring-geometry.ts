@@ -3,9 +3,13 @@ import { MAX_TIMEOUT_SEC } from "@relay-control/unit-protocol";
 export const RING_SIZE = 236;
 export const RING_RADIUS = 96;
 export const RING_CENTRE = RING_SIZE / 2;
+/** The square around the thumb in which a drag can start. */
+export const HANDLE_SIZE = 48;
 
-/** How far from the track, or from the thumb, a finger still counts as on it. */
-const REACH = 26;
+/** How far from the track a tap still counts as on it. */
+const TRACK_MARGIN = 22;
+/** A finger that moves further than this is swiping. */
+const TAP_SLOP = 8;
 /** Near the centre a tiny move swings the angle right round. */
 const DEAD_CENTRE = 24;
 /** A finger that runs past an end has at most this far to come back. */
@@ -35,14 +39,20 @@ export function thumbAt(seconds: number): Point {
   };
 }
 
-/** Null for a touch that is off the track, and so belongs to the scroll view. */
-export function beginDrag(finger: Point, seconds: number): RingDrag | null {
+export function isTap(start: Point, end: Point): boolean {
+  return distance(start, end) <= TAP_SLOP;
+}
+
+/** Null for a point that is off the track. */
+export function secondsAt(point: Point): number | null {
+  const offTrack = Math.abs(distance(point, { x: RING_CENTRE, y: RING_CENTRE }) - RING_RADIUS);
+  return offTrack > TRACK_MARGIN ? null : Math.round(angleOf(point) * MAX_TIMEOUT_SEC);
+}
+
+/** Taking the handle off centre does not move it. */
+export function beginDrag(finger: Point, seconds: number): RingDrag {
   "worklet";
-  if (Math.abs(distance(finger, { x: RING_CENTRE, y: RING_CENTRE }) - RING_RADIUS) > REACH)
-    return null;
-  const fingerAngle = angleOf(finger);
-  const holdsThumb = distance(finger, thumbAt(seconds)) <= REACH;
-  return { turns: holdsThumb ? seconds / MAX_TIMEOUT_SEC : fingerAngle, fingerAngle };
+  return { turns: seconds / MAX_TIMEOUT_SEC, fingerAngle: angleOf(finger) };
 }
 
 export function moveDrag(drag: RingDrag, finger: Point): RingDrag {

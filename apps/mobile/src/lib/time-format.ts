@@ -24,32 +24,40 @@ export type TimeFormat = {
   phoneTime(time: number, now: number): string;
 };
 
-/** A date in a week that began on a Monday and had no clock change, so any time of day exists. */
-export function neutralDate(weekday: number, minutes: number): Date {
-  return new Date(2001, 0, 1 + weekday, 0, minutes);
+function twoDigits(value: number): string {
+  return String(value).padStart(2, "0");
 }
 
-export function timeOfDayText(date: Date): string {
-  return format(date, "HH:mm");
-}
-
+/** The unit's times never become a local `Date`, whose offset Hermes can get wrong. */
 export function timeFormat(clock: ClockStyle, language: string): TimeFormat {
-  const text = (date: Date | number, pattern: string): string =>
-    format(date, pattern, { locale: language === "es" ? es : enUS });
-  const hours = clock === "24h" ? "HH:mm" : "h:mm a";
+  const locale = language === "es" ? es : enUS;
+  const clockTime = (minutesOfTheDay: number): string => {
+    const hours = Math.floor(minutesOfTheDay / 60);
+    const minutes = twoDigits(minutesOfTheDay % 60);
+    if (clock === "24h") return `${twoDigits(hours)}:${minutes}`;
+    const period = locale.localize.dayPeriod(hours < 12 ? "am" : "pm", { width: "abbreviated" });
+    return `${hours % 12 || 12}:${minutes} ${period}`;
+  };
+  const weekday: TimeFormat["weekday"] = (day, length) =>
+    locale.localize.day(((day + 1) % 7) as Parameters<typeof locale.localize.day>[0], {
+      width: length === "short" ? "abbreviated" : "wide",
+    });
   return {
     is24Hour: clock === "24h",
-    timeOfDay: (timeOfDay) => text(neutralDate(0, minutesOfDay(timeOfDay)), hours),
-    weekday: (weekday, length) =>
-      text(neutralDate(weekday, 0), length === "short" ? "EEE" : "EEEE"),
+    timeOfDay: (text) => clockTime(minutesOfDay(text)),
+    weekday,
     unitTime(time, withDay) {
-      const minutes = Math.floor((time - Math.floor(time / DAY_MS) * DAY_MS) / MINUTE_MS);
-      return text(neutralDate(weekdayOf(time), minutes), withDay ? `EEE ${hours}` : hours);
+      const text = clockTime(Math.floor((time - Math.floor(time / DAY_MS) * DAY_MS) / MINUTE_MS));
+      return withDay ? `${weekday(weekdayOf(time), "short")} ${text}` : text;
     },
-    phoneTime: (time, now) => text(time, isSameDay(time, now) ? hours : `PP, ${hours}`),
+    phoneTime(time, now) {
+      const date = new Date(time);
+      const text = clockTime(date.getHours() * 60 + date.getMinutes());
+      return isSameDay(time, now) ? text : `${format(time, "PP", { locale })}, ${text}`;
+    },
   };
 }
 
 export function minutesAndSeconds(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+  return `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}`;
 }

@@ -1,7 +1,7 @@
 import type { Outcome, UnitOwner } from "@relay-control/unit-client";
 import type { ChannelSettings, SavePreview } from "@relay-control/unit-protocol";
 
-import { feelFailure, feelSuccess } from "@/lib/haptics";
+import { vibrateError, vibrateSuccess } from "@/lib/haptics";
 import { i18n } from "@/lib/i18n";
 
 import { client } from "./client";
@@ -25,10 +25,10 @@ async function act(
   clearNotice(screen);
   const outcome = unit ? await action(unit) : "cancelled";
   if (outcome === "done") {
-    feelSuccess();
+    vibrateSuccess();
     if (done) showNotice({ screen, tone: "good", text: done });
   } else if (outcome !== "cancelled") {
-    feelFailure();
+    vibrateError();
     showNotice({ screen, tone: "danger", text: failed(outcome) });
   }
   return outcome;

@@ -12,11 +12,15 @@ test.each([
   ["007", 7],
   [" 45 s ", 45],
   ["１２", 12],
+  ["４５ｓ", 45],
+  ["۴۵", 45],
+  ["\u200F٤٥", 45],
+  ["४५", 45],
 ])("the timeout %j is %i seconds", (typed, seconds) => {
   expect(parseTimeout(typed)).toBe(seconds);
 });
 
-test.each(["", " ", "601", "-1", "1.5", "1,5", "1e2", "0x10", "1 2", "2 min"])(
+test.each(["", " ", "601", "-1", "1.5", "1,5", "1e2", "0x10", "1 2", "2 min", "4²"])(
   "the timeout %j is refused",
   (typed) => expect(parseTimeout(typed)).toBeNull(),
 );
@@ -38,8 +42,8 @@ test("a bad timeout is kept as typed, and is a flaw only while the ring is in us
   expect(draftOf(saved, { timeoutText: "9x" })).toMatchObject({
     settings: { timeoutSec: 30 },
     timeoutText: "9x",
-    isTimeoutFlawed: true,
+    isTimeoutInvalid: true,
     isChanged: true,
   });
-  expect(draftOf(saved, { timeoutText: "9x", timeoutSource: "KNOB" }).isTimeoutFlawed).toBe(false);
+  expect(draftOf(saved, { timeoutText: "9x", timeoutSource: "KNOB" }).isTimeoutInvalid).toBe(false);
 });

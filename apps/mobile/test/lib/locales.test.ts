@@ -24,6 +24,12 @@ test("Spanish has every English key, with the same placeholders", () => {
   }
 });
 
+test("no area's file hides a key of another's", () => {
+  const areas = import.meta.glob(["@/locales/en/*.ts", "!**/index.ts"], { eager: true });
+  const keys = Object.values(areas).flatMap((area) => Object.values(area).flatMap(Object.keys));
+  expect(keys.sort()).toEqual(Object.keys(en).sort());
+});
+
 test("no text is blank", () => {
   expect(textsIn({ en, es }).filter(([, text]) => text.trim() === "")).toEqual([]);
 });

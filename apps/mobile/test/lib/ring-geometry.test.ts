@@ -3,14 +3,21 @@ import { expect, test } from "vitest";
 
 import { MAX_TIMEOUT_SEC } from "@relay-control/unit-protocol";
 
-import { beginDrag, dragSeconds, moveDrag, RING_CENTRE, thumbAt } from "@/lib/ring-geometry";
+import {
+  beginDrag,
+  dragSeconds,
+  moveDrag,
+  RING_CENTRE,
+  secondsAt,
+  thumbAt,
+} from "@/lib/ring-geometry";
 
 const CENTRE = { x: RING_CENTRE, y: RING_CENTRE };
 
 /** The value after each move of a finger that takes the thumb and follows the track. */
 function dragFrom(start: number, steps: number[]): number[] {
   let finger = start;
-  let drag = beginDrag(thumbAt(start), start)!;
+  let drag = beginDrag(thumbAt(start), start);
   return steps.map((step) => {
     finger += step;
     drag = moveDrag(drag, thumbAt(finger));
@@ -37,12 +44,16 @@ test("a drag past an end stays at that end until the finger is back", () => {
   expect(dragFrom(20, [-10, -20, -20, 20, 20])).toEqual([10, 0, 0, 0, 10]);
 });
 
-test("a touch on the track takes the value there, and one off it starts no drag", () => {
-  expect(dragSeconds(beginDrag(thumbAt(300), 0)!)).toBe(300);
-  expect(beginDrag(CENTRE, 0)).toBeNull();
-  expect(beginDrag({ x: 0, y: 0 }, 0)).toBeNull();
+test("a point on the track has the value there, and one off it has none", () => {
+  expect(secondsAt(thumbAt(300))).toBe(300);
+  expect(secondsAt(CENTRE)).toBeNull();
+  expect(secondsAt({ x: 0, y: 0 })).toBeNull();
+});
+
+test("taking the handle off centre leaves the value alone", () => {
+  expect(dragSeconds(beginDrag(thumbAt(320), 300))).toBe(300);
 });
 
 test("a finger at the centre leaves the value alone", () => {
-  expect(dragSeconds(moveDrag(beginDrag(thumbAt(150), 150)!, CENTRE))).toBe(150);
+  expect(dragSeconds(moveDrag(beginDrag(thumbAt(150), 150), CENTRE))).toBe(150);
 });

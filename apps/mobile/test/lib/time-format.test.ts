@@ -1,14 +1,16 @@
-import { beforeEach, describe, expect, test, vi } from "vitest";
+import { beforeEach, describe, expect, onTestFinished, test, vi } from "vitest";
 
 import { parseWallTime } from "@relay-control/unit-protocol";
 
 import { timeFormat } from "@/lib/time-format";
+import { timePickerProps } from "@/lib/time-picker";
 
 const format = timeFormat("24h", "en");
 
 describe.each([
   ["UTC", 0],
   ["America/New_York", 300],
+  ["Europe/Istanbul", -180],
   ["Asia/Kathmandu", -345],
   ["Pacific/Kiritimati", -840],
 ])("on a phone in %s", (zone, minutesBehindUtc) => {
@@ -29,6 +31,24 @@ describe.each([
   test("a schedule's time is shown as it was set", () => {
     expect(format.timeOfDay("23:59")).toBe("23:59");
     expect(timeFormat("12h", "en").timeOfDay("00:05")).toBe("12:05 AM");
+  });
+
+  test("a picker shows the time that it is given, and gives back the time that it shows", () => {
+    const onChange = vi.fn();
+    const { value, timeZoneName: timeZone, onValueChange } = timePickerProps("06:00", onChange);
+    expect(value.toLocaleTimeString("en-GB", { timeZone })).toBe("06:00:00");
+    onValueChange({}, new Date(value.getTime() + 17.5 * 3_600_000));
+    expect(onChange).toHaveBeenCalledWith("23:30");
+  });
+
+  test("the unit's times owe nothing to the local offset, which Hermes can get wrong", () => {
+    const noon = parseWallTime("2026-03-02T12:00:00");
+    for (const getter of ["getDay", "getHours", "getMinutes"] as const) {
+      vi.spyOn(Date.prototype, getter).mockReturnValue(3);
+    }
+    onTestFinished(() => void vi.restoreAllMocks());
+    expect(format.timeOfDay("06:00")).toBe("06:00");
+    expect(timeFormat("12h", "en").unitTime(noon, true)).toBe("Mon 12:00 PM");
   });
 
   test("the phone's time has its date unless it is today", () => {

@@ -16,10 +16,10 @@ test("a render error gives the crash screen, which leads back to Devices", async
   // React logs each error that a boundary catches.
   jest.spyOn(console, "error").mockImplementation(() => {});
   await openApp("/about", { about: BrokenScreen });
-  expect(screen.queryByText(en.deadEnd.crash.title)).not.toBeNull();
+  expect(screen.queryByText(en.errorScreen.crash.title)).not.toBeNull();
 
-  fireEvent.press(screen.getByText(en.deadEnd.toDevices));
+  fireEvent.press(screen.getByText(en.errorScreen.toDevices));
 
   expect(await screen.findByText(UNIT.name)).toBeTruthy();
-  expect(screen.queryByText(en.deadEnd.crash.title)).toBeNull();
+  expect(screen.queryByText(en.errorScreen.crash.title)).toBeNull();
 });

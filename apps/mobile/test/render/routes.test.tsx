@@ -14,7 +14,7 @@ import { SCHEDULED_CHANNEL, UNIT } from "./support/saved-unit";
 const TEXT_ON: Record<string, string> = {
   "(tabs)/index": UNIT.name,
   "(tabs)/settings": en.appSettings.languages.es,
-  "+not-found": en.deadEnd.notFound.title,
+  "+not-found": en.errorScreen.notFound.title,
   about: en.about.local,
   setup: en.scan.off.title,
   "unit/[id]/index": SCHEDULED_CHANNEL.name,
@@ -48,7 +48,7 @@ test("every route file has a text to look for", () => {
 test.each(Object.entries(TEXT_ON))("%s shows its content", async (route, text) => {
   await openApp(addressOf(route));
 
-  expect(screen.queryByText(en.deadEnd.crash.title)).toBeNull();
+  expect(screen.queryByText(en.errorScreen.crash.title)).toBeNull();
   expect(screen.queryByText(text)).not.toBeNull();
 });
 

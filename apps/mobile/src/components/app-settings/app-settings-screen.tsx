@@ -2,8 +2,9 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { NoticeBar } from "@/components/shell/notice-bar";
 import { Card, Section } from "@/components/ui/card";
-import { Choice } from "@/components/ui/choice";
+import { RadioGroup } from "@/components/ui/radio-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Page } from "@/components/ui/page";
 import {
@@ -20,28 +21,28 @@ export function AppSettingsScreen(): ReactNode {
   const language = useLanguageChoice();
   const clock = useClockStyle();
   return (
-    <Page title={t("appSettings.title")} notices="appSettings">
+    <Page title={t("appSettings.title")} notice={<NoticeBar screen="appSettings" />}>
       <Section label={t("appSettings.language")}>
-        <Choice
+        <RadioGroup
           label={t("appSettings.language")}
           options={LANGUAGE_CHOICES}
           value={language}
-          labelOf={(option) => t(`appSettings.languages.${option}`)}
+          getLabel={(option) => t(`appSettings.languages.${option}`)}
           onChange={(option) => setPreference({ language: option })}
         />
       </Section>
       <Section label={t("appSettings.clock")}>
-        <Choice
+        <RadioGroup
           label={t("appSettings.clock")}
           options={CLOCK_STYLES}
           value={clock}
-          labelOf={(option) => t(`appSettings.clocks.${option}`)}
+          getLabel={(option) => t(`appSettings.clocks.${option}`)}
           onChange={(option) => setPreference({ clock: option })}
         />
       </Section>
       <Card>
         <ListRow
-          glyph="info"
+          icon="info"
           title={t("about.title")}
           detail={t("about.local")}
           onPress={() => router.navigate("/about")}

@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { MAX_CHANNEL_NAME_LENGTH, type ChannelConfig } from "@relay-control/unit-protocol";
 
+import { NoticeBar } from "@/components/shell/notice-bar";
 import { Card } from "@/components/ui/card";
 import { LeaveGuard } from "@/components/ui/leave-guard";
 import { ListRow } from "@/components/ui/list-row";
@@ -13,7 +14,7 @@ import { LinkBanner } from "@/components/unit/link-banner";
 import { NameField } from "@/components/unit/name-field";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { draftOf, type ChannelEdits } from "@/lib/channel-draft";
-import { scheduleSummary } from "@/lib/channel-words";
+import { scheduleSummary } from "@/lib/channel-text";
 import { goBackTo } from "@/lib/navigation";
 import { discardEdits, editChannel, useChannelEdits, type ChannelRef } from "@/state/channel-edits";
 import { reloadUnit, saveChannel } from "@/state/unit-actions";
@@ -45,7 +46,8 @@ function ChannelForm({ id, channel, config }: ChannelRef & { config: ChannelConf
       title={t("channel.numbered", { channel })}
       subtitle={unitName}
       onBack={back}
-      notices="channel"
+      readOnly={phase !== "editing"}
+      notice={<NoticeBar screen="channel" />}
       footer={
         <SaveFooter
           id={id}
@@ -57,8 +59,7 @@ function ChannelForm({ id, channel, config }: ChannelRef & { config: ChannelConf
       }
     >
       <LinkBanner id={id} />
-      {/* An edit made during a save would be lost when the screen closes. */}
-      <View className="gap-4" style={{ pointerEvents: phase === "editing" ? "auto" : "none" }}>
+      <View className="gap-4">
         <NameField
           label={t("name.channel")}
           value={settings.name}
@@ -68,7 +69,7 @@ function ChannelForm({ id, channel, config }: ChannelRef & { config: ChannelConf
         <ModeSection settings={settings} edit={edit} />
         <Card>
           <ListRow
-            glyph="schedule"
+            icon="schedule"
             title={t("schedule.title")}
             value={scheduleSummary(t, format, settings.schedule)}
             onPress={() => router.navigate(`/unit/${id}/channel/${channel}/schedule`)}
@@ -77,8 +78,8 @@ function ChannelForm({ id, channel, config }: ChannelRef & { config: ChannelConf
         <TimeoutSection draft={draft} knobSec={config.knobSec} edit={edit} />
       </View>
       <LeaveGuard
-        kind={phase === "saving" ? "saving" : "edits"}
-        isNeeded={draft.isChanged}
+        variant={phase === "saving" ? "saving" : "edits"}
+        enabled={draft.isChanged}
         leave={phase === "saved" ? back : null}
       />
     </Page>

@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { CHANNEL_MODES, type ChannelSettings } from "@relay-control/unit-protocol";
 
 import { Card, Section } from "@/components/ui/card";
-import { Choice } from "@/components/ui/choice";
+import { RadioGroup } from "@/components/ui/radio-group";
 import { Toggle } from "@/components/ui/toggle";
-import { Words } from "@/components/ui/words";
+import { Typography } from "@/components/ui/typography";
 import type { ChannelEdits } from "@/lib/channel-draft";
 
 type ModeSectionProps = { settings: ChannelSettings; edit(change: ChannelEdits): void };
@@ -15,16 +15,16 @@ export function ModeSection({ settings: { mode, manualOn }, edit }: ModeSectionP
   const { t } = useTranslation();
   return (
     <Section label={t("mode.title")}>
-      <Choice
+      <RadioGroup
         label={t("mode.title")}
         options={CHANNEL_MODES}
         value={mode}
-        labelOf={(option) => t(`mode.${option}.name`)}
+        getLabel={(option) => t(`mode.${option}.name`)}
         onChange={(option) => edit({ mode: option })}
       />
-      <Words kind="small" tone="muted">
+      <Typography variant="small" tone="muted">
         {t(`mode.${mode}.hint`)}
-      </Words>
+      </Typography>
       {mode === "MANUAL" && (
         <Card>
           <Toggle

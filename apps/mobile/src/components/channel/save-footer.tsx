@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { tidyName } from "@relay-control/unit-client";
 
 import { ActionButton } from "@/components/ui/action-button";
-import { Words } from "@/components/ui/words";
+import { Typography } from "@/components/ui/typography";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import type { ChannelDraft } from "@/lib/channel-draft";
-import { previewLine } from "@/lib/channel-words";
+import { savePreviewText } from "@/lib/channel-text";
 import type { ChannelRef } from "@/state/channel-edits";
 import { previewChannel } from "@/state/unit-actions";
 import { useUnit } from "@/state/units";
@@ -18,24 +18,24 @@ export function SaveFooter({ id, channel, draft, isSaving, onSave }: SaveFooterP
   const { t } = useTranslation();
   const format = useTimeFormat();
   const { settings, isChanged } = draft;
-  const isFlawed = draft.nameFlaw !== null || draft.isTimeoutFlawed;
+  const isInvalid = draft.nameFlaw !== null || draft.isTimeoutInvalid;
   const isLive = useUnit(id, (unit) => unit.reach === "live");
   // Worked out anew at each poll, since the effect depends on the mains and the unit's clock.
   const preview = useUnit(id, () =>
-    previewLine(t, format, previewChannel(id, channel, settings), tidyName(settings.name)),
+    savePreviewText(t, format, previewChannel(id, channel, settings), tidyName(settings.name)),
   );
 
-  const obstacle = !isLive ? "notLive" : isFlawed ? "flawed" : !isChanged ? "unchanged" : null;
+  const obstacle = !isLive ? "notLive" : isInvalid ? "invalid" : !isChanged ? "unchanged" : null;
   return (
     <>
-      <Words
+      <Typography
         testID="preview"
-        kind="small"
+        variant="small"
         tone={obstacle ? "muted" : "ink"}
         className="text-center"
       >
         {obstacle ? t(`channel.${obstacle}`) : preview}
-      </Words>
+      </Typography>
       <ActionButton
         label={isSaving ? t("common.saving") : t("common.save")}
         busy={isSaving}

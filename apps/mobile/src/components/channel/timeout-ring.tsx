@@ -2,14 +2,16 @@ import type { Observable } from "@legendapp/state";
 import { useObservable, useSelector } from "@legendapp/state/react";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, View, type AccessibilityActionEvent } from "react-native";
-import { twJoin } from "tailwind-merge";
+import { View, type AccessibilityActionEvent } from "react-native";
+import { cx } from "class-variance-authority";
 
 import { MAX_TIMEOUT_SEC } from "@relay-control/unit-protocol";
 
-import { RoundButton } from "@/components/ui/round-button";
-import { Words } from "@/components/ui/words";
-import { feelTick } from "@/lib/haptics";
+import { BaseInput } from "@/components/ui/base-input";
+import { IconButton } from "@/components/ui/icon-button";
+import { useIsReadOnly } from "@/components/ui/read-only";
+import { Typography } from "@/components/ui/typography";
+import { vibrateTick } from "@/lib/haptics";
 import { clampTimeout } from "@/lib/ring-geometry";
 
 import { RingDial } from "./ring-dial";
@@ -33,17 +35,15 @@ function RingReadout({ text, readOnly, onChange, dragged$ }: ReadoutProps): Reac
   const { t } = useTranslation();
   const dragged = useSelector(dragged$);
   return (
-    <TextInput
+    <BaseInput
       aria-label={t("timeout.typed")}
       value={dragged === null ? text : String(dragged)}
       readOnly={readOnly}
       inputMode="numeric"
-      keyboardAppearance="dark"
-      returnKeyType="done"
       maxFontSizeMultiplier={1.3}
       selectTextOnFocus
       onChangeText={onChange}
-      className={twJoin(
+      className={cx(
         "min-h-[52px] w-[104px] rounded-card p-0 text-center font-value text-[36px] text-ink",
         !readOnly && "bg-selected",
       )}
@@ -53,22 +53,24 @@ function RingReadout({ text, readOnly, onChange, dragged$ }: ReadoutProps): Reac
 
 export function TimeoutRing({ seconds, text, readOnly, onChange }: TimeoutRingProps): ReactNode {
   const { t } = useTranslation();
+  const disabled = useIsReadOnly();
   const dragged$ = useObservable<number | null>(null);
 
   const step = (by: number): void => {
-    feelTick();
+    vibrateTick();
     onChange(String(clampTimeout(seconds + by)));
   };
   const onDrag = (value: number): void => {
-    feelTick();
+    vibrateTick();
     dragged$.set(value);
   };
-  const onRelease = (value: number): void => {
+  const onDialChange = (value: number): void => {
     onChange(String(value));
     dragged$.set(null);
   };
   const onAdjust = ({ nativeEvent }: AccessibilityActionEvent): void => {
-    if (!readOnly) step(nativeEvent.actionName === "increment" ? SWIPE_STEP_SEC : -SWIPE_STEP_SEC);
+    if (readOnly || disabled) return;
+    step(nativeEvent.actionName === "increment" ? SWIPE_STEP_SEC : -SWIPE_STEP_SEC);
   };
 
   return (
@@ -76,9 +78,10 @@ export function TimeoutRing({ seconds, text, readOnly, onChange }: TimeoutRingPr
       <View className="items-center justify-center">
         <View
           accessible
-          role="slider"
+          // iOS does not know `role="slider"`, which would also override this.
+          accessibilityRole="adjustable"
           aria-label={t("timeout.title")}
-          aria-disabled={readOnly}
+          aria-disabled={readOnly || disabled}
           aria-valuemin={0}
           aria-valuemax={MAX_TIMEOUT_SEC}
           aria-valuenow={seconds}
@@ -86,28 +89,36 @@ export function TimeoutRing({ seconds, text, readOnly, onChange }: TimeoutRingPr
           accessibilityActions={ADJUST_ACTIONS}
           onAccessibilityAction={onAdjust}
         >
-          <RingDial seconds={seconds} readOnly={readOnly} onDrag={onDrag} onRelease={onRelease} />
+          <RingDial
+            seconds={seconds}
+            readOnly={readOnly}
+            disabled={disabled}
+            onDrag={onDrag}
+            onChange={onDialChange}
+          />
         </View>
         <View className="absolute items-center gap-1 pt-4">
           <RingReadout text={text} readOnly={readOnly} onChange={onChange} dragged$={dragged$} />
-          <Words aria-hidden kind="smallValue" tone="muted" maxFontSizeMultiplier={1.3}>
+          <Typography aria-hidden variant="smallValue" tone="muted" maxFontSizeMultiplier={1.3}>
             {t("timeout.unit")}
-          </Words>
+          </Typography>
         </View>
       </View>
       {!readOnly && (
         <>
           <View className="absolute bottom-0 left-0">
-            <RoundButton
-              glyph="minus"
+            <IconButton
+              repeatable
+              icon="minus"
               label={t("timeout.less")}
               disabled={seconds === 0}
               onPress={() => step(-1)}
             />
           </View>
           <View className="absolute right-0 bottom-0">
-            <RoundButton
-              glyph="add"
+            <IconButton
+              repeatable
+              icon="add"
               label={t("timeout.more")}
               disabled={seconds === MAX_TIMEOUT_SEC}
               onPress={() => step(1)}

@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { MAX_TIMEOUT_SEC, TIMEOUT_SOURCES } from "@relay-control/unit-protocol";
 
 import { Card, Section } from "@/components/ui/card";
-import { Choice } from "@/components/ui/choice";
+import { RadioGroup } from "@/components/ui/radio-group";
 import { FieldError } from "@/components/ui/text-field";
-import { Words } from "@/components/ui/words";
+import { Typography } from "@/components/ui/typography";
 import type { ChannelDraft, ChannelEdits } from "@/lib/channel-draft";
 
 import { TimeoutRing } from "./timeout-ring";
@@ -23,11 +23,11 @@ export function TimeoutSection({ draft, knobSec, edit }: TimeoutSectionProps): R
   const followsKnob = timeoutSource === "KNOB";
   return (
     <Section label={t("timeout.title")}>
-      <Choice
+      <RadioGroup
         label={t("timeout.source")}
         options={TIMEOUT_SOURCES}
         value={timeoutSource}
-        labelOf={(source) => t(`timeout.${source}.name`)}
+        getLabel={(source) => t(`timeout.${source}.name`)}
         onChange={(source) => edit({ timeoutSource: source })}
       />
       <Card className="gap-2 px-3 pt-1 pb-3">
@@ -37,12 +37,12 @@ export function TimeoutSection({ draft, knobSec, edit }: TimeoutSectionProps): R
           readOnly={followsKnob}
           onChange={(timeoutText) => edit({ timeoutText })}
         />
-        {draft.isTimeoutFlawed ? (
-          <FieldError>{t("timeout.flawed", { max: MAX_TIMEOUT_SEC })}</FieldError>
+        {draft.isTimeoutInvalid ? (
+          <FieldError>{t("timeout.invalid", { max: MAX_TIMEOUT_SEC })}</FieldError>
         ) : (
-          <Words kind="small" tone="muted" className="text-center">
+          <Typography variant="small" tone="muted" className="text-center">
             {t(`timeout.${timeoutSource}.hint`)}
-          </Words>
+          </Typography>
         )}
       </Card>
     </Section>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { ChannelConfig } from "@relay-control/unit-protocol";
 
 import { Page } from "@/components/ui/page";
-import { Placard } from "@/components/ui/placard";
+import { EmptyState } from "@/components/ui/empty-state";
 import { LinkBanner } from "@/components/unit/link-banner";
 import { goBackTo } from "@/lib/navigation";
 import type { ChannelRef } from "@/state/channel-edits";
@@ -20,7 +20,7 @@ export function WithConfig({ id, channel, children }: WithConfigProps): ReactNod
   return (
     <Page title={t("channel.numbered", { channel })} onBack={() => goBackTo(`/unit/${id}`)}>
       <LinkBanner id={id} />
-      <Placard glyph="unknown" title={t("channel.noConfig")} text={t("channel.noConfigHint")} />
+      <EmptyState icon="unknown" title={t("channel.noConfig")} text={t("channel.noConfigHint")} />
     </Page>
   );
 }

@@ -1,18 +1,19 @@
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
-import { twJoin } from "tailwind-merge";
+import { View } from "react-native";
+import { cx } from "class-variance-authority";
 
 import { Badge } from "@/components/ui/badge";
-import { Glyph } from "@/components/ui/glyph";
+import { SvgIcon } from "@/components/ui/svg-icon";
 import { Toggle } from "@/components/ui/toggle";
-import { Words } from "@/components/ui/words";
-import { CHANNEL_LOOKS } from "@/constants/state-looks";
+import { Touchable } from "@/components/ui/touchable";
+import { Typography } from "@/components/ui/typography";
+import { CHANNEL_STYLES } from "@/constants/state-styles";
 import { TONE_BORDER } from "@/constants/tones";
 import { useSecondsLeft } from "@/hooks/use-seconds-left";
 import { useTimeFormat } from "@/hooks/use-time-format";
-import { outlookLine } from "@/lib/channel-words";
+import { stateReasonText } from "@/lib/channel-text";
 import type { ChannelRef } from "@/state/channel-edits";
 import { switchChannel } from "@/state/unit-actions";
 import { useChannel, useUnit } from "@/state/units";
@@ -26,22 +27,22 @@ export const ChannelTile = memo(function ChannelTile({ id, channel }: ChannelRef
   const { config, sending, switchesAt } = view;
   const state = view.state ?? "UNKNOWN";
   const name = config?.name ?? t("channel.numbered", { channel });
-  const tone = isLive ? CHANNEL_LOOKS[state].tone : "muted";
+  const tone = isLive ? CHANNEL_STYLES[state].tone : "muted";
   const isManual = config?.mode === "MANUAL";
   const isLit = tone === "good" || tone === "warning";
 
   const liveLine =
-    sending === null ? outlookLine(t, format, view, secondsLeft) : t("dashboard.sending");
+    sending === null ? stateReasonText(t, format, view, secondsLeft) : t("dashboard.sending");
   const line = isLive ? liveLine : view.state && t("dashboard.lastKnown");
   return (
     <View
       testID={`tile-${channel}`}
-      className={twJoin(
+      className={cx(
         "flex-1 overflow-hidden rounded-card border bg-card",
         isLit ? TONE_BORDER[tone] : "border-hairline",
       )}
     >
-      <Pressable
+      <Touchable
         role="button"
         accessibilityHint={t("dashboard.editHint")}
         disabled={!isLive}
@@ -49,37 +50,37 @@ export const ChannelTile = memo(function ChannelTile({ id, channel }: ChannelRef
         className="grow gap-1.5 p-3 active:bg-selected"
       >
         <View className="flex-row items-baseline gap-2">
-          <Words
-            kind="strong"
+          <Typography
+            variant="strong"
             tone={isLive ? "ink" : "muted"}
             numberOfLines={2}
             className="min-w-0 flex-1"
           >
             {name}
-          </Words>
-          <Words kind="smallValue" tone="muted">
+          </Typography>
+          <Typography variant="smallValue" tone="muted">
             {channel}
-          </Words>
+          </Typography>
         </View>
         <View className="flex-row flex-wrap items-center gap-x-1.5">
-          <Glyph name={CHANNEL_LOOKS[state].glyph} tone={tone} />
-          <Words testID="state" kind="title" tone={tone}>
+          <SvgIcon name={CHANNEL_STYLES[state].icon} tone={tone} />
+          <Typography testID="state" variant="title" tone={tone}>
             {t(`state.${state}`)}
-          </Words>
+          </Typography>
           {switchesAt !== null && (
-            <Words testID="countdown" kind="value" tone={tone}>
+            <Typography testID="countdown" variant="value" tone={tone}>
               {t("common.seconds", { seconds: secondsLeft })}
-            </Words>
+            </Typography>
           )}
         </View>
-        <Words kind="caption" tone="muted" className="min-h-8 grow">
+        <Typography variant="caption" tone="muted" className="min-h-8 grow">
           {line}
-        </Words>
-        <View className={twJoin("flex-row flex-wrap gap-1", isManual && "pr-12")}>
+        </Typography>
+        <View className={cx("flex-row flex-wrap gap-1", isManual && "pr-12")}>
           {config && <Badge label={t(`mode.${config.mode}.name`)} />}
           {config?.schedule.enabled && <Badge label={t("dashboard.scheduled")} />}
         </View>
-      </Pressable>
+      </Touchable>
       {isManual && (
         <View className="absolute right-1 bottom-0.5">
           <Toggle

@@ -5,10 +5,11 @@ import { useWindowDimensions, View } from "react-native";
 
 import { CHANNEL_NUMBERS } from "@relay-control/unit-protocol";
 
+import { NoticeBar } from "@/components/shell/notice-bar";
 import { Page } from "@/components/ui/page";
-import { RoundButton } from "@/components/ui/round-button";
+import { IconButton } from "@/components/ui/icon-button";
 import { LinkBanner } from "@/components/unit/link-banner";
-import type { UnitScreenProps } from "@/components/unit/unit-route";
+import { useUnitId, type UnitProps } from "@/components/unit/unit-layout";
 import { goBack } from "@/lib/navigation";
 import { useUnit } from "@/state/units";
 
@@ -19,7 +20,7 @@ import { StatusCard } from "./status-card";
 /** In points at the normal text size. Under it, the tiles stand in one column. */
 const WIDTH_FOR_TWO_COLUMNS = 310;
 
-function TileGrid({ id }: UnitScreenProps): ReactNode {
+function TileGrid({ id }: UnitProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const columns = width / fontScale >= WIDTH_FOR_TWO_COLUMNS ? 2 : 1;
   return CHANNEL_NUMBERS.filter((_, index) => index % columns === 0).map((first) => (
@@ -31,7 +32,8 @@ function TileGrid({ id }: UnitScreenProps): ReactNode {
   ));
 }
 
-export function DashboardScreen({ id }: UnitScreenProps): ReactNode {
+export function DashboardScreen(): ReactNode {
+  const id = useUnitId();
   const { t } = useTranslation();
   const name = useUnit(id, (unit) => unit.record.name);
   const ip = useUnit(id, (unit) => unit.record.ip);
@@ -41,10 +43,8 @@ export function DashboardScreen({ id }: UnitScreenProps): ReactNode {
       title={name}
       subtitle={ip ?? t("devices.noAddress")}
       onBack={goBack}
-      corner={
-        <RoundButton glyph="settings" label={t("unitSettings.title")} onPress={openSettings} />
-      }
-      notices="dashboard"
+      corner={<IconButton icon="settings" label={t("unitSettings.title")} onPress={openSettings} />}
+      notice={<NoticeBar screen="dashboard" />}
       layout="dense"
     >
       <LinkBanner id={id} />

@@ -6,7 +6,7 @@ import type { UnitSnapshot } from "@relay-control/unit-client";
 
 import { ActionButton } from "@/components/ui/action-button";
 import { Banner } from "@/components/ui/banner";
-import type { UnitScreenProps } from "@/components/unit/unit-route";
+import type { UnitProps } from "@/components/unit/unit-layout";
 import { connectByBluetooth } from "@/state/unit-actions";
 import { useUnit } from "@/state/units";
 
@@ -30,7 +30,7 @@ function wifiHint(t: TFunction, { link, wifiProblem, status }: UnitSnapshot): st
   return wifiProblem === "noAnswer" && status?.rssi !== null ? t("link.lanBlocked") : null;
 }
 
-export function LiveWarnings({ id }: UnitScreenProps): ReactNode {
+export function LiveWarnings({ id }: UnitProps): ReactNode {
   const { t } = useTranslation();
   const clock = useUnit(id, (unit) => clockWarning(t, unit));
   const wifi = useUnit(id, (unit) => wifiHint(t, unit));
@@ -43,14 +43,14 @@ export function LiveWarnings({ id }: UnitScreenProps): ReactNode {
     <>
       {offersPin && (
         <ActionButton
-          kind="plain"
-          glyph="bluetooth"
+          variant="secondary"
+          icon="bluetooth"
           label={t("link.enterPin")}
           onPress={() => connectByBluetooth(id)}
         />
       )}
-      {clock && <Banner tone="warning" glyph="clock" text={clock} />}
-      {wifi && <Banner tone="muted" glyph="info" text={wifi} />}
+      {clock && <Banner tone="warning" icon="clock" text={clock} />}
+      {wifi && <Banner tone="muted" icon="info" text={wifi} />}
     </>
   );
 }

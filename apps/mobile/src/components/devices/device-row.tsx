@@ -2,13 +2,13 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { twJoin } from "tailwind-merge";
+import { cx } from "class-variance-authority";
 
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
-import { Words } from "@/components/ui/words";
-import { AC_LOOKS, REACH_LOOKS } from "@/constants/state-looks";
+import { Typography } from "@/components/ui/typography";
+import { AC_STYLES, CONNECTION_STYLES } from "@/constants/state-styles";
 import { useUnit } from "@/state/units";
 
 export function DeviceRow({ id }: { id: string }): ReactNode {
@@ -18,15 +18,15 @@ export function DeviceRow({ id }: { id: string }): ReactNode {
   const reach = useUnit(id, (unit) => unit.reach);
   const ac = useUnit(id, (unit) => (unit.reach === "live" ? unit.status?.ac : undefined));
 
-  const standing = (
+  const status = (
     <View className="min-h-11 max-w-1/2 items-end justify-center gap-1">
       <View className="flex-row items-center gap-1.5">
-        <View className={twJoin("size-2 rounded-full", REACH_LOOKS[reach].dot)} />
-        <Words kind="small" tone={REACH_LOOKS[reach].tone} className="shrink">
+        <View className={cx("size-2 rounded-full", CONNECTION_STYLES[reach].dot)} />
+        <Typography variant="small" tone={CONNECTION_STYLES[reach].tone} className="shrink">
           {t(`reach.${reach}`)}
-        </Words>
+        </Typography>
       </View>
-      {ac && ac !== "UNKNOWN" && <Badge {...AC_LOOKS[ac]} label={t(`ac.${ac}`)} />}
+      {ac && ac !== "UNKNOWN" && <Badge {...AC_STYLES[ac]} label={t(`ac.${ac}`)} />}
     </View>
   );
   return (
@@ -34,7 +34,7 @@ export function DeviceRow({ id }: { id: string }): ReactNode {
       <ListRow
         title={name}
         value={ip ?? t("devices.noAddress")}
-        trailing={standing}
+        trailing={status}
         onPress={() => router.navigate(`/unit/${id}`)}
       />
     </Card>

@@ -4,11 +4,12 @@ import { useCallback, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { NoticeBar } from "@/components/shell/notice-bar";
 import { ActionButton } from "@/components/ui/action-button";
 import { Banner } from "@/components/ui/banner";
 import { Page } from "@/components/ui/page";
-import { Placard } from "@/components/ui/placard";
-import { RoundButton } from "@/components/ui/round-button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { IconButton } from "@/components/ui/icon-button";
 import { unreadableRecords, useUnitIds, watchListedUnits } from "@/state/units";
 
 import { DeviceRow } from "./device-row";
@@ -37,11 +38,11 @@ export function DevicesScreen(): ReactNode {
 
   if (ids.length === 0) {
     return (
-      <Page title={t("devices.title")} notices="devices" layout="dense">
+      <Page title={t("devices.title")} notice={<NoticeBar screen="devices" />} layout="dense">
         <UnreadableRecords />
-        <Placard glyph="units" title={t("devices.empty")} text={t("devices.emptyHint")}>
-          <ActionButton glyph="add" label={t("devices.add")} onPress={addUnit} />
-        </Placard>
+        <EmptyState icon="units" title={t("devices.empty")} text={t("devices.emptyHint")}>
+          <ActionButton icon="add" label={t("devices.add")} onPress={addUnit} />
+        </EmptyState>
       </Page>
     );
   }
@@ -49,8 +50,8 @@ export function DevicesScreen(): ReactNode {
     <Page
       title={t("devices.title")}
       subtitle={t("devices.count", { count: ids.length })}
-      corner={<RoundButton glyph="add" label={t("devices.add")} onPress={addUnit} />}
-      notices="devices"
+      corner={<IconButton icon="add" label={t("devices.add")} onPress={addUnit} />}
+      notice={<NoticeBar screen="devices" />}
       layout="list"
     >
       <UnreadableRecords />

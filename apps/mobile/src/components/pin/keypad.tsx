@@ -1,36 +1,44 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
-import { twJoin } from "tailwind-merge";
+import { View } from "react-native";
+import { cx } from "class-variance-authority";
 
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from "@relay-control/unit-protocol";
 
 import { ConfirmRow } from "@/components/ui/confirm-row";
 import { Announcement } from "@/components/ui/announcement";
-import { Glyph } from "@/components/ui/glyph";
-import { Words } from "@/components/ui/words";
+import { useIsReadOnly } from "@/components/ui/read-only";
+import { SvgIcon } from "@/components/ui/svg-icon";
+import { Touchable } from "@/components/ui/touchable";
+import { Typography } from "@/components/ui/typography";
 import { useDigitKeys } from "@/hooks/use-digit-keys";
-import { feelTick } from "@/lib/haptics";
+import { useIsShortScreen } from "@/hooks/use-is-short-screen";
+import { vibrateTick } from "@/lib/haptics";
 
 const DIGIT_ROWS = ["123", "456", "789"];
+/** Digits past the limit are shown and must be deleted, so that no PIN is cut short unseen. */
+const MAX_TYPED_LENGTH = MAX_PIN_LENGTH + 4;
 
 type KeyProps = { label: string; disabled: boolean; onPress(): void; children?: ReactNode };
 
 function Key({ label, disabled, onPress, children }: KeyProps): ReactNode {
+  const isShort = useIsShortScreen();
   return (
-    <Pressable
+    <Touchable
+      repeatable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
-      className={twJoin(
-        "min-h-13 flex-1 items-center justify-center rounded-card active:bg-pressed",
+      onPress={onPress}
+      className={cx(
+        "flex-1 items-center justify-center rounded-card active:bg-pressed",
+        isShort ? "min-h-[44px]" : "min-h-13",
         !children && "bg-selected",
         disabled && "opacity-40",
       )}
     >
-      {children ?? <Words kind="bigValue">{label}</Words>}
-    </Pressable>
+      {children ?? <Typography variant="bigValue">{label}</Typography>}
+    </Touchable>
   );
 }
 
@@ -46,7 +54,7 @@ function Dots({ count }: { count: number }): ReactNode {
       {Array.from({ length: Math.max(count, MIN_PIN_LENGTH) }, (_, index) => (
         <View
           key={index}
-          className={twJoin(
+          className={cx(
             "size-3.5 rounded-full border",
             index < count ? "border-ink bg-ink" : "border-muted",
           )}
@@ -75,13 +83,14 @@ export function Keypad({
 }: KeypadProps): ReactNode {
   const { t } = useTranslation();
   const [pin, setPin] = useState("");
-  const disabled = busy || locked;
-  const canConfirm = !disabled && pin.length >= MIN_PIN_LENGTH;
+  const disabled = useIsReadOnly() || busy || locked;
+  const isTooLong = pin.length > MAX_PIN_LENGTH;
+  const canConfirm = !disabled && !isTooLong && pin.length >= MIN_PIN_LENGTH;
 
   const onDigit = (digit: string): void => {
     if (disabled) return;
-    feelTick();
-    setPin((typed) => (typed + digit).slice(0, MAX_PIN_LENGTH));
+    vibrateTick();
+    setPin((typed) => (typed + digit).slice(0, MAX_TYPED_LENGTH));
   };
   const onErase = (): void => setPin((typed) => typed.slice(0, -1));
   const confirm = (): void => {
@@ -97,7 +106,13 @@ export function Keypad({
   return (
     <View className="gap-2">
       <Dots count={pin.length} />
-      <View className="min-h-10 justify-center">{message}</View>
+      <View className="min-h-10 justify-center">
+        {isTooLong ? (
+          <KeypadError>{t("pin.tooLong", { max: MAX_PIN_LENGTH })}</KeypadError>
+        ) : (
+          message
+        )}
+      </View>
       {DIGIT_ROWS.map((row) => (
         <View key={row} className="flex-row gap-2">
           {Array.from(row, digitKey)}
@@ -107,7 +122,7 @@ export function Keypad({
         <View className="flex-1" />
         {digitKey("0")}
         <Key label={t("pin.erase")} disabled={pin === ""} onPress={onErase}>
-          <Glyph name="erase" size={24} />
+          <SvgIcon name="erase" size={24} />
         </Key>
       </View>
       <View className="pt-2">
@@ -125,7 +140,7 @@ export function Keypad({
 
 export function KeypadError({ children }: { children: string }): ReactNode {
   return (
-    <Announcement kind="small" tone="danger" className="text-center">
+    <Announcement variant="small" tone="danger" className="text-center">
       {children}
     </Announcement>
   );

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { feelFailure } from "@/lib/haptics";
+import { vibrateError } from "@/lib/haptics";
 
 import { Keypad, KeypadError } from "./keypad";
 import { KeypadPanel } from "./keypad-panel";
@@ -18,7 +18,7 @@ export function NewPinEntry({ busy, error, onChosen }: NewPinEntryProps): ReactN
     const differs = first !== null && pin !== first;
     setFirst(first === null ? pin : null);
     setDidDiffer(differs);
-    if (differs) feelFailure();
+    if (differs) vibrateError();
     else if (first !== null) onChosen(pin);
   };
   const message = didDiffer ? t("pin.mismatch") : first === null && error;

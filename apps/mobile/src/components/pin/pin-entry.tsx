@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 
 import type { PinProblem, PinPrompt } from "@relay-control/unit-client";
 
-import { Words } from "@/components/ui/words";
+import { Typography } from "@/components/ui/typography";
 import { useSecondsLeft } from "@/hooks/use-seconds-left";
-import { feelFailure } from "@/lib/haptics";
+import { vibrateError } from "@/lib/haptics";
 import { minutesAndSeconds } from "@/lib/time-format";
 
 import { Keypad, KeypadError } from "./keypad";
@@ -32,16 +32,16 @@ export function PinEntry({ prompt, onConfirm, onCancel }: PinEntryProps): ReactN
   const hasFailed = !checking && (problem !== null || lockedUntil !== null);
 
   useEffect(() => {
-    if (hasFailed) feelFailure();
+    if (hasFailed) vibrateError();
   }, [hasFailed]);
 
   const message =
     lockSeconds > 0 ? (
       <>
         <KeypadError>{t("pin.locked")}</KeypadError>
-        <Words kind="value" tone="warning" className="text-center">
+        <Typography variant="value" tone="warning" className="text-center">
           {t("pin.lockedFor", { time: minutesAndSeconds(lockSeconds) })}
-        </Words>
+        </Typography>
       </>
     ) : (
       problem && <KeypadError>{pinProblemText(t, problem)}</KeypadError>

@@ -4,11 +4,11 @@ import { View } from "react-native";
 
 import { includesDay, scheduleFlaw, type Schedule } from "@relay-control/unit-protocol";
 
-import { Card, Hairline, Section } from "@/components/ui/card";
-import { Chip } from "@/components/ui/choice";
+import { Card, Divider, Section } from "@/components/ui/card";
+import { Chip } from "@/components/ui/radio-group";
 import { FieldError } from "@/components/ui/text-field";
 import { TimeField } from "@/components/ui/time-field";
-import { Words } from "@/components/ui/words";
+import { Typography } from "@/components/ui/typography";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { WEEKDAYS } from "@/lib/week";
 
@@ -17,16 +17,17 @@ type ScheduleFieldsProps = { schedule: Schedule; onChange(change: Partial<Schedu
 export function ScheduleFields({ schedule, onChange }: ScheduleFieldsProps): ReactNode {
   const { t } = useTranslation();
   const format = useTimeFormat();
-  const flaw = scheduleFlaw(schedule);
+  const problem = scheduleFlaw(schedule);
 
   const timeRow = (edge: "start" | "end"): ReactNode => (
     <View className="flex-row flex-wrap items-center justify-between gap-2 py-1.5 pr-1.5 pl-4">
-      <Words aria-hidden kind="strong">
+      <Typography aria-hidden variant="strong">
         {t(`schedule.${edge}`)}
-      </Words>
+      </Typography>
       <TimeField
         label={t(`schedule.${edge}`)}
         value={schedule[edge]}
+        format={format}
         onChange={(time) => onChange({ [edge]: time })}
       />
     </View>
@@ -34,31 +35,32 @@ export function ScheduleFields({ schedule, onChange }: ScheduleFieldsProps): Rea
   return (
     <>
       <Section label={t("schedule.days")}>
-        <View className="flex-row flex-wrap gap-1">
+        {/* Seven 44 px targets and their gaps fit a screen of 360 px. */}
+        <View className="flex-row flex-wrap gap-[2px]">
           {WEEKDAYS.map((weekday) => (
             <Chip
               key={weekday}
-              kind="checkbox"
+              variant="checkbox"
               label={format.weekday(weekday, "short")}
-              fullLabel={format.weekday(weekday, "long")}
-              chosen={includesDay(schedule.days, weekday)}
+              spokenLabel={format.weekday(weekday, "long")}
+              checked={includesDay(schedule.days, weekday)}
               onPress={() => onChange({ days: schedule.days ^ (1 << weekday) })}
             />
           ))}
         </View>
-        {flaw === "noDays" && <FieldError>{t("schedule.noDays")}</FieldError>}
+        {problem === "noDays" && <FieldError>{t("schedule.noDays")}</FieldError>}
       </Section>
       <Section label={t("schedule.hours")}>
         <Card>
           {timeRow("start")}
-          <Hairline />
+          <Divider />
           {timeRow("end")}
         </Card>
-        {flaw === "startIsEnd" && <FieldError>{t("schedule.startIsEnd")}</FieldError>}
+        {problem === "startIsEnd" && <FieldError>{t("schedule.startIsEnd")}</FieldError>}
         {schedule.end < schedule.start && (
-          <Words kind="small" tone="muted">
+          <Typography variant="small" tone="muted">
             {t("schedule.overnight")}
-          </Words>
+          </Typography>
         )}
       </Section>
     </>

@@ -11,7 +11,7 @@ import { Card } from "@/components/ui/card";
 import { LeaveGuard } from "@/components/ui/leave-guard";
 import { Page } from "@/components/ui/page";
 import { Toggle } from "@/components/ui/toggle";
-import { Words } from "@/components/ui/words";
+import { Typography } from "@/components/ui/typography";
 import { draftOf } from "@/lib/channel-draft";
 import { goBackTo } from "@/lib/navigation";
 import { editChannel, useChannelEdits, type ChannelRef } from "@/state/channel-edits";
@@ -23,29 +23,35 @@ function ScheduleForm({ id, channel, config }: ChannelRef & { config: ChannelCon
   const { t } = useTranslation();
   const { settings } = draftOf(config, useChannelEdits({ id, channel }));
   const [edited, setEdited] = useState<Schedule | null>(null);
-  const [isTaken, setIsTaken] = useState(false);
+  const [isDone, setIsDone] = useState(false);
   const schedule = edited ?? settings.schedule;
 
   const change = (fields: Partial<Schedule>): void => setEdited({ ...schedule, ...fields });
   const back = (): void => goBackTo(`/unit/${id}/channel/${channel}`);
-  const take = (): void => {
+  const finish = (): void => {
     if (edited) editChannel({ id, channel }, { schedule: edited });
-    setIsTaken(true);
+    setIsDone(true);
   };
   const footer = (
     <>
-      <Words kind="small" tone="muted" className="text-center">
+      <Typography variant="small" tone="muted" className="text-center">
         {t("schedule.savedWithChannel")}
-      </Words>
+      </Typography>
       <ActionButton
-        label={t("common.save")}
+        label={t("common.done")}
         disabled={scheduleFlaw(schedule) !== null}
-        onPress={take}
+        onPress={finish}
       />
     </>
   );
   return (
-    <Page title={t("schedule.title")} subtitle={settings.name} onBack={back} footer={footer}>
+    <Page
+      title={t("schedule.title")}
+      subtitle={settings.name}
+      onBack={back}
+      footer={footer}
+      readOnly={isDone}
+    >
       <Card>
         <Toggle
           asRow
@@ -63,11 +69,11 @@ function ScheduleForm({ id, channel, config }: ChannelRef & { config: ChannelCon
           <WeekStrip schedule={schedule} />
         </>
       ) : (
-        <Words kind="small" tone="muted">
+        <Typography variant="small" tone="muted">
           {t("schedule.offHint")}
-        </Words>
+        </Typography>
       )}
-      <LeaveGuard isNeeded={!dequal(schedule, settings.schedule)} leave={isTaken ? back : null} />
+      <LeaveGuard enabled={!dequal(schedule, settings.schedule)} leave={isDone ? back : null} />
     </Page>
   );
 }

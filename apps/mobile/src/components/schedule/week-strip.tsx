@@ -5,9 +5,9 @@ import { View } from "react-native";
 import type { Schedule } from "@relay-control/unit-protocol";
 
 import { Card } from "@/components/ui/card";
-import { Words } from "@/components/ui/words";
+import { Typography } from "@/components/ui/typography";
 import { useTimeFormat } from "@/hooks/use-time-format";
-import { scheduleSummary } from "@/lib/channel-words";
+import { scheduleSummary } from "@/lib/channel-text";
 import { openSpans, WEEKDAYS } from "@/lib/week";
 
 const AXIS_TIMES = ["00:00", "12:00", "00:00"];
@@ -16,9 +16,9 @@ export function WeekStrip({ schedule }: { schedule: Schedule }): ReactNode {
   const { t } = useTranslation();
   const format = useTimeFormat();
   const caption = (text: string, key: number): ReactNode => (
-    <Words key={key} kind="smallValue" tone="muted" maxFontSizeMultiplier={1.3}>
+    <Typography key={key} variant="smallValue" tone="muted" maxFontSizeMultiplier={1.3}>
       {text}
-    </Words>
+    </Typography>
   );
   return (
     <Card

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import type { SetupStep } from "@relay-control/unit-client";
 
 import { Banner } from "@/components/ui/banner";
-import { Card, Hairline } from "@/components/ui/card";
-import { FactRow } from "@/components/ui/list-row";
+import { Card, Divider } from "@/components/ui/card";
+import { ValueRow } from "@/components/ui/list-row";
 import { UnitNameForm } from "@/components/unit/unit-name-form";
 import { finishSetup } from "@/state/setup";
 
@@ -33,9 +33,9 @@ export function NameStep({
       save={saveAndOpen}
     >
       <Card>
-        <FactRow label={t("unitSettings.ip")} value={address.ip} />
-        <Hairline />
-        <FactRow label={t("link.wifi")} value={t(`setup.lan.${lanState}`)} />
+        <ValueRow label={t("unitSettings.ip")} value={address.ip} />
+        <Divider />
+        <ValueRow label={t("link.wifi")} value={t(`setup.lan.${lanState}`)} />
       </Card>
       {lanState === "failed" && (
         <Banner
@@ -43,7 +43,7 @@ export function NameStep({
           text={isExplained ? t(`wifiProblem.${lan}`) : t("link.lanBlocked")}
         />
       )}
-      {savedName !== null && <Banner tone="muted" glyph="info" text={t("setup.updatesRecord")} />}
+      {savedName !== null && <Banner tone="muted" icon="info" text={t("setup.updatesRecord")} />}
     </UnitNameForm>
   );
 }

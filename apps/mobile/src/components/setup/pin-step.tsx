@@ -7,7 +7,7 @@ import { KeypadPanel } from "@/components/pin/keypad-panel";
 import { NewPinEntry } from "@/components/pin/new-pin-entry";
 import { PinEntry, pinProblemText } from "@/components/pin/pin-entry";
 import { ActionButton } from "@/components/ui/action-button";
-import { Placard } from "@/components/ui/placard";
+import { EmptyState } from "@/components/ui/empty-state";
 import { chooseUnit, scanAgain, submitSetupPin, useSetupPrompt } from "@/state/setup";
 
 export function PinStep({
@@ -20,18 +20,18 @@ export function PinStep({
 
   if (problem) {
     return (
-      <Placard
-        glyph="bluetoothOff"
+      <EmptyState
+        icon="bluetoothOff"
         title={t("setup.notConnected", { name })}
         text={t(`bluetooth.${problem}`)}
       >
         <ActionButton label={t("common.tryAgain")} onPress={() => chooseUnit(unit)} />
-        <ActionButton kind="plain" label={t("setup.chooseAnother")} onPress={scanAgain} />
-      </Placard>
+        <ActionButton variant="secondary" label={t("setup.chooseAnother")} onPress={scanAgain} />
+      </EmptyState>
     );
   }
   if (!prompt)
-    return <Placard title={t("setup.connecting", { name })} text={t("setup.pairingHint")} />;
+    return <EmptyState title={t("setup.connecting", { name })} text={t("setup.pairingHint")} />;
   if (prompt.purpose === "create") {
     const error = prompt.problem && pinProblemText(t, prompt.problem);
     return <NewPinEntry busy={prompt.checking} error={error} onChosen={submitSetupPin} />;

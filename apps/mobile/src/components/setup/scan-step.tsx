@@ -6,26 +6,26 @@ import type { FoundUnit, ScanPhase } from "@relay-control/unit-client";
 
 import { ActionButton } from "@/components/ui/action-button";
 import { Card } from "@/components/ui/card";
-import type { GlyphName } from "@/components/ui/glyph";
+import type { SvgIconName } from "@/components/ui/svg-icon";
 import { ListRow } from "@/components/ui/list-row";
-import { Placard } from "@/components/ui/placard";
+import { EmptyState } from "@/components/ui/empty-state";
 import { SignalBars } from "@/components/ui/signal-bars";
 import { Spinner } from "@/components/ui/spinner";
-import { Words } from "@/components/ui/words";
+import { Typography } from "@/components/ui/typography";
 import { SystemSettingsButton } from "@/components/unit/system-settings-button";
 import { chooseUnit, scanAgain, useScan } from "@/state/setup";
 
 type StoppedPhase = Exclude<ScanPhase, "starting" | "scanning">;
 
 /** A state with no remedy here is mended outside the app, and the scan then starts by itself. */
-const STOPS: Record<StoppedPhase, { glyph: GlyphName; remedy?: "retry" | "settings" }> = {
-  finished: { glyph: "bluetooth", remedy: "retry" },
-  tooOften: { glyph: "pending", remedy: "retry" },
-  failed: { glyph: "warning", remedy: "retry" },
-  denied: { glyph: "bluetoothOff", remedy: "settings" },
-  off: { glyph: "bluetoothOff" },
-  unsupported: { glyph: "bluetoothOff" },
-  locationOff: { glyph: "location" },
+const STOPS: Record<StoppedPhase, { icon: SvgIconName; remedy?: "retry" | "settings" }> = {
+  finished: { icon: "bluetooth", remedy: "retry" },
+  tooOften: { icon: "pending", remedy: "retry" },
+  failed: { icon: "warning", remedy: "retry" },
+  denied: { icon: "bluetoothOff", remedy: "settings" },
+  off: { icon: "bluetoothOff" },
+  unsupported: { icon: "bluetoothOff" },
+  locationOff: { icon: "location" },
 };
 
 function FoundRow({ unit }: { unit: FoundUnit }): ReactNode {
@@ -33,7 +33,7 @@ function FoundRow({ unit }: { unit: FoundUnit }): ReactNode {
   return (
     <Card testID="found-unit">
       <ListRow
-        glyph="bluetooth"
+        icon="bluetooth"
         title={unit.name ?? t("scan.unnamed")}
         detail={unit.alreadyAdded ? t("scan.alreadyAdded") : undefined}
         trailing={unit.rssi === null ? undefined : <SignalBars rssi={unit.rssi} />}
@@ -51,33 +51,39 @@ export function ScanStep(): ReactNode {
   if (units.length > 0) {
     return (
       <View className="gap-2">
-        <Words kind="small" tone="muted">
+        <Typography variant="small" tone="muted">
           {t("scan.pick")}
-        </Words>
+        </Typography>
         {units.map((unit) => (
           <FoundRow key={unit.id} unit={unit} />
         ))}
         {isLooking ? (
           <View className="flex-row items-center justify-center gap-2 py-4">
             <Spinner />
-            <Words kind="small" tone="muted">
+            <Typography variant="small" tone="muted">
               {t("scan.stillLooking")}
-            </Words>
+            </Typography>
           </View>
         ) : (
-          <ActionButton kind="plain" glyph="retry" label={t("scan.again")} onPress={scanAgain} />
+          <ActionButton
+            variant="secondary"
+            icon="retry"
+            label={t("scan.again")}
+            onPress={scanAgain}
+          />
         )}
       </View>
     );
   }
-  if (isLooking) return <Placard title={t("scan.looking.title")} text={t("scan.looking.text")} />;
-  const { glyph, remedy } = STOPS[phase];
+  if (isLooking)
+    return <EmptyState title={t("scan.looking.title")} text={t("scan.looking.text")} />;
+  const { icon, remedy } = STOPS[phase];
   return (
-    <Placard glyph={glyph} title={t(`scan.${phase}.title`)} text={t(`scan.${phase}.text`)}>
+    <EmptyState icon={icon} title={t(`scan.${phase}.title`)} text={t(`scan.${phase}.text`)}>
       {remedy === "settings" && <SystemSettingsButton />}
       {remedy === "retry" && (
-        <ActionButton glyph="retry" label={t("scan.retry")} onPress={scanAgain} />
+        <ActionButton icon="retry" label={t("scan.retry")} onPress={scanAgain} />
       )}
-    </Placard>
+    </EmptyState>
   );
 }

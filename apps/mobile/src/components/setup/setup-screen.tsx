@@ -39,7 +39,7 @@ export function SetupScreen(): ReactNode {
       return (
         wifi && (
           <WifiPage subtitle={subtitle} wifi={wifi}>
-            <LeaveGuard kind="setup" isNeeded />
+            <LeaveGuard variant="setup" enabled />
           </WifiPage>
         )
       );

@@ -1,18 +1,19 @@
 import { Tabs, type BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
-import { Glyph } from "@/components/ui/glyph";
-import { Words } from "@/components/ui/words";
+import { SvgIcon } from "@/components/ui/svg-icon";
+import { Touchable } from "@/components/ui/touchable";
+import { Typography } from "@/components/ui/typography";
 
 const TABS = [
-  { route: "index", glyph: "units", label: "devices.title" },
-  { route: "settings", glyph: "preferences", label: "appSettings.title" },
+  { route: "index", icon: "units", label: "devices.title" },
+  { route: "settings", icon: "preferences", label: "appSettings.title" },
 ] as const;
 
 /** Our own, because the stock bar has a fixed height that cuts off large text. */
-function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View
@@ -20,11 +21,11 @@ function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactNode {
       className="flex-row border-t border-hairline"
       style={{ paddingBottom: insets.bottom }}
     >
-      {TABS.map(({ route, glyph, label }) => {
+      {TABS.map(({ route, icon, label }) => {
         const isSelected = state.routes[state.index]?.name === route;
         const tone = isSelected ? "ink" : "muted";
         return (
-          <Pressable
+          <Touchable
             key={route}
             role="tab"
             aria-selected={isSelected}
@@ -32,12 +33,12 @@ function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactNode {
             className="flex-1 items-center gap-0.5 py-1.5 active:opacity-60"
           >
             <View className={isSelected ? "rounded-full bg-selected px-5 py-1" : "px-5 py-1"}>
-              <Glyph name={glyph} tone={tone} size={20} />
+              <SvgIcon name={icon} tone={tone} size={20} />
             </View>
-            <Words kind="caption" tone={tone}>
+            <Typography variant="caption" tone={tone}>
               {t(label)}
-            </Words>
-          </Pressable>
+            </Typography>
+          </Touchable>
         );
       })}
     </View>
@@ -45,7 +46,5 @@ function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 }
 
 export function TabsLayout(): ReactNode {
-  return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabStrip {...props} />} />
-  );
+  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
 }

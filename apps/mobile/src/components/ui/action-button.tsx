@@ -1,28 +1,27 @@
-import { cva } from "class-variance-authority";
+import { cva, cx } from "class-variance-authority";
 import type { ReactNode } from "react";
-import { Pressable } from "react-native";
-import { twJoin } from "tailwind-merge";
 
 import type { Tone } from "@/constants/tones";
 
-import { Glyph, type GlyphName } from "./glyph";
+import { SvgIcon, type SvgIconName } from "./svg-icon";
 import { Spinner } from "./spinner";
-import { Words } from "./words";
+import { Touchable } from "./touchable";
+import { Typography } from "./typography";
 
 const buttonStyle = cva(
   "min-h-12 flex-row items-center justify-center gap-2 rounded-card px-4 py-2",
   {
     variants: {
-      kind: {
-        main: "bg-ink active:bg-muted",
-        plain: "border border-hairline bg-selected active:bg-pressed",
+      variant: {
+        primary: "bg-ink active:bg-muted",
+        secondary: "border border-hairline bg-selected active:bg-pressed",
         destructive: "border border-danger/60 bg-danger/5 active:bg-danger/20",
       },
     },
   },
 );
 
-const LABEL_TONES = { main: "ground", plain: "ink", destructive: "danger" } satisfies Record<
+const LABEL_TONES = { primary: "ground", secondary: "ink", destructive: "danger" } satisfies Record<
   string,
   Tone
 >;
@@ -30,28 +29,36 @@ const LABEL_TONES = { main: "ground", plain: "ink", destructive: "danger" } sati
 export type ActionButtonProps = {
   label: string;
   onPress(): void;
-  kind?: keyof typeof LABEL_TONES;
-  glyph?: GlyphName;
+  variant?: keyof typeof LABEL_TONES;
+  icon?: SvgIconName;
   disabled?: boolean;
   busy?: boolean;
   className?: string;
 };
 
 export function ActionButton(props: ActionButtonProps): ReactNode {
-  const { label, onPress, kind = "main", glyph, disabled = false, busy = false, className } = props;
-  const tone = LABEL_TONES[kind];
+  const {
+    label,
+    onPress,
+    variant = "primary",
+    icon,
+    disabled = false,
+    busy = false,
+    className,
+  } = props;
+  const tone = LABEL_TONES[variant];
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
-      className={twJoin(buttonStyle({ kind }), disabled && !busy && "opacity-40", className)}
+      onPress={onPress}
+      className={cx(buttonStyle({ variant }), disabled && !busy && "opacity-40", className)}
     >
-      {busy ? <Spinner tone={tone} /> : glyph && <Glyph name={glyph} tone={tone} />}
-      <Words kind="strong" tone={tone} className="shrink text-center">
+      {busy ? <Spinner tone={tone} /> : icon && <SvgIcon name={icon} tone={tone} />}
+      <Typography variant="strong" tone={tone} className="shrink text-center">
         {label}
-      </Words>
-    </Pressable>
+      </Typography>
+    </Touchable>
   );
 }

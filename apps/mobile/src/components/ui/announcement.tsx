@@ -1,16 +1,16 @@
 import { useEffect, type ComponentProps, type ReactNode } from "react";
-import { AccessibilityInfo, Platform } from "react-native";
+import { AccessibilityInfo } from "react-native";
 
-import { Words } from "./words";
+import { Typography } from "./typography";
 
-type AnnouncementProps = ComponentProps<typeof Words> & { children: string };
+type AnnouncementProps = ComponentProps<typeof Typography> & { children: string };
 
 /** Text that a screen reader speaks when it appears or changes. */
 export function Announcement(props: AnnouncementProps): ReactNode {
   const { children } = props;
+  // Phones ignore `aria-live` on text, and browsers ignore this call.
   useEffect(() => {
-    // iOS has no live regions.
-    if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(children);
+    AccessibilityInfo.announceForAccessibility(children);
   }, [children]);
-  return <Words role="alert" aria-live="polite" {...props} />;
+  return <Typography role="alert" aria-live="polite" {...props} />;
 }

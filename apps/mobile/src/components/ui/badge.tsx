@@ -1,27 +1,27 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { twJoin } from "tailwind-merge";
+import { cx } from "class-variance-authority";
 
 import { TONE_BORDER, type Tone } from "@/constants/tones";
 
-import { Glyph, type GlyphName } from "./glyph";
-import { Words } from "./words";
+import { SvgIcon, type SvgIconName } from "./svg-icon";
+import { Typography } from "./typography";
 
-type BadgeProps = { label: string; tone?: Tone; glyph?: GlyphName; testID?: string };
+type BadgeProps = { label: string; tone?: Tone; icon?: SvgIconName; testID?: string };
 
-export function Badge({ label, tone = "muted", glyph, testID }: BadgeProps): ReactNode {
+export function Badge({ label, tone = "muted", icon, testID }: BadgeProps): ReactNode {
   return (
     <View
       testID={testID}
-      className={twJoin(
+      className={cx(
         "max-w-full flex-row items-center gap-1 rounded-md border px-1.5 py-0.5",
         TONE_BORDER[tone],
       )}
     >
-      {glyph && <Glyph name={glyph} tone={tone} size={12} />}
-      <Words kind="smallValue" tone={tone} className="shrink">
+      {icon && <SvgIcon name={icon} tone={tone} size={12} />}
+      <Typography variant="smallValue" tone={tone} className="shrink">
         {label}
-      </Words>
+      </Typography>
     </View>
   );
 }

@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { twJoin } from "tailwind-merge";
+import { cx } from "class-variance-authority";
 
 import { TONE_BORDER, type Tone } from "@/constants/tones";
 
 import { Announcement } from "./announcement";
-import { Glyph, type GlyphName } from "./glyph";
+import { SvgIcon, type SvgIconName } from "./svg-icon";
 
 type BannerProps = {
   tone: Tone;
   text: string;
-  glyph?: GlyphName;
+  icon?: SvgIconName;
   /** Beside the text. */
   accessory?: ReactNode;
   /** Below the text, which then reads as their title. */
@@ -20,15 +20,15 @@ type BannerProps = {
 export function Banner({
   tone,
   text,
-  glyph = "warning",
+  icon = "warning",
   accessory,
   children,
 }: BannerProps): ReactNode {
   return (
-    <View className={twJoin("gap-2 rounded-card border bg-card px-4 py-3", TONE_BORDER[tone])}>
+    <View className={cx("gap-2 rounded-card border bg-card px-4 py-3", TONE_BORDER[tone])}>
       <View className="flex-row items-center gap-2">
-        <Glyph name={glyph} tone={tone} />
-        <Announcement kind={children ? "strong" : "small"} className="flex-1">
+        <SvgIcon name={icon} tone={tone} />
+        <Announcement variant={children ? "strong" : "small"} className="flex-1">
           {text}
         </Announcement>
         {accessory}

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { ActionButton, type ActionButtonProps } from "./action-button";
 
-const SHARE_OF_ROW = "grow basis-32";
+const HALF_ROW = "grow basis-32";
 
 type ConfirmRowProps = ActionButtonProps & { onCancel?: () => void };
 
@@ -15,13 +15,13 @@ export function ConfirmRow({ onCancel, ...button }: ConfirmRowProps): ReactNode 
     <View className="flex-row flex-wrap gap-2">
       {onCancel && (
         <ActionButton
-          kind="plain"
-          className={SHARE_OF_ROW}
+          variant="secondary"
+          className={HALF_ROW}
           label={t("common.cancel")}
           onPress={onCancel}
         />
       )}
-      <ActionButton {...button} className={SHARE_OF_ROW} />
+      <ActionButton {...button} className={HALF_ROW} />
     </View>
   );
 }

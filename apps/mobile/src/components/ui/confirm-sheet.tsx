@@ -18,8 +18,8 @@ export function ConfirmSheet(props: ConfirmSheetProps): ReactNode {
   return (
     <Sheet title={props.title} text={props.text} onDismiss={props.onCancel}>
       <View className="gap-2">
-        <ActionButton kind="destructive" label={props.confirmLabel} onPress={props.onConfirm} />
-        <ActionButton kind="plain" label={props.cancelLabel} onPress={props.onCancel} />
+        <ActionButton variant="destructive" label={props.confirmLabel} onPress={props.onConfirm} />
+        <ActionButton variant="secondary" label={props.cancelLabel} onPress={props.onCancel} />
       </View>
     </Sheet>
   );

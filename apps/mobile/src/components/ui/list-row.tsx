@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
-import { twJoin } from "tailwind-merge";
+import { View } from "react-native";
+import { cx } from "class-variance-authority";
 
 import type { Tone } from "@/constants/tones";
 
-import { Glyph, type GlyphName } from "./glyph";
-import { Words } from "./words";
+import { SvgIcon, type SvgIconName } from "./svg-icon";
+import { Touchable } from "./touchable";
+import { Typography } from "./typography";
 
 type ListRowProps = {
   title: string;
@@ -13,7 +14,7 @@ type ListRowProps = {
   detail?: string;
   /** A detail in mono, for an address or a time. */
   value?: string;
-  glyph?: GlyphName;
+  icon?: SvgIconName;
   tone?: Tone;
   /** In place of the chevron. */
   trailing?: ReactNode;
@@ -21,42 +22,42 @@ type ListRowProps = {
 };
 
 export function ListRow(props: ListRowProps): ReactNode {
-  const { title, onPress, detail, value, glyph, tone = "ink", trailing, disabled } = props;
+  const { title, onPress, detail, value, icon, tone = "ink", trailing, disabled } = props;
   return (
-    <Pressable
+    <Touchable
       role="button"
       disabled={disabled}
-      onPress={() => onPress()}
-      className={twJoin(
+      onPress={onPress}
+      className={cx(
         "min-h-14 flex-row items-center gap-3 px-4 py-3 active:bg-selected",
         disabled && "opacity-40",
       )}
     >
-      {glyph && <Glyph name={glyph} tone={tone} />}
+      {icon && <SvgIcon name={icon} tone={tone} />}
       <View className="flex-1 gap-0.5">
-        <Words kind="strong" tone={tone}>
+        <Typography variant="strong" tone={tone}>
           {title}
-        </Words>
+        </Typography>
         {(detail ?? value) !== undefined && (
-          <Words kind={value === undefined ? "small" : "smallValue"} tone="muted">
+          <Typography variant={value === undefined ? "small" : "smallValue"} tone="muted">
             {detail ?? value}
-          </Words>
+          </Typography>
         )}
       </View>
-      {trailing ?? <Glyph name="forward" tone="muted" />}
-    </Pressable>
+      {trailing ?? <SvgIcon name="forward" tone="muted" />}
+    </Touchable>
   );
 }
 
-export function FactRow({ label, value }: { label: string; value: string }): ReactNode {
+export function ValueRow({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <View accessible className="flex-row flex-wrap items-center justify-between gap-x-4 px-4 py-3">
-      <Words kind="small" tone="muted">
+      <Typography variant="small" tone="muted">
         {label}
-      </Words>
-      <Words kind="value" selectable className="shrink">
+      </Typography>
+      <Typography variant="value" selectable className="shrink">
         {value}
-      </Words>
+      </Typography>
     </View>
   );
 }

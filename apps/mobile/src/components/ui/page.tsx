@@ -1,78 +1,105 @@
-import type { ReactNode } from "react";
+import { cx } from "class-variance-authority";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { twJoin } from "tailwind-merge";
 
-import type { NoticeScreen } from "@/state/notice";
+import { IconButton } from "./icon-button";
+import { ReadOnly } from "./read-only";
+import { Typography } from "./typography";
 
-import { NoticeBar } from "./notice-bar";
-import { RoundButton } from "./round-button";
-import { Words } from "./words";
+/** Room under the caret for the rest of its field, and for the field's error. */
+const CARET_MARGIN = 56;
 
-type PageProps = {
+type HeaderProps = {
   title: string;
   subtitle?: string;
   /** A page without it is a tab, whose bar already clears the foot of the screen. */
   onBack?: () => void;
   /** A round button opposite the back button. */
   corner?: ReactNode;
+};
+
+function Header({ title, subtitle, onBack, corner }: HeaderProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2 px-gutter py-2">
+      <View className="size-[44px]">
+        {onBack && <IconButton icon="back" label={t("common.back")} onPress={onBack} />}
+      </View>
+      <View className="flex-1">
+        <Typography
+          role="heading"
+          aria-level={1}
+          variant="title"
+          numberOfLines={2}
+          className="text-center"
+        >
+          {title}
+        </Typography>
+        {subtitle !== undefined && (
+          <Typography variant="smallValue" tone="muted" numberOfLines={1} className="text-center">
+            {subtitle}
+          </Typography>
+        )}
+      </View>
+      <View className="size-[44px]">{corner}</View>
+    </View>
+  );
+}
+
+type PageProps = HeaderProps & {
   /** Stays in sight, above the keyboard. */
   footer?: ReactNode;
-  notices?: NoticeScreen;
+  /** Just above the footer, so that nothing moves under a finger when it appears. */
+  notice?: ReactNode;
   /** `list` is for content that scrolls by itself. */
   layout?: "form" | "dense" | "list";
+  /** For a form that is saving. It locks the content and the footer. */
+  readOnly?: boolean;
   children: ReactNode;
 };
 
 export function Page(props: PageProps): ReactNode {
-  const { title, subtitle, onBack, corner, footer, notices, layout = "form", children } = props;
-  const { t } = useTranslation();
+  const { footer, notice, layout = "form", readOnly = false, children, ...header } = props;
   const insets = useSafeAreaInsets();
+  const bottomInset = header.onBack ? insets.bottom : 0;
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <View
-        role="main"
-        className="w-full max-w-xl flex-1 self-center"
-        style={{ paddingTop: insets.top, paddingBottom: onBack ? insets.bottom : 0 }}
-      >
-        <View className="flex-row items-center gap-2 px-gutter py-2">
-          <View className="size-[44px]">
-            {onBack && <RoundButton glyph="back" label={t("common.back")} onPress={onBack} />}
-          </View>
-          <View className="flex-1">
-            <Words
-              role="heading"
-              aria-level={1}
-              kind="title"
-              numberOfLines={2}
-              className="text-center"
-            >
-              {title}
-            </Words>
-            {subtitle !== undefined && (
-              <Words kind="smallValue" tone="muted" numberOfLines={1} className="text-center">
-                {subtitle}
-              </Words>
-            )}
-          </View>
-          <View className="size-[44px]">{corner}</View>
-        </View>
+    <View
+      role="main"
+      className="w-full max-w-xl flex-1 self-center"
+      style={{ paddingTop: insets.top, paddingBottom: bottomInset }}
+    >
+      <Header {...header} />
+      <ReadOnly when={readOnly}>
         {layout === "list" ? (
           <View className="flex-1 px-gutter pt-2">{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
-            <View
-              className={twJoin("grow px-gutter pt-2 pb-4", layout === "form" ? "gap-6" : "gap-2")}
-            >
+          <KeyboardAwareScrollView
+            bottomOffset={footerHeight + CARET_MARGIN}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ flexGrow: 1 }}
+          >
+            <View className={cx("grow px-gutter pt-2 pb-4", layout === "form" ? "gap-6" : "gap-2")}>
               {children}
             </View>
-          </ScrollView>
+          </KeyboardAwareScrollView>
         )}
-        {notices && <NoticeBar screen={notices} />}
-        {footer && <View className="gap-2 border-t border-hairline px-gutter py-3">{footer}</View>}
-      </View>
-    </KeyboardAvoidingView>
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
+          <View
+            testID="page-footer"
+            className="bg-ground"
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {notice}
+            {footer && (
+              <View className="gap-2 border-t border-hairline px-gutter py-3">{footer}</View>
+            )}
+          </View>
+        </KeyboardStickyView>
+      </ReadOnly>
+    </View>
   );
 }

@@ -1,96 +1,77 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { Portal } from "@rn-primitives/portal";
-import { useEffect, useId, type ReactNode } from "react";
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from "react";
+import { Keyboard, View } from "react-native";
 
-import { registerSheet } from "@/state/open-sheets";
+import { useDoubleTapGuard } from "./double-tap-guard";
+import { SHEET_SLIDE, SheetView, type SheetProps } from "./sheet-view";
 
-import { Words } from "./words";
+type Sheets = Record<string, SheetProps & { isOpen: boolean }>;
 
-const OPENING = { duration: 180 };
+const SetSheetsContext = createContext<Dispatch<SetStateAction<Sheets>>>(() => {});
 
-type SheetProps = { title: string; text?: string; onDismiss(): void; children: ReactNode };
-
-// The library's own background and handle carry English labels for screen readers.
-function SheetBackground(): ReactNode {
-  return <View className="absolute inset-0 rounded-t-sheet border border-hairline bg-card" />;
+function withoutClosed(sheets: Sheets): Sheets {
+  return Object.fromEntries(Object.entries(sheets).filter(([, sheet]) => sheet.isOpen));
 }
 
-function SheetHandle(): ReactNode {
-  return <View className="my-2 h-1 w-9 self-center rounded-full bg-outline" />;
+/** Draws the sheets, each until it has slid away, and keeps focus inside an open one. */
+export function SheetProvider({ children }: { children: ReactNode }): ReactNode {
+  const [sheets, setSheets] = useState<Sheets>({});
+  const isCovered = Object.values(sheets).some((sheet) => sheet.isOpen);
+  const closingCount = Object.values(sheets).filter((sheet) => !sheet.isOpen).length;
+
+  useEffect(() => {
+    if (closingCount === 0) return;
+    const timer = setTimeout(() => setSheets(withoutClosed), SHEET_SLIDE.duration);
+    return () => clearTimeout(timer);
+  }, [closingCount]);
+
+  return (
+    <SetSheetsContext value={setSheets}>
+      <View
+        aria-hidden={isCovered}
+        {...{ inert: isCovered }}
+        collapsable={false}
+        className="flex-1 bg-ground"
+      >
+        {children}
+      </View>
+      {Object.entries(sheets).map(([id, sheet]) => (
+        <Portal key={id} name={id}>
+          <SheetView key={id} {...sheet} />
+        </Portal>
+      ))}
+    </SetSheetsContext>
+  );
 }
 
 /**
  * The one sheet. It is open for as long as it is rendered, which avoids the library's modal and
- * its `present` that stays dead after an early `dismiss`.
+ * its `present` that stays dead after an early `dismiss`. Its children are drawn at the root, so
+ * they see none of their screen's contexts.
  */
-export function Sheet({ title, text, onDismiss, children }: SheetProps): ReactNode {
-  const insets = useSafeAreaInsets();
-  const name = useId();
+export function Sheet(props: SheetProps): ReactNode {
+  const id = useId();
+  const setSheets = use(SetSheetsContext);
+  const guard = useDoubleTapGuard();
 
+  useEffect(() => {
+    setSheets((sheets) => ({ ...sheets, [id]: { ...props, isOpen: true } }));
+    return () => setSheets((sheets) => ({ ...sheets, [id]: { ...props, isOpen: false } }));
+  }, [id, props, setSheets]);
   useEffect(() => {
     Keyboard.dismiss();
-    return registerSheet();
-  }, []);
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onDismiss]);
+    // A switch lets a second tap through, but not onto a sheet that the first one opened.
+    guard.blockSecondTap();
+  }, [guard]);
 
-  return (
-    <Portal name={name}>
-      <View
-        key={name}
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={onDismiss}
-        style={StyleSheet.absoluteFill}
-      >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={() => onDismiss()}
-          className="absolute inset-0 bg-scrim/60"
-        />
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          animationConfigs={OPENING}
-          backgroundComponent={SheetBackground}
-          handleComponent={SheetHandle}
-          enablePanDownToClose
-          overDragResistanceFactor={0}
-          enableContentPanningGesture={false}
-          topInset={insets.top}
-          onClose={onDismiss}
-        >
-          <BottomSheetScrollView>
-            <View
-              className="w-full max-w-xl gap-4 self-center px-gutter pt-1"
-              style={{ paddingBottom: insets.bottom + 16 }}
-            >
-              <View className="gap-1">
-                <Words role="heading" aria-level={2} kind="title" className="text-center">
-                  {title}
-                </Words>
-                {text !== undefined && (
-                  <Words kind="small" tone="muted" className="text-center">
-                    {text}
-                  </Words>
-                )}
-              </View>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </View>
-    </Portal>
-  );
+  return null;
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { twJoin } from "tailwind-merge";
+import { cx } from "class-variance-authority";
 
-import { Words } from "./words";
+import { Typography } from "./typography";
 
 /** The weakest signal, in dBm, that lights each bar. */
 const BAR_THRESHOLDS = [-88, -77, -67, -56];
@@ -24,13 +24,13 @@ export function SignalBars({ rssi, dimmed }: { rssi: number; dimmed?: boolean })
           <View
             key={threshold}
             style={{ height: 5 + index * 3 }}
-            className={twJoin("w-[3px] rounded-[1px]", index < bars ? lit : "bg-outline")}
+            className={cx("w-[3px] rounded-[1px]", index < bars ? lit : "bg-outline")}
           />
         ))}
       </View>
-      <Words kind="value" tone={dimmed ? "muted" : "ink"}>
+      <Typography variant="value" tone={dimmed ? "muted" : "ink"}>
         {t("signal.dbm", { rssi: String(rssi).replace("-", "−") })}
-      </Words>
+      </Typography>
     </View>
   );
 }

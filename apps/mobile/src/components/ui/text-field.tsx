@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
-import { TextInput, View, type TextInputProps } from "react-native";
-import { twJoin } from "tailwind-merge";
+import { View, type TextInputProps } from "react-native";
+import { cx } from "class-variance-authority";
 
 import { Announcement } from "./announcement";
-import { Words } from "./words";
+import { BaseInput } from "./base-input";
+import { Typography } from "./typography";
 
-/** For text that must go out exactly as typed. */
-export const VERBATIM = {
+export const NO_CORRECTIONS = {
   autoCapitalize: "none",
   autoComplete: "off",
   autoCorrect: false,
@@ -14,7 +14,7 @@ export const VERBATIM = {
   smartInsertDelete: false,
 } satisfies TextInputProps;
 
-type TextFieldProps = TextInputProps & {
+export type TextFieldProps = TextInputProps & {
   label: string;
   error?: string | null;
   accessory?: ReactNode;
@@ -22,7 +22,7 @@ type TextFieldProps = TextInputProps & {
 
 export function FieldError({ children }: { children: string }): ReactNode {
   return (
-    <Announcement kind="small" tone="danger">
+    <Announcement variant="small" tone="danger">
       {children}
     </Announcement>
   );
@@ -31,19 +31,17 @@ export function FieldError({ children }: { children: string }): ReactNode {
 export function TextField({ label, error, accessory, ...input }: TextFieldProps): ReactNode {
   return (
     <View className="gap-2">
-      <Words aria-hidden kind="small" tone="muted">
+      <Typography aria-hidden variant="small" tone="muted">
         {label}
-      </Words>
+      </Typography>
       <View
-        className={twJoin(
+        className={cx(
           "flex-row items-center rounded-card border bg-card",
           error ? "border-danger" : "border-outline",
         )}
       >
-        <TextInput
+        <BaseInput
           aria-label={label}
-          keyboardAppearance="dark"
-          returnKeyType="done"
           {...input}
           className="min-h-12 min-w-0 flex-1 rounded-card px-4 font-regular text-[16px] text-ink"
         />

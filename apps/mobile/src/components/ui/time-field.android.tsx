@@ -1,32 +1,23 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import type { ReactNode } from "react";
-import { Pressable } from "react-native";
 
-import { minutesOfDay } from "@relay-control/unit-protocol";
-
-import { useTimeFormat } from "@/hooks/use-time-format";
-import { neutralDate, timeOfDayText } from "@/lib/time-format";
+import { timePickerProps } from "@/lib/time-picker";
 
 import type { TimeFieldProps } from "./time-field";
-import { Words } from "./words";
+import { Touchable } from "./touchable";
+import { Typography } from "./typography";
 
-export function TimeField({ label, value, onChange }: TimeFieldProps): ReactNode {
-  const format = useTimeFormat();
+export function TimeField({ label, value, format, onChange }: TimeFieldProps): ReactNode {
   const open = (): void =>
-    DateTimePickerAndroid.open({
-      mode: "time",
-      is24Hour: format.is24Hour,
-      value: neutralDate(0, minutesOfDay(value)),
-      onValueChange: (_event, date) => onChange(timeOfDayText(date)),
-    });
+    DateTimePickerAndroid.open({ ...timePickerProps(value, onChange), is24Hour: format.is24Hour });
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={`${label}, ${format.timeOfDay(value)}`}
       onPress={open}
       className="min-h-[44px] justify-center rounded-card bg-selected px-4 active:bg-pressed"
     >
-      <Words kind="value">{format.timeOfDay(value)}</Words>
-    </Pressable>
+      <Typography variant="value">{format.timeOfDay(value)}</Typography>
+    </Touchable>
   );
 }

@@ -1,25 +1,22 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 import type { ReactNode } from "react";
 
-import { minutesOfDay } from "@relay-control/unit-protocol";
+import { timePickerProps } from "@/lib/time-picker";
 
-import { useTimeFormat } from "@/hooks/use-time-format";
-import { neutralDate, timeOfDayText } from "@/lib/time-format";
-
+import { useIsReadOnly } from "./read-only";
 import type { TimeFieldProps } from "./time-field";
 
-export function TimeField({ label, value, onChange }: TimeFieldProps): ReactNode {
-  const { is24Hour } = useTimeFormat();
+export function TimeField({ label, value, format, onChange }: TimeFieldProps): ReactNode {
+  const isReadOnly = useIsReadOnly();
   return (
     <DateTimePicker
+      {...timePickerProps(value, onChange)}
       accessibilityLabel={label}
-      mode="time"
+      disabled={isReadOnly}
       display="compact"
       themeVariant="dark"
       // iOS ignores `is24Hour`, and takes the clock from the locale.
-      locale={is24Hour ? "en-GB" : "en-US"}
-      value={neutralDate(0, minutesOfDay(value))}
-      onValueChange={(_event, date) => onChange(timeOfDayText(date))}
+      locale={format.is24Hour ? "en-GB" : "en-US"}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { UnitScreenProps } from "@/components/unit/unit-route";
+import { useUnitId } from "@/components/unit/unit-layout";
 import { WifiPage } from "@/components/wifi/wifi-page";
 import { goBackTo } from "@/lib/navigation";
 import { visibleSsid } from "@/lib/visible-ssid";
@@ -9,7 +9,8 @@ import { showNotice } from "@/state/notice";
 import { useUnit } from "@/state/units";
 import { beginWifiChange, useWifiJoin } from "@/state/wifi";
 
-export function ChangeWifiScreen({ id }: UnitScreenProps): ReactNode {
+export function ChangeWifiScreen(): ReactNode {
+  const id = useUnitId();
   const { t } = useTranslation();
   const name = useUnit(id, (unit) => unit.record.name);
   const wifi = useWifiJoin();

@@ -6,14 +6,16 @@ import { isSameName } from "@relay-control/unit-client";
 import { ActionButton } from "@/components/ui/action-button";
 import { Banner } from "@/components/ui/banner";
 import { Page } from "@/components/ui/page";
-import { TextField, VERBATIM } from "@/components/ui/text-field";
-import { Words } from "@/components/ui/words";
-import type { UnitScreenProps } from "@/components/unit/unit-route";
+import { NO_CORRECTIONS, TextField } from "@/components/ui/text-field";
+import { Typography } from "@/components/ui/typography";
+import { useUnitId } from "@/components/unit/unit-layout";
+import { toAsciiDigits } from "@/lib/digits";
 import { goBackTo, goToDevices } from "@/lib/navigation";
 import { deleteUnit } from "@/state/unit-actions";
 import { useUnit } from "@/state/units";
 
-export function DeleteScreen({ id }: UnitScreenProps): ReactNode {
+export function DeleteScreen(): ReactNode {
+  const id = useUnitId();
   const { t } = useTranslation();
   const name = useUnit(id, (unit) => unit.record.name);
   const seemsUnreachable = useUnit(
@@ -30,10 +32,10 @@ export function DeleteScreen({ id }: UnitScreenProps): ReactNode {
   };
   const button = (
     <ActionButton
-      kind="destructive"
+      variant="destructive"
       label={t("delete.title")}
       busy={isDeleting}
-      disabled={!isSameName(typed, name)}
+      disabled={!isSameName(toAsciiDigits(typed), toAsciiDigits(name))}
       onPress={() => void remove()}
     />
   );
@@ -43,18 +45,19 @@ export function DeleteScreen({ id }: UnitScreenProps): ReactNode {
       subtitle={name}
       onBack={() => goBackTo(`/unit/${id}/settings`)}
       footer={button}
+      readOnly={isDeleting}
     >
       <Banner tone="danger" text={t("delete.warning")} />
-      <Words kind="small" tone="muted">
+      <Typography variant="small" tone="muted">
         {t("delete.explanation")}
-      </Words>
+      </Typography>
       <TextField
-        {...VERBATIM}
+        {...NO_CORRECTIONS}
         label={t("delete.typeName", { name })}
         value={typed}
         onChangeText={setTyped}
       />
-      {seemsUnreachable && <Banner tone="warning" glyph="wifiOff" text={t("delete.unreachable")} />}
+      {seemsUnreachable && <Banner tone="warning" icon="wifiOff" text={t("delete.unreachable")} />}
     </Page>
   );
 }

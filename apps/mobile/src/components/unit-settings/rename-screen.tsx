@@ -1,14 +1,15 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Words } from "@/components/ui/words";
+import { Typography } from "@/components/ui/typography";
 import { UnitNameForm } from "@/components/unit/unit-name-form";
-import type { UnitScreenProps } from "@/components/unit/unit-route";
+import { useUnitId } from "@/components/unit/unit-layout";
 import { goBackTo } from "@/lib/navigation";
 import { renameUnit } from "@/state/unit-actions";
 import { useUnit } from "@/state/units";
 
-export function RenameScreen({ id }: UnitScreenProps): ReactNode {
+export function RenameScreen(): ReactNode {
+  const id = useUnitId();
   const { t } = useTranslation();
   const name = useUnit(id, (unit) => unit.record.name);
   const save = (typed: string): (() => void) => {
@@ -17,9 +18,9 @@ export function RenameScreen({ id }: UnitScreenProps): ReactNode {
   };
   return (
     <UnitNameForm title={t("unitSettings.rename")} subtitle={name} initialName={name} save={save}>
-      <Words kind="small" tone="muted">
+      <Typography variant="small" tone="muted">
         {t("unitSettings.renameHint")}
-      </Words>
+      </Typography>
     </UnitNameForm>
   );
 }

@@ -2,17 +2,18 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Card, Hairline, Section } from "@/components/ui/card";
+import { NoticeBar } from "@/components/shell/notice-bar";
+import { Card, Divider, Section } from "@/components/ui/card";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
-import { FactRow, ListRow } from "@/components/ui/list-row";
+import { ValueRow, ListRow } from "@/components/ui/list-row";
 import { Page } from "@/components/ui/page";
 import { Spinner } from "@/components/ui/spinner";
-import type { UnitScreenProps } from "@/components/unit/unit-route";
+import { useUnitId, type UnitProps } from "@/components/unit/unit-layout";
 import { goBackTo } from "@/lib/navigation";
 import { resetChannels } from "@/state/unit-actions";
 import { useUnit } from "@/state/units";
 
-function ResetRow({ id }: UnitScreenProps): ReactNode {
+function ResetRow({ id }: UnitProps): ReactNode {
   const { t } = useTranslation();
   const [phase, setPhase] = useState<"idle" | "asking" | "resetting">("idle");
   const reset = async (): Promise<void> => {
@@ -23,7 +24,7 @@ function ResetRow({ id }: UnitScreenProps): ReactNode {
   return (
     <>
       <ListRow
-        glyph="reset"
+        icon="reset"
         tone="danger"
         title={t("reset.title")}
         detail={t("reset.detail")}
@@ -45,7 +46,8 @@ function ResetRow({ id }: UnitScreenProps): ReactNode {
   );
 }
 
-export function UnitSettingsScreen({ id }: UnitScreenProps): ReactNode {
+export function UnitSettingsScreen(): ReactNode {
+  const id = useUnitId();
   const { t } = useTranslation();
   const { name, ip, mac, firmware } = useUnit(id, (unit) => unit.record);
   const opens = (screen: "rename" | "wifi" | "pin" | "delete") => (): void =>
@@ -55,32 +57,32 @@ export function UnitSettingsScreen({ id }: UnitScreenProps): ReactNode {
       title={t("unitSettings.title")}
       subtitle={name}
       onBack={() => goBackTo(`/unit/${id}`)}
-      notices="unitSettings"
+      notice={<NoticeBar screen="unitSettings" />}
     >
       <Section label={t("unitSettings.general")}>
         <Card>
-          <ListRow glyph="rename" title={t("unitSettings.rename")} onPress={opens("rename")} />
-          <Hairline />
-          <ListRow glyph="wifi" title={t("unitSettings.changeWifi")} onPress={opens("wifi")} />
-          <Hairline />
-          <ListRow glyph="keypad" title={t("changePin.title")} onPress={opens("pin")} />
+          <ListRow icon="rename" title={t("unitSettings.rename")} onPress={opens("rename")} />
+          <Divider />
+          <ListRow icon="wifi" title={t("unitSettings.changeWifi")} onPress={opens("wifi")} />
+          <Divider />
+          <ListRow icon="keypad" title={t("changePin.title")} onPress={opens("pin")} />
         </Card>
       </Section>
       <Section label={t("unitSettings.hardware")}>
         <Card>
-          <FactRow label={t("unitSettings.ip")} value={ip ?? t("devices.noAddress")} />
-          <Hairline />
-          <FactRow label={t("unitSettings.mac")} value={mac} />
-          <Hairline />
-          <FactRow label={t("unitSettings.firmware")} value={firmware} />
+          <ValueRow label={t("unitSettings.ip")} value={ip ?? t("devices.noAddress")} />
+          <Divider />
+          <ValueRow label={t("unitSettings.mac")} value={mac} />
+          <Divider />
+          <ValueRow label={t("unitSettings.firmware")} value={firmware} />
         </Card>
       </Section>
       <Section label={t("unitSettings.startOver")}>
         <Card>
           <ResetRow id={id} />
-          <Hairline />
+          <Divider />
           <ListRow
-            glyph="trash"
+            icon="trash"
             tone="danger"
             title={t("delete.title")}
             detail={t("delete.detail")}

@@ -6,24 +6,24 @@ import type { BluetoothStanding } from "@relay-control/unit-client";
 
 import { ActionButton } from "@/components/ui/action-button";
 import { Banner } from "@/components/ui/banner";
-import { Words } from "@/components/ui/words";
+import { Typography } from "@/components/ui/typography";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { connectByBluetooth, retryBluetooth } from "@/state/unit-actions";
 import { useUnit } from "@/state/units";
 
 import { SystemSettingsButton } from "./system-settings-button";
-import type { UnitScreenProps } from "./unit-route";
+import type { UnitProps } from "./unit-layout";
 
 function BluetoothRemedy({
   id,
-  standing,
-}: UnitScreenProps & { standing: BluetoothStanding | null }): ReactNode {
+  status,
+}: UnitProps & { status: BluetoothStanding | null }): ReactNode {
   const { t } = useTranslation();
-  switch (standing) {
+  switch (status) {
     case "needsPin":
       return (
         <ActionButton
-          glyph="bluetooth"
+          icon="bluetooth"
           label={t("link.enterPin")}
           onPress={() => connectByBluetooth(id)}
         />
@@ -34,7 +34,7 @@ function BluetoothRemedy({
     case "pairingStale":
       return (
         <ActionButton
-          kind="plain"
+          variant="secondary"
           label={t("common.tryAgain")}
           onPress={() => retryBluetooth(id)}
         />
@@ -45,7 +45,7 @@ function BluetoothRemedy({
 }
 
 /** Why the unit is not live, and what the user can do about it. Nothing while it is. */
-export function LinkBanner({ id }: UnitScreenProps): ReactNode {
+export function LinkBanner({ id }: UnitProps): ReactNode {
   const { t } = useTranslation();
   const format = useTimeFormat();
   const reach = useUnit(id, (unit) => unit.reach);
@@ -60,9 +60,9 @@ export function LinkBanner({ id }: UnitScreenProps): ReactNode {
   if (reach === "needsSetup") {
     return (
       <Banner tone="warning" text={t("reach.needsSetup")}>
-        <Words kind="small" tone="muted">
+        <Typography variant="small" tone="muted">
           {t("link.needsSetup")}
-        </Words>
+        </Typography>
         <ActionButton label={t("link.setUpAgain")} onPress={() => router.push("/setup")} />
       </Banner>
     );
@@ -74,11 +74,11 @@ export function LinkBanner({ id }: UnitScreenProps): ReactNode {
     bluetooth && t(`bluetooth.${bluetooth}`),
   ];
   return (
-    <Banner tone="danger" glyph="wifiOff" text={title}>
-      <Words kind="small" tone="muted">
+    <Banner tone="danger" icon="wifiOff" text={title}>
+      <Typography variant="small" tone="muted">
         {reasons.filter(Boolean).join(" ")}
-      </Words>
-      <BluetoothRemedy id={id} standing={bluetooth} />
+      </Typography>
+      <BluetoothRemedy id={id} status={bluetooth} />
     </Banner>
   );
 }

@@ -25,12 +25,12 @@ export function NameField({
   otherError,
 }: NameFieldProps): ReactNode {
   const { t } = useTranslation();
-  const flaw = nameFlaw(value, maxLength);
+  const problem = nameFlaw(value, maxLength);
   return (
     <TextField
       label={label}
       value={value}
-      error={flaw ? t(`name.${flaw}`, { max: maxLength }) : otherError}
+      error={problem ? t(`name.${problem}`, { max: maxLength }) : otherError}
       autoComplete="off"
       onChangeText={onChange}
       onSubmitEditing={onSubmit}

@@ -7,6 +7,6 @@ import { openSystemSettings } from "@/lib/system-settings";
 export function SystemSettingsButton(): ReactNode {
   const { t } = useTranslation();
   return (
-    <ActionButton glyph="settings" label={t("common.openSettings")} onPress={openSystemSettings} />
+    <ActionButton icon="settings" label={t("common.openSettings")} onPress={openSystemSettings} />
   );
 }

@@ -43,6 +43,7 @@ export function UnitNameForm(props: UnitNameFormProps): ReactNode {
       title={title}
       subtitle={subtitle}
       onBack={goBack}
+      readOnly={leave !== null}
       footer={<ActionButton label={t("common.save")} disabled={!canSave} onPress={submit} />}
     >
       <NameField
@@ -55,8 +56,8 @@ export function UnitNameForm(props: UnitNameFormProps): ReactNode {
       />
       {children}
       <LeaveGuard
-        kind={isSetup ? "setup" : "edits"}
-        isNeeded={isSetup || tidyName(name) !== initialName}
+        variant={isSetup ? "setup" : "edits"}
+        enabled={isSetup || tidyName(name) !== initialName}
         leave={leave}
       />
     </Page>

@@ -9,9 +9,9 @@ import {
 } from "@relay-control/unit-protocol";
 
 import { ConfirmRow } from "@/components/ui/confirm-row";
-import { RoundButton } from "@/components/ui/round-button";
-import { TextField, VERBATIM } from "@/components/ui/text-field";
-import { Words } from "@/components/ui/words";
+import { IconButton } from "@/components/ui/icon-button";
+import { Typography } from "@/components/ui/typography";
+import { VerbatimField } from "@/components/ui/verbatim-field";
 import { visibleSsid } from "@/lib/visible-ssid";
 import { joinNetwork } from "@/state/wifi";
 
@@ -30,7 +30,7 @@ export function JoinForm({ target, disabled, onCancel }: JoinFormProps): ReactNo
   const ssid = isHidden ? typedSsid : target.ssid;
   const nameFlaw = ssidFlaw(ssid);
   const passwordFlaw = wifiPasswordFlaw(password, !isHidden && target.secured);
-  const isShown = (flaw: string | null): boolean => flaw === "tooLong" || wasTried;
+  const isShown = (problem: string | null): boolean => problem === "tooLong" || wasTried;
 
   const join = (): void => {
     setWasTried(true);
@@ -41,19 +41,19 @@ export function JoinForm({ target, disabled, onCancel }: JoinFormProps): ReactNo
   return (
     <>
       {isHidden ? (
-        <TextField
-          {...VERBATIM}
+        <VerbatimField
           label={t("wifi.ssid.label")}
           value={typedSsid}
           error={nameError}
           onChangeText={setTypedSsid}
         />
       ) : (
-        <Words kind="strong">{nameError ?? t("wifi.joinNamed", { ssid: visibleSsid(ssid) })}</Words>
+        <Typography variant="strong">
+          {nameError ?? t("wifi.joinNamed", { ssid: visibleSsid(ssid) })}
+        </Typography>
       )}
       {(isHidden || target.secured) && (
-        <TextField
-          {...VERBATIM}
+        <VerbatimField
           label={isHidden ? t("wifi.password.optional") : t("wifi.password.label")}
           value={password}
           error={
@@ -66,9 +66,10 @@ export function JoinForm({ target, disabled, onCancel }: JoinFormProps): ReactNo
           onChangeText={setPassword}
           onSubmitEditing={join}
           accessory={
-            <RoundButton
+            <IconButton
               bare
-              glyph={isRevealed ? "hide" : "show"}
+              repeatable
+              icon={isRevealed ? "hide" : "show"}
               label={isRevealed ? t("wifi.password.hide") : t("wifi.password.show")}
               onPress={() => setIsRevealed(!isRevealed)}
             />

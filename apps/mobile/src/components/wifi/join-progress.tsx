@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { WIFI_JOIN_DEADLINE_MS } from "@relay-control/unit-protocol";
 
 import { Announcement } from "@/components/ui/announcement";
-import { Words } from "@/components/ui/words";
+import { Typography } from "@/components/ui/typography";
 import { useSecondsLeft } from "@/hooks/use-seconds-left";
 import { visibleSsid } from "@/lib/visible-ssid";
 
@@ -17,7 +17,7 @@ export function JoinProgress({ ssid, endsAt }: { ssid: string; endsAt: number })
   const title = t("wifi.joining", { ssid: visibleSsid(ssid) });
   return (
     <View className="gap-3 py-2">
-      <Announcement kind="strong">{title}</Announcement>
+      <Announcement variant="strong">{title}</Announcement>
       <View
         accessible
         role="progressbar"
@@ -32,9 +32,9 @@ export function JoinProgress({ ssid, endsAt }: { ssid: string; endsAt: number })
           style={{ width: `${100 - (100 * secondsLeft) / TOTAL_SEC}%` }}
         />
       </View>
-      <Words kind="smallValue" tone="muted">
+      <Typography variant="smallValue" tone="muted">
         {t("wifi.joiningFor", { seconds: secondsLeft })}
-      </Words>
+      </Typography>
     </View>
   );
 }

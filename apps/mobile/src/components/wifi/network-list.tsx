@@ -1,6 +1,7 @@
 import { LegendList } from "@legendapp/list/react-native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 
 import { networkKey } from "@relay-control/unit-client";
 import type { WifiNetwork } from "@relay-control/unit-protocol";
@@ -27,7 +28,7 @@ function NetworkRow({
   return (
     <Card testID="network" className="mb-2">
       <ListRow
-        glyph={network.secured ? "locked" : "wifi"}
+        icon={network.secured ? "locked" : "wifi"}
         title={visibleSsid(network.ssid)}
         detail={network.secured ? t("wifi.secured") : t("wifi.open")}
         trailing={<SignalBars rssi={network.rssi} />}
@@ -47,7 +48,8 @@ export function NetworkList({ networks, header, footer, onPick }: NetworkListPro
       recycleItems
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      keyboardShouldPersistTaps="handled"
+      // The browser's list would hand this on to a DOM element, which React reports as an error.
+      {...(Platform.OS !== "web" && { keyboardShouldPersistTaps: "handled" })}
       style={{ flex: 1 }}
     />
   );

@@ -10,9 +10,9 @@ import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Page } from "@/components/ui/page";
-import { Placard } from "@/components/ui/placard";
-import { RoundButton } from "@/components/ui/round-button";
-import { Words } from "@/components/ui/words";
+import { EmptyState } from "@/components/ui/empty-state";
+import { IconButton } from "@/components/ui/icon-button";
+import { Typography } from "@/components/ui/typography";
 import { goBack } from "@/lib/navigation";
 import { visibleSsid } from "@/lib/visible-ssid";
 import { keepCurrentNetwork, rescanNetworks } from "@/state/wifi";
@@ -43,9 +43,11 @@ function ListIntro({ wifi: { phase, networks, currentSsid } }: { wifi: WifiJoinS
     <View className="gap-4 pb-2">
       {currentSsid !== null && (
         <Card className="gap-3 p-4">
-          <Words kind="small">{t("wifi.current", { ssid: visibleSsid(currentSsid) })}</Words>
+          <Typography variant="small">
+            {t("wifi.current", { ssid: visibleSsid(currentSsid) })}
+          </Typography>
           <ActionButton
-            kind="plain"
+            variant="secondary"
             label={t("wifi.keep")}
             disabled={phase === "joining"}
             onPress={keepCurrentNetwork}
@@ -53,11 +55,11 @@ function ListIntro({ wifi: { phase, networks, currentSsid } }: { wifi: WifiJoinS
         </Card>
       )}
       {phase === "scanning" && networks.length === 0 ? (
-        <Placard title={t("wifi.scanning")} />
+        <EmptyState title={t("wifi.scanning")} />
       ) : (
-        <Words kind="small" tone="muted">
+        <Typography variant="small" tone="muted">
           {t(`wifi.${hint}`)}
-        </Words>
+        </Typography>
       )}
     </View>
   );
@@ -71,7 +73,6 @@ export function WifiPage({ subtitle, wifi, children }: WifiPageProps): ReactNode
   const [target, setTarget] = useState<JoinTarget | null>(null);
   const { phase, networks, attempt, failure } = wifi;
   const isJoining = phase === "joining";
-  const pick = (picked: JoinTarget): void => void (isJoining || setTarget(picked));
 
   const footer = (target || failure) && (
     <>
@@ -92,7 +93,7 @@ export function WifiPage({ subtitle, wifi, children }: WifiPageProps): ReactNode
   );
   const hiddenRow = (
     <Card className="mb-4">
-      <ListRow glyph="add" title={t("wifi.hidden")} onPress={() => pick("hidden")} />
+      <ListRow icon="add" title={t("wifi.hidden")} onPress={() => setTarget("hidden")} />
     </Card>
   );
   return (
@@ -101,14 +102,15 @@ export function WifiPage({ subtitle, wifi, children }: WifiPageProps): ReactNode
       subtitle={subtitle}
       onBack={goBack}
       corner={
-        <RoundButton
-          glyph="retry"
+        <IconButton
+          icon="retry"
           label={t("wifi.rescan")}
           disabled={phase !== "choosing"}
           onPress={rescanNetworks}
         />
       }
       footer={footer}
+      readOnly={isJoining}
       layout="list"
     >
       {phase !== "unlocking" && (
@@ -116,7 +118,7 @@ export function WifiPage({ subtitle, wifi, children }: WifiPageProps): ReactNode
           networks={networks}
           header={<ListIntro wifi={wifi} />}
           footer={hiddenRow}
-          onPick={pick}
+          onPick={setTarget}
         />
       )}
       {children}

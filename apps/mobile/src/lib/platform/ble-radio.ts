@@ -26,7 +26,7 @@ import {
 } from "@relay-control/unit-protocol";
 
 import type { BluetoothAccess } from "./links";
-import { within } from "./within";
+import { withFallback } from "./with-fallback";
 
 const SETTLE_MS = 2000;
 const PROMPT_MS = 60_000;
@@ -139,7 +139,7 @@ class BleConnection implements RadioConnection {
 
   private async release(connecting: Promise<unknown>): Promise<void> {
     const awaitBriefly = (call: Promise<unknown>): Promise<unknown> =>
-      within(this.clock, RELEASE_STEP_MS, call, null);
+      withFallback(this.clock, RELEASE_STEP_MS, call, null);
     await awaitBriefly(this.manager.cancelDeviceConnection(this.id));
     // On Android the library connects one round trip late, which the first cancel can overtake.
     await awaitBriefly(connecting);
@@ -190,12 +190,12 @@ export class BleRadio implements Radio {
   }
 
   state(): Promise<RadioState> {
-    return within(this.clock, SETTLE_MS * 2, this.readState(), "unsupported");
+    return withFallback(this.clock, SETTLE_MS * 2, this.readState(), "unsupported");
   }
 
   async requestPermission(): Promise<void> {
     const answered = this.access.request().then(() => this.settledState(PROMPT_MS));
-    await within(this.clock, PROMPT_MS, answered, null);
+    await withFallback(this.clock, PROMPT_MS, answered, null);
   }
 
   scan(onFound: (unit: Advertisement) => void, onFault: (fault: ScanFault) => void): Cancel {
@@ -231,7 +231,7 @@ export class BleRadio implements Radio {
   private async readState(): Promise<RadioState> {
     if (!(await this.access.isGranted())) return "denied";
     const state = RADIO_STATE_FOR[await this.settledState(SETTLE_MS)];
-    return state === "ready" && (await this.access.isLocationInTheWay()) ? "locationOff" : state;
+    return state === "ready" && (await this.access.needsLocationServices()) ? "locationOff" : state;
   }
 
   /** Waits up to `ms` for Bluetooth to finish starting or resetting. */
@@ -245,7 +245,7 @@ export class BleRadio implements Radio {
       subscription = manager.onStateChange(take);
       manager.state().then(take, reject);
     });
-    const state = await within(this.clock, ms, settled, null);
+    const state = await withFallback(this.clock, ms, settled, null);
     subscription?.remove();
     return state ?? manager.state();
   }

@@ -8,7 +8,7 @@ export type PhoneLinks = Pick<ClientPlatform, "fetch" | "radio" | "network" | "a
 export type BluetoothAccess = {
   isGranted(): Promise<boolean>;
   request(): Promise<unknown>;
-  isLocationInTheWay(): Promise<boolean>;
+  needsLocationServices(): Promise<boolean>;
 };
 
 /** The part of the links that differs between iOS and Android. */

@@ -6,7 +6,7 @@ import { BleRadio } from "./ble-radio";
 import type { PhoneLinks } from "./links";
 import { phoneSystem } from "./phone-system";
 
-function radioAndReach(): Pick<PhoneLinks, "radio" | "allowLoopback"> {
+function radioOptions(): Pick<PhoneLinks, "radio" | "allowLoopback"> {
   // A `require` under `__DEV__` is what Metro leaves out of a release bundle.
   if (__DEV__ && process.env.EXPO_PUBLIC_STAND_IN_URL) {
     const { socketRadio } = require("./socket-radio") as typeof import("./socket-radio");
@@ -20,5 +20,5 @@ export const phoneLinks: PhoneLinks = {
   fetch: (url, options) =>
     fetch(url, { ...options, headers: { ...options.headers, Connection: "close" } }),
   network: phoneSystem.network(systemClock),
-  ...radioAndReach(),
+  ...radioOptions(),
 };

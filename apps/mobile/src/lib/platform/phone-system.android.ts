@@ -23,7 +23,7 @@ export const phoneSystem: PhoneSystem = {
     isGranted: async () =>
       (await Promise.all(permissions.map((name) => PermissionsAndroid.check(name)))).every(Boolean),
     request: () => PermissionsAndroid.requestMultiple(permissions),
-    isLocationInTheWay: async () => scansNeedLocation && isLocationOff(),
+    needsLocationServices: async () => scansNeedLocation && isLocationOff(),
   },
   network: (clock) =>
     new WifiBinding(clock, () => WifiManager.forceWifiUsageWithOptions(true, { noInternet: true })),

@@ -1,6 +1,6 @@
 import type { PhoneSystem } from "./links";
 import { defaultsToLan, onLanChange, wifiHasAddress } from "./net-info";
-import { within } from "./within";
+import { withFallback } from "./with-fallback";
 
 const ANSWER_MS = 1000;
 
@@ -12,11 +12,11 @@ export const phoneSystem: PhoneSystem = {
   bluetoothAccess: {
     isGranted: async () => true,
     request: async () => {},
-    isLocationInTheWay: async () => false,
+    needsLocationServices: async () => false,
   },
   // ReactNetworkForceWifiOnly in Info.plist keeps requests off cellular, so nothing can lapse.
   network: (clock) => ({
-    ensureWifi: () => within(clock, ANSWER_MS, isOnWifi(), false),
+    ensureWifi: () => withFallback(clock, ANSWER_MS, isOnWifi(), false),
     reportFailure: () => {},
     onChange: onLanChange,
   }),

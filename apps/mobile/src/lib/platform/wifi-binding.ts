@@ -2,7 +2,7 @@ import type { PhoneNetwork } from "@relay-control/unit-client";
 import type { Cancel, Clock } from "@relay-control/unit-protocol";
 
 import { defaultsToLan, onLanChange } from "./net-info";
-import { within } from "./within";
+import { withFallback } from "./with-fallback";
 
 const BIND_MS = 500;
 
@@ -30,7 +30,7 @@ export class WifiBinding implements PhoneNetwork {
     if (this.isBound) return true;
     // A request can't be withdrawn, and Android allows an app a hundred, so there is only ever one.
     this.request ??= this.bind();
-    return (await this.request) || within(this.clock, BIND_MS, defaultsToLan(), false);
+    return (await this.request) || withFallback(this.clock, BIND_MS, defaultsToLan(), false);
   }
 
   reportFailure(): void {
@@ -46,7 +46,7 @@ export class WifiBinding implements PhoneNetwork {
     const bound = this.bindToWifi()
       .then(() => (this.isBound = true))
       .finally(() => (this.request = null));
-    const boundInTime = within(this.clock, BIND_MS, bound, false);
+    const boundInTime = withFallback(this.clock, BIND_MS, bound, false);
     // A late binding is the only sign that the phone has joined Wi-Fi without internet.
     Promise.all([boundInTime, bound]).then(
       ([wasInTime]) => wasInTime || this.announce(),

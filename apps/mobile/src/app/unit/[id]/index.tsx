@@ -1,4 +1,1 @@
-import { DashboardScreen } from "@/components/dashboard/dashboard-screen";
-import { unitRoute } from "@/components/unit/unit-route";
-
-export default unitRoute(DashboardScreen);
+export { DashboardScreen as default } from "@/components/dashboard/dashboard-screen";

@@ -1,4 +1,1 @@
-import { DeleteScreen } from "@/components/unit-settings/delete-screen";
-import { unitRoute } from "@/components/unit/unit-route";
-
-export default unitRoute(DeleteScreen);
+export { DeleteScreen as default } from "@/components/unit-settings/delete-screen";

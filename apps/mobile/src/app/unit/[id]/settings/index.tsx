@@ -1,4 +1,1 @@
-import { UnitSettingsScreen } from "@/components/unit-settings/unit-settings-screen";
-import { unitRoute } from "@/components/unit/unit-route";
-
-export default unitRoute(UnitSettingsScreen);
+export { UnitSettingsScreen as default } from "@/components/unit-settings/unit-settings-screen";

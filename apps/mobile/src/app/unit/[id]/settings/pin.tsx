@@ -1,4 +1,1 @@
-import { ChangePinScreen } from "@/components/unit-settings/change-pin-screen";
-import { unitRoute } from "@/components/unit/unit-route";
-
-export default unitRoute(ChangePinScreen);
+export { ChangePinScreen as default } from "@/components/unit-settings/change-pin-screen";

@@ -1,4 +1,1 @@
-import { RenameScreen } from "@/components/unit-settings/rename-screen";
-import { unitRoute } from "@/components/unit/unit-route";
-
-export default unitRoute(RenameScreen);
+export { RenameScreen as default } from "@/components/unit-settings/rename-screen";

@@ -1,4 +1,1 @@
-import { ChangeWifiScreen } from "@/components/unit-settings/change-wifi-screen";
-import { unitRoute } from "@/components/unit/unit-route";
-
-export default unitRoute(ChangeWifiScreen);
+export { ChangeWifiScreen as default } from "@/components/unit-settings/change-wifi-screen";

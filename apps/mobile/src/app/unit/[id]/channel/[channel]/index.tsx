@@ -1,4 +1,4 @@
+import { channelRoute } from "@/components/channel/channel-route";
 import { ChannelScreen } from "@/components/channel/channel-screen";
-import { channelRoute } from "@/components/unit/unit-route";
 
 export default channelRoute(ChannelScreen);

@@ -1,4 +1,4 @@
+import { channelRoute } from "@/components/channel/channel-route";
 import { ScheduleScreen } from "@/components/schedule/schedule-screen";
-import { channelRoute } from "@/components/unit/unit-route";
 
 export default channelRoute(ScheduleScreen);

@@ -13,6 +13,8 @@ import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Info from "lucide-react-native/icons/info";
 import KeyRound from "lucide-react-native/icons/key-round";
+import Keyboard from "lucide-react-native/icons/keyboard";
+import Languages from "lucide-react-native/icons/languages";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import Lock from "lucide-react-native/icons/lock";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
@@ -36,7 +38,7 @@ import type { ReactNode } from "react";
 import type { Tone } from "@/constants/tones";
 import { useColor } from "@/hooks/use-color";
 
-const GLYPHS = {
+const ICONS = {
   add: Plus,
   back: ArrowLeft,
   bluetooth: Bluetooth,
@@ -50,7 +52,9 @@ const GLYPHS = {
   forward: ChevronRight,
   hide: EyeOff,
   info: Info,
+  keyboard: Keyboard,
   keypad: KeyRound,
+  languages: Languages,
   location: MapPinOff,
   locked: Lock,
   mains: Zap,
@@ -72,12 +76,12 @@ const GLYPHS = {
   wifiOff: WifiOff,
 };
 
-export type GlyphName = keyof typeof GLYPHS;
+export type SvgIconName = keyof typeof ICONS;
 
-type GlyphProps = { name: GlyphName; tone?: Tone; size?: number };
+type SvgIconProps = { name: SvgIconName; tone?: Tone; size?: number };
 
 /** Decoration: the words beside it, or its button's label, say the same. */
-export function Glyph({ name, tone = "ink", size = 18 }: GlyphProps): ReactNode {
-  const Drawing = GLYPHS[name];
-  return <Drawing aria-hidden color={useColor(tone)} size={size} style={{ flexShrink: 0 }} />;
+export function SvgIcon({ name, tone = "ink", size = 18 }: SvgIconProps): ReactNode {
+  const LucideIcon = ICONS[name];
+  return <LucideIcon aria-hidden color={useColor(tone)} size={size} style={{ flexShrink: 0 }} />;
 }

@@ -3,12 +3,11 @@ import { useCallback, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { Banner } from "@/components/ui/banner";
+import { IconButton } from "@/components/ui/icon-button";
 import { clearNotice, useNotice, type NoticeScreen } from "@/state/notice";
 
-import { Banner } from "./banner";
-import { RoundButton } from "./round-button";
-
-/** How the last action on a screen ended. It sits at the foot, so that nothing moves under a finger. */
+/** How the last action on a screen ended. */
 export function NoticeBar({ screen }: { screen: NoticeScreen }): ReactNode {
   const { t } = useTranslation();
   const notice = useNotice(screen);
@@ -16,9 +15,9 @@ export function NoticeBar({ screen }: { screen: NoticeScreen }): ReactNode {
   if (!notice) return null;
   const dismiss = (
     <View className="-my-3 -mr-3">
-      <RoundButton
+      <IconButton
         bare
-        glyph="close"
+        icon="close"
         label={t("common.dismiss")}
         onPress={() => clearNotice(screen)}
       />
@@ -28,7 +27,7 @@ export function NoticeBar({ screen }: { screen: NoticeScreen }): ReactNode {
     <View className="px-gutter py-2">
       <Banner
         tone={notice.tone}
-        glyph={notice.tone === "good" ? "check" : "warning"}
+        icon={notice.tone === "good" ? "check" : "warning"}
         text={notice.text}
         accessory={dismiss}
       />

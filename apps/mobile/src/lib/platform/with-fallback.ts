@@ -1,7 +1,7 @@
 import type { Clock } from "@relay-control/unit-protocol";
 
 /** The result of a native call, or `otherwise` if that call fails or takes longer than `ms`. */
-export function within<Result>(
+export function withFallback<Result>(
   clock: Clock,
   ms: number,
   call: Promise<Result>,

@@ -18,7 +18,7 @@ function onOrOff(on: boolean): "on" | "off" {
 }
 
 /** A tile's one line. Null when there is nothing that is sure to be true. */
-export function outlookLine(
+export function stateReasonText(
   t: TFunction,
   format: TimeFormat,
   { outlook, config }: ChannelView,
@@ -50,7 +50,7 @@ export function outlookLine(
   }
 }
 
-export function previewLine(
+export function savePreviewText(
   t: TFunction,
   format: TimeFormat,
   preview: SavePreview | null,

@@ -1,13 +1,12 @@
-import { cva, type VariantProps } from "class-variance-authority";
+import { cva, cx, type VariantProps } from "class-variance-authority";
 import type { ReactNode } from "react";
 import { Text, type TextProps } from "react-native";
-import { twJoin } from "tailwind-merge";
 
 import { TONE_TEXT, type Tone } from "@/constants/tones";
 
-const wordsStyle = cva("", {
+const typographyStyle = cva("", {
   variants: {
-    kind: {
+    variant: {
       display: "font-strong text-2xl",
       title: "font-strong text-lg",
       strong: "font-strong text-base",
@@ -19,12 +18,19 @@ const wordsStyle = cva("", {
       smallValue: "font-value text-xs",
     },
   },
-  defaultVariants: { kind: "body" },
+  defaultVariants: { variant: "body" },
 });
 
-type WordsProps = TextProps & VariantProps<typeof wordsStyle> & { tone?: Tone };
+type TypographyProps = TextProps & VariantProps<typeof typographyStyle> & { tone?: Tone };
 
 /** All text. It follows the phone's text size. */
-export function Words({ kind, tone = "ink", className, ...text }: WordsProps): ReactNode {
-  return <Text {...text} className={twJoin(wordsStyle({ kind }), TONE_TEXT[tone], className)} />;
+export function Typography({
+  variant,
+  tone = "ink",
+  className,
+  ...text
+}: TypographyProps): ReactNode {
+  return (
+    <Text {...text} className={cx(typographyStyle({ variant }), TONE_TEXT[tone], className)} />
+  );
 }

@@ -1,0 +1,62 @@
+export const common = {
+  common: {
+    appName: "Relay Control",
+    back: "Back",
+    cancel: "Cancel",
+    dismiss: "Dismiss",
+    done: "Done",
+    save: "Save",
+    saving: "Saving…",
+    tryAgain: "Try again",
+    openSettings: "Open Settings",
+    allKeyboards: "Use other alphabets",
+    asciiKeyboard: "Use plain letters and straight quotes",
+    seconds: "{{seconds}} s",
+    notStored: "The phone could not store that. Free some space and try again.",
+  },
+  signal: {
+    bars: "Signal {{bars}} of 4",
+    dbm: "{{rssi}} dBm",
+  },
+  name: {
+    channel: "Channel name",
+    unit: "Unit name",
+    empty: "Enter a name.",
+    tooLong: "Use at most {{max}} characters. Some emoji count as several.",
+  },
+  leave: {
+    edits: {
+      title: "Discard your changes?",
+      text: "They have not been saved.",
+      confirm: "Discard",
+      cancel: "Keep editing",
+    },
+    saving: {
+      title: "Still saving",
+      text: "The change may still go through, and you won't see how it ends.",
+      confirm: "Leave anyway",
+      cancel: "Wait",
+    },
+    setup: {
+      title: "Leave setup?",
+      text: "The unit keeps its PIN, but is not added to this phone until setup is finished.",
+      confirm: "Leave",
+      cancel: "Carry on",
+    },
+  },
+  errorScreen: {
+    toDevices: "Back to Devices",
+    notFound: {
+      title: "No such screen",
+      text: "That link leads nowhere in this app.",
+    },
+    noUnit: {
+      title: "No such unit",
+      text: "It is not saved on this phone. It may have been deleted.",
+    },
+    crash: {
+      title: "This screen failed",
+      text: "Your units keep running as they are.",
+    },
+  },
+};

@@ -1,0 +1,37 @@
+export const wifi = {
+  wifi: {
+    title: "Wi-Fi",
+    scanning: "The unit is looking for networks…",
+    pick: "Choose a network for the unit",
+    none: "No networks listed. Scan again, or enter one by name.",
+    rescan: "Scan again",
+    secured: "Secured",
+    open: "Open",
+    hidden: "Hidden network",
+    current: "The unit is on “{{ssid}}”.",
+    keep: "Keep current network",
+    join: "Join",
+    joinNamed: "Join “{{ssid}}”",
+    joining: "Joining “{{ssid}}”…",
+    joiningFor: "Up to {{seconds}} s more",
+    ssid: {
+      label: "Network name",
+      empty: "Enter the network's name.",
+      tooLong: "A network name has at most {{max}} bytes.",
+    },
+    password: {
+      label: "Password",
+      optional: "Password, if it has one",
+      empty: "Enter the network's password.",
+      tooLong: "A Wi-Fi password has at most {{max}} bytes.",
+      show: "Show password",
+      hide: "Hide password",
+    },
+    failure: {
+      WRONG_PASSWORD: "Wrong password for “{{ssid}}”.",
+      NOT_FOUND: "“{{ssid}}” was not found. Check the name, and that it is a 2.4 GHz network.",
+      TIMEOUT: "Joining “{{ssid}}” timed out. Move the unit nearer the router and try again.",
+      unconfirmed: "Not confirmed: the unit did not report joining “{{ssid}}”. Try again.",
+    },
+  },
+};

@@ -1,0 +1,64 @@
+import type { common as english } from "../en/common";
+
+export const common: typeof english = {
+  common: {
+    appName: "Relay Control",
+    back: "Atrás",
+    cancel: "Cancelar",
+    dismiss: "Cerrar",
+    done: "Listo",
+    save: "Guardar",
+    saving: "Guardando…",
+    tryAgain: "Reintentar",
+    openSettings: "Abrir Ajustes",
+    allKeyboards: "Usar otros alfabetos",
+    asciiKeyboard: "Usar letras simples y comillas rectas",
+    seconds: "{{seconds}} s",
+    notStored: "El teléfono no pudo guardarlo. Libera espacio y vuelve a intentarlo.",
+  },
+  signal: {
+    bars: "Señal {{bars}} de 4",
+    dbm: "{{rssi}} dBm",
+  },
+  name: {
+    channel: "Nombre del canal",
+    unit: "Nombre de la unidad",
+    empty: "Escribe un nombre.",
+    tooLong: "Usa {{max}} caracteres como máximo. Algunos emojis cuentan como varios.",
+  },
+  leave: {
+    edits: {
+      title: "¿Descartar los cambios?",
+      text: "No se han guardado.",
+      confirm: "Descartar",
+      cancel: "Seguir editando",
+    },
+    saving: {
+      title: "Aún se está guardando",
+      text: "El cambio aún puede aplicarse y no verás el resultado.",
+      confirm: "Salir igualmente",
+      cancel: "Esperar",
+    },
+    setup: {
+      title: "¿Salir de la configuración?",
+      text: "La unidad conserva su PIN, pero no se añade a este teléfono hasta terminar.",
+      confirm: "Salir",
+      cancel: "Continuar",
+    },
+  },
+  errorScreen: {
+    toDevices: "Volver a Dispositivos",
+    notFound: {
+      title: "Esa pantalla no existe",
+      text: "Ese enlace no lleva a ninguna parte de la app.",
+    },
+    noUnit: {
+      title: "Esa unidad no existe",
+      text: "No está guardada en este teléfono. Puede que se haya eliminado.",
+    },
+    crash: {
+      title: "Esta pantalla falló",
+      text: "Tus unidades siguen funcionando igual.",
+    },
+  },
+};

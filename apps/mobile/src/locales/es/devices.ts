@@ -1,0 +1,18 @@
+import type { devices as english } from "../en/devices";
+
+export const devices: typeof english = {
+  devices: {
+    title: "Dispositivos",
+    add: "Añadir unidad",
+    empty: "Aún no hay unidades",
+    emptyHint: "Enciende una unidad de relés y acércate a ella. Se configura por Bluetooth.",
+    count_one: "{{count}} unidad",
+    count_other: "{{count}} unidades",
+    noAddress: "Sin dirección",
+    damaged_one: "No se puede leer {{count}} unidad guardada. Añádela de nuevo.",
+    damaged_other: "No se pueden leer {{count}} unidades guardadas. Añádelas de nuevo.",
+    newer_one: "Una versión más reciente guardó {{count}} unidad. Actualiza la app para verla.",
+    newer_other:
+      "Una versión más reciente guardó {{count}} unidades. Actualiza la app para verlas.",
+  },
+};

@@ -1,0 +1,27 @@
+import type { en } from "../en";
+import { appSettings } from "./app-settings";
+import { channel } from "./channel";
+import { common } from "./common";
+import { dashboard } from "./dashboard";
+import { devices } from "./devices";
+import { link } from "./link";
+import { pin } from "./pin";
+import { results } from "./results";
+import { setup } from "./setup";
+import { unitSettings } from "./unit-settings";
+import { wifi } from "./wifi";
+
+/** Machine-translated. */
+export const es: typeof en = {
+  ...appSettings,
+  ...channel,
+  ...common,
+  ...dashboard,
+  ...devices,
+  ...link,
+  ...pin,
+  ...results,
+  ...setup,
+  ...unitSettings,
+  ...wifi,
+};

@@ -1,0 +1,38 @@
+import type { pin as english } from "../en/pin";
+
+export const pin: typeof english = {
+  pin: {
+    enter: "Introduce el PIN",
+    create: "Crea un PIN",
+    repeat: "Repite el PIN",
+    confirm: "Confirmar",
+    checking: "Comprobando…",
+    erase: "Borrar el último dígito",
+    digits_one: "{{count}} dígito introducido",
+    digits_other: "{{count}} dígitos introducidos",
+    mismatch: "Los dos PIN no coinciden. Empieza de nuevo.",
+    wrong: "PIN incorrecto.",
+    wrongWithTries_one: "PIN incorrecto. Queda {{count}} intento.",
+    wrongWithTries_other: "PIN incorrecto. Quedan {{count}} intentos.",
+    locked: "Bloqueada por demasiados PIN incorrectos.",
+    lockedFor: "Reinténtalo en {{time}}",
+    notSent: "No se pudo contactar con la unidad.",
+    malformed: "Un PIN tiene de 4 a 6 dígitos.",
+    tooLong: "Un PIN tiene {{max}} dígitos como máximo. Borra los que sobran.",
+    noAnswer: "La unidad no respondió. Introduce el PIN de nuevo.",
+    busy: "La unidad está ocupada. Introduce el PIN de nuevo.",
+    refused: "La unidad lo rechazó. Introduce el PIN de nuevo.",
+    purpose: {
+      change: "Para aplicar este cambio en {{name}}.",
+      expired: "{{name}} necesita el PIN otra vez para continuar.",
+      connect: "Para conectar con {{name}} por Bluetooth.",
+      setup: "{{name}} ya tiene un PIN.",
+      create: "De 4 a 6 dígitos. Protege cada cambio en esta unidad.",
+      wifi: "Para cambiar el Wi-Fi de {{name}}.",
+      changePin: "El PIN actual de {{name}}, para sustituirlo.",
+      whichPin: "Puede que el cambio se haya aplicado. Prueba primero el PIN nuevo.",
+      reset: "Para restablecer los seis canales de {{name}}.",
+      delete: "Para eliminar {{name}}.",
+    },
+  },
+};

@@ -1,0 +1,59 @@
+import type { setup as english } from "../en/setup";
+
+export const setup: typeof english = {
+  scan: {
+    pick: "Elige tu unidad",
+    unnamed: "Unidad de relés",
+    alreadyAdded: "Ya añadida",
+    stillLooking: "Buscando más…",
+    again: "Buscar de nuevo",
+    retry: "Reintentar",
+    looking: {
+      title: "Buscando unidades",
+      text: "Mantén el teléfono cerca de la unidad.",
+    },
+    finished: {
+      title: "No se encontraron unidades",
+      text: "Acércate, o apaga y enciende la unidad. Permanece oculta mientras otro teléfono está conectado.",
+    },
+    tooOften: {
+      title: "Demasiadas búsquedas",
+      text: "Android solo permite unas pocas búsquedas seguidas. Espera medio minuto y reinténtalo.",
+    },
+    failed: {
+      title: "La búsqueda falló",
+      text: "Desactiva y activa el Bluetooth y reinténtalo.",
+    },
+    denied: {
+      title: "Falta el permiso de Bluetooth",
+      text: "La app encuentra y configura las unidades por Bluetooth. Permítelo en Ajustes y la búsqueda empezará sola.",
+    },
+    off: {
+      title: "El Bluetooth está desactivado",
+      text: "Actívalo y la búsqueda empezará sola.",
+    },
+    unsupported: {
+      title: "No hay Bluetooth",
+      text: "Hace falta un teléfono con Bluetooth de baja energía.",
+    },
+    locationOff: {
+      title: "La ubicación está desactivada",
+      text: "Esta versión de Android solo busca con la ubicación activada. La app nunca lee tu ubicación.",
+    },
+  },
+  setup: {
+    step: "Paso {{step}} de {{steps}}",
+    pinTitle: "PIN",
+    nameTitle: "Nombra la unidad",
+    connecting: "Conectando con {{name}}",
+    pairingHint: "Acepta si el teléfono pide emparejar.",
+    notConnected: "No se pudo conectar con {{name}}",
+    chooseAnother: "Elegir otra unidad",
+    updatesRecord: "Esta unidad ya está en este teléfono. Al guardar se actualiza.",
+    lan: {
+      checking: "Comprobando",
+      reached: "Accesible",
+      failed: "Inaccesible",
+    },
+  },
+};

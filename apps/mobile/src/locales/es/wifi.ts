@@ -1,0 +1,41 @@
+import type { wifi as english } from "../en/wifi";
+
+export const wifi: typeof english = {
+  wifi: {
+    title: "Wi-Fi",
+    scanning: "La unidad está buscando redes…",
+    pick: "Elige una red para la unidad",
+    none: "No hay redes en la lista. Busca de nuevo o escribe su nombre.",
+    rescan: "Buscar de nuevo",
+    secured: "Protegida",
+    open: "Abierta",
+    hidden: "Red oculta",
+    current: "La unidad está en «{{ssid}}».",
+    keep: "Mantener la red actual",
+    join: "Conectar",
+    joinNamed: "Conectar a «{{ssid}}»",
+    joining: "Conectando a «{{ssid}}»…",
+    joiningFor: "Hasta {{seconds}} s más",
+    ssid: {
+      label: "Nombre de la red",
+      empty: "Escribe el nombre de la red.",
+      tooLong: "Un nombre de red tiene {{max}} bytes como máximo.",
+    },
+    password: {
+      label: "Contraseña",
+      optional: "Contraseña, si tiene",
+      empty: "Escribe la contraseña de la red.",
+      tooLong: "Una contraseña Wi-Fi tiene {{max}} bytes como máximo.",
+      show: "Mostrar contraseña",
+      hide: "Ocultar contraseña",
+    },
+    failure: {
+      WRONG_PASSWORD: "Contraseña incorrecta para «{{ssid}}».",
+      NOT_FOUND: "No se encontró «{{ssid}}». Revisa el nombre y que sea una red de 2,4 GHz.",
+      TIMEOUT:
+        "Se agotó el tiempo al conectar a «{{ssid}}». Acerca la unidad al router y reinténtalo.",
+      unconfirmed:
+        "Sin confirmar: la unidad no informó de haberse conectado a «{{ssid}}». Reinténtalo.",
+    },
+  },
+};
