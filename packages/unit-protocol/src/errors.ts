@@ -1,54 +1,49 @@
-import * as z from "zod/mini";
-
 export const ERROR_CODES = ["BAD_PIN", "LOCKED", "BAD_TOKEN", "INVALID", "BUSY"] as const;
 export type ErrorCode = (typeof ERROR_CODES)[number];
 
-const countSchema = z.int().check(z.gte(0));
-
-export const errorReplySchema = z.object({
-  err: z.string(),
-  left: z.optional(countSchema),
-  retrySec: z.optional(countSchema),
-});
-export type ErrorReply = z.infer<typeof errorReplySchema>;
-
 /** The unit answered with an error, so the request changed nothing. */
-export class UnitRefusal extends Error {
-  readonly code: ErrorCode | "UNKNOWN";
-  readonly triesLeft: number | undefined;
-  readonly retrySec: number | undefined;
-
-  constructor(reply: ErrorReply) {
-    const code = ERROR_CODES.find((known) => known === reply.err) ?? "UNKNOWN";
+export class RefusedError extends Error {
+  constructor(
+    readonly code: ErrorCode | "UNKNOWN",
+    readonly triesLeft?: number,
+    readonly retrySec?: number,
+  ) {
     super(`The unit refused the request: ${code}`);
-    this.code = code;
-    this.triesLeft = reply.left;
-    this.retrySec = reply.retrySec;
   }
 }
 
-export function isRefusal(error: unknown, code: ErrorCode): error is UnitRefusal {
-  return error instanceof UnitRefusal && error.code === code;
+export function isRefusal(error: unknown, code: ErrorCode): error is RefusedError {
+  return error instanceof RefusedError && error.code === code;
 }
 
-export const LINK_FAULT_KINDS = [
+export const LINK_ERROR_KINDS = [
   "silence",
   "dropped",
   "badReply",
   "pairingRefused",
   "pairingStale",
 ] as const;
-export type LinkFaultKind = (typeof LINK_FAULT_KINDS)[number];
+export type LinkErrorKind = (typeof LINK_ERROR_KINDS)[number];
 
 /**
- * No usable answer came, so the request may or may not have taken effect. It carries no cause:
+ * No whole answer came, so the request may or may not have taken effect. It carries no cause:
  * a library's error can hold the request, and with it a PIN.
  */
-export class LinkFault extends Error {
-  readonly kind: LinkFaultKind;
-
-  constructor(kind: LinkFaultKind) {
+export class LinkError extends Error {
+  constructor(readonly kind: LinkErrorKind) {
     super(`The link to the unit failed: ${kind}`);
-    this.kind = kind;
+  }
+}
+
+/** A field's path, such as `ch[3].mode`, and what belongs there. Never the value that came. */
+export type ReplyFinding = { field: string; expected: string };
+
+/** A whole answer came, in a form that the app does not understand. */
+export class UnreadableReplyError extends Error {
+  constructor(
+    readonly operation: string,
+    readonly findings: ReplyFinding[],
+  ) {
+    super(`The reply to ${operation} has no readable ${findings.map(({ field }) => field).join()}`);
   }
 }

@@ -1,9 +1,9 @@
-import type { ReplyTo } from "./replies";
-import type { Operation, RequestOf } from "./requests";
+import type { ReplyTo } from "./wire/replies";
+import type { Operation, RequestOf } from "./wire/requests";
 
 /** One way to talk to one unit. Replies carry no id, so callers send one request at a time. */
 export interface UnitLink {
-  /** Rejects with a `UnitRefusal` or a `LinkFault`, and with nothing else. */
+  /** Rejects with a `RefusedError`, an `UnreadableReplyError` or a `LinkError`. */
   send<Op extends Operation>(request: RequestOf<Op>): Promise<ReplyTo<Op>>;
 }
 

@@ -22,7 +22,7 @@ export interface Radio {
   connect(id: string, onLost: () => void): RadioConnection;
 }
 
-/** Its promises reject with a `LinkFault`. Any of them may stay pending for ever. */
+/** Its promises reject with a `LinkError`. Any of them may stay pending for ever. */
 export interface RadioConnection {
   /** Connected, with services discovered. Stays pending while the unit is out of range. */
   readonly opened: Promise<void>;

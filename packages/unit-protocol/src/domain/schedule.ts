@@ -5,26 +5,37 @@ import { DAY_MS, MINUTE_MS, minutesOfDay, weekdayOf, type WallTime } from "./wal
 
 export const EVERY_DAY = 0b111_1111;
 
-const timeOfDaySchema = z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/));
+export const daysSchema = intBetween(0, EVERY_DAY);
+export const timeOfDaySchema = z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/, "HH:MM"));
 
 const scheduleFieldsSchema = z.object({
   enabled: z.boolean(),
-  days: intBetween(0, EVERY_DAY),
+  days: daysSchema,
   start: timeOfDaySchema,
   end: timeOfDaySchema,
 });
 export type Schedule = z.infer<typeof scheduleFieldsSchema>;
 
-export type ScheduleFlaw = "noDays" | "startIsEnd";
+export const NO_SCHEDULE: Schedule = {
+  enabled: false,
+  days: EVERY_DAY,
+  start: "08:00",
+  end: "18:00",
+};
 
-export function scheduleFlaw(schedule: Schedule): ScheduleFlaw | null {
+export type ScheduleError = "noDays" | "startIsEnd";
+
+export function validateSchedule(schedule: Schedule): ScheduleError | null {
   if (!schedule.enabled) return null;
   if (schedule.days === 0) return "noDays";
   return schedule.start === schedule.end ? "startIsEnd" : null;
 }
 
 export const scheduleSchema = scheduleFieldsSchema.check(
-  z.refine((schedule) => scheduleFlaw(schedule) === null),
+  z.refine(
+    (schedule) => validateSchedule(schedule) === null,
+    "a day, and an end other than the start",
+  ),
 );
 
 /** `weekday` 0 is Monday. */

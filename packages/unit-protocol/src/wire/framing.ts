@@ -1,23 +1,15 @@
+import { encodeText } from "../text";
+
 export const DEFAULT_MTU = 23;
 export const LARGEST_MTU = 517;
 
 const ATT_HEADER_BYTES = 3;
 // Android 14 negotiates an MTU of 517, yet drops values longer than this.
 const LARGEST_VALUE_BYTES = 512;
+const NUL = 0x00;
 const NEWLINE = 0x0a;
-
-export function encodeText(text: string): Uint8Array {
-  return new TextEncoder().encode(text);
-}
-
-/** Throws on bytes that are not UTF-8. */
-export function decodeText(bytes: Uint8Array): string {
-  return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
-}
-
-export function utf8Length(text: string): number {
-  return encodeText(text).length;
-}
+const CARRIAGE_RETURN = 0x0d;
+const SPACE = 0x20;
 
 export function chunkSize(mtu: number): number {
   return Math.min(mtu - ATT_HEADER_BYTES, LARGEST_VALUE_BYTES);
@@ -32,11 +24,9 @@ export function frameLine(text: string, mtu: number): Uint8Array[] {
   );
 }
 
-export type DecodedLine = { text: string } | { flaw: "tooLong" | "notUtf8" };
-
 /**
- * Joins chunks into lines in fixed memory. A line past the limit is reported once, as soon as it
- * passes it, and the rest of it is skipped.
+ * Joins chunks into lines in fixed memory, skipping NUL, CR and blank lines. A line past the limit
+ * is reported once, as soon as it passes it, and the rest of it is skipped.
  */
 export class LineDecoder {
   private readonly line: Uint8Array;
@@ -46,30 +36,25 @@ export class LineDecoder {
     this.line = new Uint8Array(maxBytes);
   }
 
+  /** Whether more than blanks has come since the last newline. */
   get isMidLine(): boolean {
-    return this.length > 0;
+    return this.line.subarray(0, this.length).some((byte) => byte > SPACE);
   }
 
-  push(chunk: Uint8Array): DecodedLine[] {
-    const lines: DecodedLine[] = [];
+  push(chunk: Uint8Array): (Uint8Array | "tooLong")[] {
+    const lines: (Uint8Array | "tooLong")[] = [];
     for (const byte of chunk) {
+      if (byte === NUL || byte === CARRIAGE_RETURN) continue;
       if (byte === NEWLINE) {
-        if (this.length <= this.line.length) lines.push(this.decodeLine());
+        const fits = this.length <= this.line.length;
+        if (fits && this.isMidLine) lines.push(this.line.slice(0, this.length));
         this.length = 0;
         continue;
       }
       if (this.length < this.line.length) this.line[this.length] = byte;
-      else if (this.length === this.line.length) lines.push({ flaw: "tooLong" });
+      else if (this.length === this.line.length) lines.push("tooLong");
       this.length += 1;
     }
     return lines;
-  }
-
-  private decodeLine(): DecodedLine {
-    try {
-      return { text: decodeText(this.line.subarray(0, this.length)) };
-    } catch {
-      return { flaw: "notUtf8" };
-    }
   }
 }

@@ -1,10 +1,10 @@
-import { effectiveTimeoutSec, type ChannelConfig } from "./channel-config";
+import { effectiveTimeoutSec, type ChannelConfig, type ChannelSettings } from "./channel-config";
 import type { ChannelState } from "./fields";
 import { gateAt } from "./schedule";
 import type { WallTime } from "./wall-time";
 
 /** All that a channel remembers. */
-export type ChannelMotion = {
+export type RelayState = {
   target: boolean;
   /** Elapsed time since the target last changed. */
   targetAgeMs: number;
@@ -21,14 +21,14 @@ export type ChannelInputs = {
 };
 
 /** A channel as the unit starts: open, with its target still to be reached through the timeout. */
-export const MOTION_AT_START: ChannelMotion = {
+export const RELAY_AT_START: RelayState = {
   target: false,
   targetAgeMs: 0,
   settled: false,
   closed: false,
 };
 
-export function targetOf(config: ChannelConfig, acPresent: boolean): boolean {
+export function targetOf(config: ChannelSettings, acPresent: boolean): boolean {
   switch (config.mode) {
     case "AC_ON":
       return acPresent;
@@ -46,7 +46,7 @@ function timeoutLeftMs(config: ChannelConfig, targetAgeMs: number): number {
 }
 
 /** The channel in the instant after its inputs became these. */
-export function applyInputs(before: ChannelMotion, inputs: ChannelInputs): ChannelMotion {
+export function applyInputs(before: RelayState, inputs: ChannelInputs): RelayState {
   const target = targetOf(inputs.config, inputs.acPresent);
   const targetAgeMs = target === before.target ? before.targetAgeMs : 0;
   const timedOut = timeoutLeftMs(inputs.config, targetAgeMs) <= 0;
@@ -57,17 +57,17 @@ export function applyInputs(before: ChannelMotion, inputs: ChannelInputs): Chann
 }
 
 /** How long until the timeout ends or the gate moves. Infinity if neither will. */
-export function msToNextEvent(motion: ChannelMotion, { config, time }: ChannelInputs): number {
+export function msToNextEvent(relay: RelayState, { config, time }: ChannelInputs): number {
   const toGate = gateAt(config.schedule, time).changesAt - time;
-  return motion.settled === motion.target
+  return relay.settled === relay.target
     ? toGate
-    : Math.min(toGate, timeoutLeftMs(config, motion.targetAgeMs));
+    : Math.min(toGate, timeoutLeftMs(config, relay.targetAgeMs));
 }
 
 /** The channel `ms` after `inputs.time`, with only time having passed. */
-export function passTime(motion: ChannelMotion, inputs: ChannelInputs, ms: number): ChannelMotion {
+export function passTime(relay: RelayState, inputs: ChannelInputs, ms: number): RelayState {
   const end = inputs.time + ms;
-  let current = motion;
+  let current = relay;
   let time = inputs.time;
   while (time < end) {
     // A settled channel forgets the gate's moves, so it can jump to the end.
@@ -82,12 +82,15 @@ export function passTime(motion: ChannelMotion, inputs: ChannelInputs, ms: numbe
   return current;
 }
 
-export type ChannelReport = { s: ChannelState; r: number };
+export type ChannelReport = { state: ChannelState; remainingSec: number };
 
-export function reportChannel(motion: ChannelMotion, inputs: ChannelInputs): ChannelReport {
+export function reportChannel(relay: RelayState, inputs: ChannelInputs): ChannelReport {
   const { config, time } = inputs;
-  if (motion.settled === motion.target || !gateAt(config.schedule, time).open) {
-    return { s: motion.closed ? "ON" : "OFF", r: 0 };
+  if (relay.settled === relay.target || !gateAt(config.schedule, time).open) {
+    return { state: relay.closed ? "ON" : "OFF", remainingSec: 0 };
   }
-  return { s: "PENDING", r: Math.ceil(timeoutLeftMs(config, motion.targetAgeMs) / 1000) };
+  return {
+    state: "PENDING",
+    remainingSec: Math.ceil(timeoutLeftMs(config, relay.targetAgeMs) / 1000),
+  };
 }

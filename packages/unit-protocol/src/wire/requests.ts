@@ -1,15 +1,15 @@
 import * as z from "zod/mini";
 
-import { channelBehaviourShape } from "./channel-config";
+import { channelBehaviourShape } from "../domain/channel-config";
 import {
   channelNameSchema,
-  channelNumberSchema,
+  channelIndexSchema,
   macSchema,
   pinSchema,
   ssidSchema,
   tokenSchema,
   wifiPasswordSchema,
-} from "./fields";
+} from "../domain/fields";
 
 const addressed = { mac: z.optional(macSchema) };
 // A change without a token is well formed: the unit answers BAD_TOKEN, not INVALID.
@@ -22,14 +22,14 @@ export const requestSchema = z.discriminatedUnion("op", [
   z.object({
     op: z.literal("setChannel"),
     ...credentials,
-    ch: channelNumberSchema,
+    ch: channelIndexSchema,
     name: z.optional(channelNameSchema),
     ...channelBehaviourShape,
   }),
   z.object({
     op: z.literal("setManual"),
     ...credentials,
-    ch: channelNumberSchema,
+    ch: channelIndexSchema,
     on: z.boolean(),
   }),
   z.object({ op: z.literal("wifiScan"), ...credentials }),

@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { utf8Length } from "./framing";
+import { codePointLength, utf8Length } from "../text";
 import {
   CHANNEL_COUNT,
   MAX_CHANNEL_NAME_LENGTH,
@@ -11,10 +11,6 @@ import {
   MIN_PIN_LENGTH,
 } from "./limits";
 
-export function codePointLength(text: string): number {
-  return Array.from(text).length;
-}
-
 export function intBetween(min: number, max: number): z.ZodMiniInt {
   return z.int().check(z.gte(min), z.lte(max));
 }
@@ -23,12 +19,13 @@ export const pinSchema = z
   .string()
   .check(z.regex(new RegExp(`^[0-9]{${MIN_PIN_LENGTH},${MAX_PIN_LENGTH}}$`)));
 export const tokenSchema = z.string().check(z.minLength(1));
-/** Upper-cased on the way in, so that parsed addresses compare with `===`. */
-export const macSchema = z
-  .string()
-  .check(z.regex(/^[0-9a-f]{2}(:[0-9a-f]{2}){5}$/i), z.toUpperCase());
+/** Every spelling comes out as `AA:BB:CC:DD:EE:FF`, so that parsed addresses compare with `===`. */
+export const macSchema = z.string().check(
+  z.regex(/^[0-9a-f]{2}([:-]?[0-9a-f]{2}){5}$/i, "six bytes in hex"),
+  z.overwrite((mac) => (mac.toUpperCase().match(/\w\w/g) ?? []).join(":")),
+);
 export const portSchema = intBetween(1, 65_535);
-export const channelNumberSchema = intBetween(1, CHANNEL_COUNT);
+export const channelIndexSchema = intBetween(1, CHANNEL_COUNT);
 export const timeoutSecSchema = intBetween(0, MAX_TIMEOUT_SEC);
 export const channelNameSchema = z.string().check(
   z.minLength(1),
