@@ -1,12 +1,14 @@
-export { MISHAP_KINDS, type Mishap } from "./model/conditions";
 export { applyControls, type Controls } from "./model/controls";
+export { MISHAP_KINDS, type Mishap } from "./model/faults";
+export { FIRMWARES, type Firmware } from "./model/firmware";
 export { inspect, type Inspection } from "./model/inspection";
 export type { SimulatedUnit } from "./model/simulated-unit";
 export { Site } from "./model/site";
-export { HOME_NETWORK, type AccessPoint } from "./model/wifi-station";
+export { HOME_NETWORK, type AccessPoint } from "./model/wifi-adapter";
 export { startStandIn, type RunningStandIn } from "./server/start-stand-in";
 export { inProcessLink } from "./virtual/in-process-link";
 export { QUICK_LINK, TYPICAL_LINK, type LinkModel } from "./virtual/link-model";
+export type { RadioReport } from "./virtual/radio-usage";
 export { virtualFetch } from "./virtual/virtual-fetch";
 export { VirtualRadio } from "./virtual/virtual-radio";
 export { wholeNumber } from "./whole-number";

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 
-import { BAD_TOKEN, bench, INVALID, OK, PIN, setChannel } from "./support/bench";
+import { BAD_TOKEN, unitRig, INVALID, OK, PIN, setChannel } from "./support/unit-rig";
 
 const RIGHT = { op: "auth", pin: PIN };
 const WRONG = { op: "auth", pin: "0000" };
@@ -10,8 +10,8 @@ const FIRST_PIN = { op: "setPin", old: null, new: "0042" };
 const badPin = (left) => ({ err: "BAD_PIN", left });
 const locked = (retrySec) => ({ err: "LOCKED", retrySec });
 
-async function lockedBench() {
-  const rig = bench();
+async function lockedRig() {
+  const rig = unitRig();
   const token = await rig.signIn();
   for (let tries = 0; tries < 5; tries += 1) await rig.wifi(WRONG);
   return { ...rig, token };
@@ -19,7 +19,7 @@ async function lockedBench() {
 
 describe("tries", () => {
   test("auth and setPin share five, over both transports", async () => {
-    const { wifi, connect } = bench();
+    const { wifi, connect } = unitRig();
     expect(await wifi(WRONG)).toEqual(badPin(4));
     expect(await connect()(WRONG)).toEqual(badPin(3));
     expect(await wifi({ ...NEW_PIN, old: "0000" })).toEqual(badPin(2));
@@ -28,7 +28,7 @@ describe("tries", () => {
   });
 
   test("a right PIN gives them back, and a malformed one costs none", async () => {
-    const { wifi } = bench();
+    const { wifi } = unitRig();
     await wifi(WRONG);
     await wifi(RIGHT);
     expect(await wifi({ op: "auth", pin: 2468 })).toEqual(INVALID);
@@ -36,7 +36,7 @@ describe("tries", () => {
   });
 
   test("the lock refuses even the right PIN for 300 s, and ends with five tries", async () => {
-    const { wifi, control } = await lockedBench();
+    const { wifi, control } = await lockedRig();
     control({ time: "2030-01-01T00:00:00", advanceSec: 299 });
     expect([await wifi(RIGHT), await wifi(NEW_PIN)]).toEqual([locked(1), locked(1)]);
     control({ advanceSec: 1 });
@@ -44,13 +44,13 @@ describe("tries", () => {
   });
 
   test("reads and issued tokens work through the lock", async () => {
-    const { wifi, token } = await lockedBench();
+    const { wifi, token } = await lockedRig();
     expect(await wifi(STATUS)).toHaveProperty("ac");
     expect(await wifi(setChannel({ token }))).toEqual(OK);
   });
 
   test("INVALID comes before the lock, and the lock before admission", async () => {
-    const { wifi, connect } = await lockedBench();
+    const { wifi, connect } = await lockedRig();
     expect(await wifi({ op: "auth", pin: "12" })).toEqual(INVALID);
     expect(await connect()(NEW_PIN)).toEqual(locked(300));
   });
@@ -65,7 +65,7 @@ describe("tokens", () => {
     { op: "resetChannels" },
     { op: "factoryForget" },
   ])("$op needs one, even on an admitted connection", async (request) => {
-    const ask = bench().connect();
+    const ask = unitRig().connect();
     const { token } = await ask(RIGHT);
     expect(await ask(request)).toEqual(BAD_TOKEN);
     expect(await ask({ ...request, token: "guess" })).toEqual(BAD_TOKEN);
@@ -73,7 +73,7 @@ describe("tokens", () => {
   });
 
   test("each lasts 300 s from its issue, however it is used and the clock is set", async () => {
-    const { wifi, signIn, control } = bench();
+    const { wifi, signIn, control } = unitRig();
     const older = await signIn();
     control({ time: "2030-01-01T00:00:00", advanceSec: 299 });
     const newer = await signIn();
@@ -84,7 +84,7 @@ describe("tokens", () => {
   });
 
   test("setPin ends them all, and every admission", async () => {
-    const { wifi, connect } = bench();
+    const { wifi, connect } = unitRig();
     const ask = connect();
     const { token } = await ask(RIGHT);
     expect(await wifi(NEW_PIN)).toEqual(OK);
@@ -96,18 +96,18 @@ describe("tokens", () => {
 
 describe("a Bluetooth connection", () => {
   test.each([STATUS, { op: "getConfig" }, NEW_PIN])("gets no $op before auth", async (request) => {
-    const ask = bench().connect();
+    const ask = unitRig().connect();
     await ask(WRONG);
     expect(await ask(request)).toEqual(BAD_TOKEN);
   });
 
   test.each([STATUS, setChannel(), NEW_PIN])("may bring a live token in $op", async (request) => {
-    const { connect, signIn } = bench();
+    const { connect, signIn } = unitRig();
     expect(await connect()({ ...request, token: await signIn() })).not.toHaveProperty("err");
   });
 
   test("keeps reading after its token ends, but admits no other", async () => {
-    const { connect, control } = bench();
+    const { connect, control } = unitRig();
     const ask = connect();
     const { token } = await ask(RIGHT);
     control({ advanceSec: 301 });
@@ -119,7 +119,7 @@ describe("a Bluetooth connection", () => {
 
 describe("a factory-fresh unit", () => {
   test("takes its first PIN over Bluetooth alone, and only once", async () => {
-    const { wifi, connect } = bench({ pin: null });
+    const { wifi, connect } = unitRig({ pin: null });
     const ask = connect();
     expect(await wifi(FIRST_PIN)).toEqual(INVALID);
     expect(await ask(FIRST_PIN)).toEqual(OK);
@@ -129,13 +129,13 @@ describe("a factory-fresh unit", () => {
   });
 
   test("refuses auth and changes", async () => {
-    const ask = bench({}).connect();
+    const ask = unitRig({}).connect();
     expect([await ask(RIGHT), await ask(setChannel())]).toEqual([INVALID, BAD_TOKEN]);
   });
 });
 
 test("a request for another mac is INVALID, and costs no try", async () => {
-  const { wifi, signIn, look } = bench();
+  const { wifi, signIn, look } = unitRig();
   const [token, mac] = [await signIn(), "AA:BB:CC:DD:EE:FF"];
   for (const request of [RIGHT, WRONG, NEW_PIN, setChannel({ token })]) {
     expect(await wifi({ ...request, mac })).toEqual(INVALID);
@@ -146,7 +146,7 @@ test("a request for another mac is INVALID, and costs no try", async () => {
 
 describe("a restart", () => {
   test("keeps the PIN, the tries, Wi-Fi, the config and the clock, and drops tokens", async () => {
-    const { wifi, signIn, control, look } = bench({ pin: PIN, time: "2026-03-03T01:00:00" });
+    const { wifi, signIn, control, look } = unitRig({ pin: PIN, time: "2026-03-03T01:00:00" });
     const token = await signIn();
     await wifi(setChannel({ token }));
     await wifi(WRONG);
@@ -157,7 +157,7 @@ describe("a restart", () => {
   });
 
   test("keeps the lock", async () => {
-    const { wifi, control } = await lockedBench();
+    const { wifi, control } = await lockedRig();
     control({ restart: true, advanceSec: 100 });
     expect(await wifi(RIGHT)).toEqual(locked(200));
   });

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { PIN } from "./support/bench";
+import { PIN } from "./support/unit-rig";
 import { post, serve } from "./support/server";
 
 test("keys apply in their documented order, not in the body's", async () => {

@@ -1,13 +1,14 @@
 import { expect, test } from "vitest";
 
-import { channel } from "../../unit-protocol/test/support/samples";
-import { bench, INVALID, OK, PIN, setChannel } from "./support/bench";
+import { factorySettings } from "@relay-control/unit-protocol";
+
+import { unitRig, INVALID, OK, PIN, setChannel } from "./support/unit-rig";
 
 const SIX = [1, 2, 3, 4, 5, 6];
-const FACTORY_CHANNELS = SIX.map((i) => channel({ i, name: `Channel ${i}` }));
+const FACTORY_CHANNELS = SIX.map((i) => ({ i, knobSec: 0, ...factorySettings(i) }));
 
 test("a factory-fresh unit has power, six closed relays, no PIN and no network", async () => {
-  const { connect, look } = bench({ time: "2026-03-02T19:05:11" });
+  const { connect, look } = unitRig({ time: "2026-03-02T19:05:11" });
   const ask = connect();
   const status = await ask({ op: "status" });
   expect(status).toEqual({
@@ -33,7 +34,7 @@ test("a factory-fresh unit has power, six closed relays, no PIN and no network",
 });
 
 test("setChannel keeps an absent name and manualOn, and setManual only stores", async () => {
-  const { wifi, signIn, look } = bench();
+  const { wifi, signIn, look } = unitRig();
   const token = await signIn();
   expect(await wifi(setChannel({ token, name: "Bomba 💧" }))).toEqual(OK);
   expect(await wifi({ op: "setManual", token, ch: 2, on: true })).toEqual(OK);
@@ -44,7 +45,7 @@ test("setChannel keeps an absent name and manualOn, and setManual only stores", 
 });
 
 test("rev follows the channels and the knobs, and nothing else", async () => {
-  const { wifi, signIn, control } = bench();
+  const { wifi, signIn, control } = unitRig();
   const rev = async () => (await wifi({ op: "status" })).rev;
   const first = await rev();
   control({ ac: "LOST", advanceSec: 60 });
@@ -57,7 +58,11 @@ test("rev follows the channels and the knobs, and nothing else", async () => {
 
 test("resetChannels restores all six, and can't turn a knob", async () => {
   const changed = { name: "Pump", mode: "MANUAL", manualOn: true, timeoutSec: 9 };
-  const { wifi, signIn, look } = bench({ pin: PIN, channels: { 1: changed }, knobSec: { 1: 45 } });
+  const { wifi, signIn, look } = unitRig({
+    pin: PIN,
+    channels: { 1: changed },
+    knobSec: { 1: 45 },
+  });
   expect(await wifi({ op: "resetChannels", token: await signIn() })).toEqual(OK);
   expect(look().channels).toEqual(
     FACTORY_CHANNELS.with(0, { ...FACTORY_CHANNELS[0], knobSec: 45 }),
@@ -65,7 +70,7 @@ test("resetChannels restores all six, and can't turn a knob", async () => {
 });
 
 test("factoryForget clears the PIN and the tokens, and switches no load", async () => {
-  const { wifi, signIn, look } = bench({ pin: PIN, channels: { 2: { mode: "AC_OFF" } } });
+  const { wifi, signIn, look } = unitRig({ pin: PIN, channels: { 2: { mode: "AC_OFF" } } });
   const [token, { channels, relayMoves }] = [await signIn(), look()];
   expect(await wifi({ op: "factoryForget", token })).toEqual(OK);
   expect(look()).toMatchObject({ pin: null, ssid: "Workshop", channels, relayMoves });
@@ -80,7 +85,7 @@ const NETWORKS = [
 ];
 
 test("wifiScan lists each access point, a hidden one without its name", async () => {
-  const { connect, signIn } = bench({ pin: PIN, networks: NETWORKS });
+  const { connect, signIn } = unitRig({ pin: PIN, networks: NETWORKS });
   expect((await connect()({ op: "wifiScan", token: await signIn() })).networks).toEqual([
     { ssid: "Yard", rssi: -80, secured: true },
     { ssid: "Yard", rssi: -48, secured: true },
@@ -96,7 +101,7 @@ test.each([
   ["Yard ", "pass word", { wifi: "failed", reason: "NOT_FOUND" }, "Workshop"],
   ["Slow", "", { wifi: "failed", reason: "TIMEOUT" }, "Workshop"],
 ])("wifiSet of %j with %j answers %j within 25 s", async (ssid, pass, reply, endsOn) => {
-  const { connect, signIn, wifi, time } = bench({ pin: PIN, networks: NETWORKS });
+  const { connect, signIn, wifi, time } = unitRig({ pin: PIN, networks: NETWORKS });
   const startedAt = time.now();
   expect(await connect()({ op: "wifiSet", token: await signIn(), ssid, pass })).toEqual(reply);
   expect(time.now() - startedAt).toBeLessThanOrEqual(25_000);
@@ -114,13 +119,13 @@ test.each([
   ["wifiScan over Wi-Fi", (token) => ({ op: "wifiScan", token })],
   ["wifiSet over Wi-Fi", (token) => ({ op: "wifiSet", token, ssid: "Guest", pass: "" })],
 ])("%s gets INVALID and changes nothing", async (_, request) => {
-  const { wifi, signIn, look } = bench();
+  const { wifi, signIn, look } = unitRig();
   expect(await wifi(request(await signIn()))).toEqual(INVALID);
   expect(look()).toMatchObject({ channels: FACTORY_CHANNELS, ssid: "Workshop" });
 });
 
 test("a request of 1024 bytes is taken", async () => {
-  const { wifi, signIn } = bench();
+  const { wifi, signIn } = unitRig();
   expect(await wifi(JSON.stringify(setChannel({ token: await signIn() })).padEnd(1024))).toEqual(
     OK,
   );

@@ -1,12 +1,12 @@
 import { expect, test } from "vitest";
 
-import { bench } from "./support/bench";
+import { unitRig } from "./support/unit-rig";
 
 const MONDAY_NIGHT = { enabled: true, days: 1, start: "22:00", end: "02:00" };
 const STANDBY = { mode: "AC_OFF", timeoutSec: 10 };
 
 test("a power cut starts a countdown, and its end closes the contact", async () => {
-  const { control, look, time } = bench({ channels: { 2: STANDBY }, advanceSec: 10 });
+  const { control, look, time } = unitRig({ channels: { 2: STANDBY }, advanceSec: 10 });
   control({ ac: "LOST" });
   expect(look().status.ch[1]).toEqual({ i: 2, s: "PENDING", r: 10 });
   await time.pass(9999);
@@ -19,28 +19,28 @@ test.each([
   ["PRESENT", true],
   ["LOST", false],
 ])("while AC is unknown, a last known %s counts", (ac, closed) => {
-  const { control, look } = bench({ ac });
+  const { control, look } = unitRig({ ac });
   control({ ac: "UNKNOWN", advanceSec: 60 });
   expect([look().status.ac, look().relays[0]]).toEqual(["UNKNOWN", closed]);
 });
 
 test("Monday's night window holds on Tuesday at 01:00, on an unsynced clock too", () => {
   const channels = { 3: { mode: "ALWAYS", schedule: MONDAY_NIGHT } };
-  const { control, look } = bench({ channels, time: "2026-03-03T01:00:00", synced: false });
+  const { control, look } = unitRig({ channels, time: "2026-03-03T01:00:00", synced: false });
   expect(look().relays[2]).toBe(true);
   control({ advanceSec: 3600 });
   expect(look().relays[2]).toBe(false);
 });
 
 test("after a restart, relays start open and wait out their timeouts", () => {
-  const { control, look } = bench({ channels: { 1: { timeoutSec: 30 } }, advanceSec: 60 });
+  const { control, look } = unitRig({ channels: { 1: { timeoutSec: 30 } }, advanceSec: 60 });
   control({ restart: true });
   expect(look().status.ch[0]).toEqual({ i: 1, s: "PENDING", r: 30 });
   expect(look().relays.slice(0, 2)).toEqual([false, true]);
 });
 
 test("moves that nobody watched are all logged, in the order that they happened", () => {
-  const { control, look } = bench({
+  const { control, look } = unitRig({
     time: "2026-03-02T21:00:00",
     channels: {
       1: { schedule: { ...MONDAY_NIGHT, start: "23:00" } },
@@ -58,7 +58,7 @@ test("moves that nobody watched are all logged, in the order that they happened"
 });
 
 test("frozen time moves only by advanceSec", async () => {
-  const { control, look, time } = bench({ frozen: true, time: "2026-03-03T01:00:00" });
+  const { control, look, time } = unitRig({ frozen: true, time: "2026-03-03T01:00:00" });
   await time.pass(60_000);
   control({ advanceSec: 5 });
   expect(look().status.time).toBe("2026-03-03T01:00:05");

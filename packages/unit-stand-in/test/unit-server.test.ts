@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { INVALID, PIN, setChannel } from "./support/bench";
+import { INVALID, PIN, setChannel } from "./support/unit-rig";
 import { post, serve } from "./support/server";
 
 const STATUS = { op: "status" };

@@ -1,13 +1,13 @@
 import { expect, test, vi } from "vitest";
 
 import { TYPICAL_LINK, VirtualRadio } from "../src";
-import { bench } from "./support/bench";
+import { unitRig } from "./support/unit-rig";
 
 const line = (request) => Buffer.from(`${JSON.stringify(request)}\n`);
 const STATUS = line({ op: "status" });
 
 async function connected(controls = {}) {
-  const rig = bench(controls);
+  const rig = unitRig(controls);
   const radio = new VirtualRadio(rig.site, TYPICAL_LINK);
   const [chunks, onLost] = [[], vi.fn()];
   const connection = radio.connect(rig.unit.bleId, onLost);

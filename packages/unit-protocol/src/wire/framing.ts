@@ -15,13 +15,16 @@ export function chunkSize(mtu: number): number {
   return Math.min(mtu - ATT_HEADER_BYTES, LARGEST_VALUE_BYTES);
 }
 
-/** Cuts one line of text, newline added, into the values that Bluetooth carries at this MTU. */
-export function frameLine(text: string, mtu: number): Uint8Array[] {
-  const bytes = encodeText(`${text}\n`);
+/** Cuts bytes into the values that Bluetooth carries at this MTU. */
+export function toChunks(bytes: Uint8Array, mtu: number): Uint8Array[] {
   const size = chunkSize(mtu);
   return Array.from({ length: Math.ceil(bytes.length / size) }, (_, index) =>
     bytes.subarray(index * size, (index + 1) * size),
   );
+}
+
+export function frameLine(text: string, mtu: number): Uint8Array[] {
+  return toChunks(encodeText(`${text}\n`), mtu);
 }
 
 /**

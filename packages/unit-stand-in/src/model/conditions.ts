@@ -1,14 +1,10 @@
 import * as z from "zod/mini";
 
-import {
-  ERROR_CODES,
-  intBetween,
-  LARGEST_MTU,
-  DEFAULT_MTU,
-  replySchemas,
-} from "@relay-control/unit-protocol";
+import { DEFAULT_MTU, intBetween, LARGEST_MTU } from "@relay-control/unit-protocol";
 
-export const delaySchema = intBetween(0, 600_000);
+import { delaySchema } from "./faults";
+import { FIRMWARES } from "./firmware";
+import { replyPatchSchema } from "./reply-patch";
 
 /** Lasting circumstances of a unit and its surroundings. */
 export const conditionsSchema = z.object({
@@ -18,12 +14,16 @@ export const conditionsSchema = z.object({
   pairing: z.enum(["quick", "slow", "refused", "stale"]),
   maxMtu: intBetween(DEFAULT_MTU, LARGEST_MTU),
   httpDelayMs: delaySchema,
-  /** `bare` has only the spec's status fields. `newer` adds fields, and leaves junk in `r`. */
-  firmware: z.enum(["standard", "bare", "newer"]),
+  firmware: z.enum(FIRMWARES),
   /** Claims this IP in place of its real one. */
   reportedIp: z.nullable(z.string()),
   /** Bluetooth drops this long after a `wifiSet`. */
   joinDropsBluetoothMs: z.nullable(delaySchema),
+  /** Reports 0.0.0.0 for this long after a join. */
+  addressDelayMs: delaySchema,
+  /** A NUL follows each Bluetooth line's newline. */
+  trailingNul: z.boolean(),
+  replyPatch: z.array(replyPatchSchema),
 });
 export type Conditions = z.infer<typeof conditionsSchema>;
 
@@ -36,42 +36,7 @@ export const NORMAL_CONDITIONS: Conditions = {
   firmware: "standard",
   reportedIp: null,
   joinDropsBluetoothMs: null,
+  addressDelayMs: 0,
+  trailingNul: false,
+  replyPatch: [],
 };
-
-const operationSchema = z.enum(Object.keys(replySchemas));
-
-export const plannedErrorSchema = z.strictObject({
-  op: operationSchema,
-  err: z.enum(ERROR_CODES),
-  left: z.optional(z.int()),
-  retrySec: z.optional(z.int()),
-});
-export type PlannedError = z.infer<typeof plannedErrorSchema>;
-
-export const MISHAP_KINDS = [
-  "lostRequest",
-  "lateRequest",
-  "notApplied",
-  "lostReply",
-  "lateReply",
-  "cutReply",
-  "invalidReply",
-  "oversizedReply",
-  "endlessReply",
-] as const;
-
-/** Something that goes wrong with one request: the next with this `op`, or the next of any. */
-export const mishapSchema = z.strictObject({
-  op: z.optional(operationSchema),
-  kind: z.enum(MISHAP_KINDS),
-  delayMs: z.optional(delaySchema),
-});
-export type Mishap = z.infer<typeof mishapSchema>;
-
-export function takePlanned<Plan extends { op?: string }>(
-  plans: Plan[],
-  op: string,
-): Plan | undefined {
-  const index = plans.findIndex((plan) => (plan.op ?? op) === op);
-  return index < 0 ? undefined : plans.splice(index, 1)[0];
-}

@@ -1,10 +1,10 @@
-import type { ChannelConfig, StatusReply, UnitAddress } from "@relay-control/unit-protocol";
+import { toWireChannel, type UnitAddress, type WireChannel } from "@relay-control/unit-protocol";
 
 import type { Conditions } from "./conditions";
-import { statusOf } from "./readings";
+import { statusReply, type WireStatus } from "./replies";
 import type { ContactMove } from "./relay-bank";
 import type { SimulatedUnit } from "./simulated-unit";
-import type { AccessPoint, WifiStation } from "./wifi-station";
+import type { AccessPoint, WifiAdapter } from "./wifi-adapter";
 
 export type Inspection = Conditions & {
   number: number;
@@ -15,14 +15,14 @@ export type Inspection = Conditions & {
   relays: boolean[];
   relayMoves: ContactMove[];
   received: string[];
-  status: StatusReply;
-  channels: ChannelConfig[];
+  status: WireStatus;
+  channels: WireChannel[];
   frozen: boolean;
   pin: string | null;
   triesLeft: number;
   ssid: string | null;
   networks: AccessPoint[];
-  lastJoin: WifiStation["lastJoin"];
+  lastJoin: WifiAdapter["lastJoin"];
   bluetoothConnected: boolean;
   openHttp: number;
   mostHttpAtOnce: number;
@@ -40,14 +40,14 @@ export function inspect(unit: SimulatedUnit): Inspection {
     relays: unit.relays.contacts,
     relayMoves: [...unit.relays.moves.entries],
     received: [...unit.received.entries],
-    status: statusOf(unit),
-    channels: unit.relays.configs,
+    status: statusReply(unit),
+    channels: unit.relays.configs.map(toWireChannel),
     frozen: unit.time.frozen,
-    pin: unit.guard.pin,
-    triesLeft: unit.guard.triesLeft,
+    pin: unit.access.pin,
+    triesLeft: unit.access.triesLeft,
     ssid: unit.network?.ssid ?? null,
-    networks: unit.station.accessPoints,
-    lastJoin: unit.station.lastJoin,
+    networks: unit.wifi.accessPoints,
+    lastJoin: unit.wifi.lastJoin,
     bluetoothConnected: unit.peer !== null,
     openHttp: unit.openHttpCount,
     mostHttpAtOnce: unit.mostHttpAtOnce,

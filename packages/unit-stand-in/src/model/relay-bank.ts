@@ -1,23 +1,23 @@
 import {
   applyInputs,
-  CHANNEL_NUMBERS,
+  CHANNEL_INDEXES,
   factorySettings,
-  MOTION_AT_START,
+  RELAY_AT_START,
   msToNextEvent,
   passTime,
   reportChannel,
   type AcState,
   type ChannelConfig,
   type ChannelInputs,
-  type ChannelMotion,
+  type RelayState,
   type ChannelReport,
   type WallTime,
 } from "@relay-control/unit-protocol";
 
 import { RecentLog } from "./recent-log";
-import type { UnitTime } from "./unit-time";
+import type { UnitClock } from "./unit-clock";
 
-type Channel = { config: ChannelConfig; motion: ChannelMotion };
+type Channel = { config: ChannelConfig; relay: RelayState };
 export type ContactMove = { ch: number; closed: boolean };
 
 /** Six channels and the mains that they watch. They catch up with time whenever they are read. */
@@ -26,12 +26,12 @@ export class RelayBank {
   readonly moves = new RecentLog<ContactMove>();
   private acPresent = true;
   private caughtUpTo: number;
-  private readonly channels: Channel[] = CHANNEL_NUMBERS.map((i) => ({
-    config: { i, knobSec: 0, ...factorySettings(i) },
-    motion: MOTION_AT_START,
+  private readonly channels: Channel[] = CHANNEL_INDEXES.map((index) => ({
+    config: { index, knobSec: 0, ...factorySettings(index) },
+    relay: RELAY_AT_START,
   }));
 
-  constructor(private readonly time: UnitTime) {
+  constructor(private readonly time: UnitClock) {
     this.caughtUpTo = time.elapsedMs;
     this.restart();
   }
@@ -42,16 +42,16 @@ export class RelayBank {
 
   get contacts(): boolean[] {
     this.catchUp();
-    return this.channels.map(({ motion }) => motion.closed);
+    return this.channels.map(({ relay }) => relay.closed);
   }
 
-  report(): { time: WallTime; ch: (ChannelReport & { i: number })[] } {
+  report(): { time: WallTime; channels: (ChannelReport & { index: number })[] } {
     this.catchUp();
     return {
       time: this.time.wallAt(this.caughtUpTo),
-      ch: this.channels.map(({ config, motion }) => ({
-        i: config.i,
-        ...reportChannel(motion, this.inputsFor(config)),
+      channels: this.channels.map(({ config, relay }) => ({
+        index: config.index,
+        ...reportChannel(relay, this.inputsFor(config)),
       })),
     };
   }
@@ -75,7 +75,7 @@ export class RelayBank {
 
   restart(): void {
     this.change(() => {
-      for (const channel of this.channels) this.move(channel, MOTION_AT_START);
+      for (const channel of this.channels) this.move(channel, RELAY_AT_START);
     });
   }
 
@@ -83,7 +83,7 @@ export class RelayBank {
     this.catchUp();
     edit();
     for (const channel of this.channels) {
-      this.move(channel, applyInputs(channel.motion, this.inputsFor(channel.config)));
+      this.move(channel, applyInputs(channel.relay, this.inputsFor(channel.config)));
     }
   }
 
@@ -91,22 +91,22 @@ export class RelayBank {
   private catchUp(): void {
     const now = this.time.elapsedMs;
     while (this.caughtUpTo < now) {
-      const waits = this.channels.map(({ config, motion }) =>
-        Math.max(1, msToNextEvent(motion, this.inputsFor(config))),
+      const waits = this.channels.map(({ config, relay }) =>
+        Math.max(1, msToNextEvent(relay, this.inputsFor(config))),
       );
       const stepMs = Math.min(now - this.caughtUpTo, ...waits);
       for (const channel of this.channels) {
-        this.move(channel, passTime(channel.motion, this.inputsFor(channel.config), stepMs));
+        this.move(channel, passTime(channel.relay, this.inputsFor(channel.config), stepMs));
       }
       this.caughtUpTo += stepMs;
     }
   }
 
-  private move(channel: Channel, motion: ChannelMotion): void {
-    if (motion.closed !== channel.motion.closed) {
-      this.moves.add({ ch: channel.config.i, closed: motion.closed });
+  private move(channel: Channel, relay: RelayState): void {
+    if (relay.closed !== channel.relay.closed) {
+      this.moves.add({ ch: channel.config.index, closed: relay.closed });
     }
-    channel.motion = motion;
+    channel.relay = relay;
   }
 
   private inputsFor(config: ChannelConfig): ChannelInputs {

@@ -1,16 +1,20 @@
 import type { Clock, UnitAddress } from "@relay-control/unit-protocol";
 
+import { Lan } from "./lan";
 import { SimulatedUnit } from "./simulated-unit";
 
 /** The units in one building, and which of them the router has given each address. */
 export class Site {
+  readonly lan = new Lan();
   readonly units: SimulatedUnit[];
 
   constructor(
     readonly clock: Clock,
     addresses: UnitAddress[],
   ) {
-    this.units = addresses.map((address, index) => new SimulatedUnit(index + 1, address, clock));
+    this.units = addresses.map(
+      (address, index) => new SimulatedUnit(index + 1, address, clock, this.lan),
+    );
   }
 
   /** Counted from 1. */
@@ -20,13 +24,13 @@ export class Site {
     return unit;
   }
 
-  holderOf({ ip, port }: UnitAddress): SimulatedUnit | undefined {
+  unitAt({ ip, port }: UnitAddress): SimulatedUnit | undefined {
     return this.units.find(({ address }) => address.ip === ip && address.port === port);
   }
 
   /** Any unit that held the address gets this unit's former one. */
   assign(unit: SimulatedUnit, address: UnitAddress): void {
-    const holder = this.holderOf(address);
+    const holder = this.unitAt(address);
     if (holder) holder.address = unit.address;
     unit.address = address;
   }

@@ -12,7 +12,7 @@ import {
   type UnitAddress,
 } from "@relay-control/unit-protocol";
 
-import { applyControls, controlsSchema } from "../model/controls";
+import { applyControls, controlsSchema, validateControls } from "../model/controls";
 import { inspect } from "../model/inspection";
 import type { SimulatedUnit } from "../model/simulated-unit";
 import type { Site } from "../model/site";
@@ -24,7 +24,11 @@ const unitControlsSchema = z.extend(controlsSchema, { newAddress: z.optional(z.b
 const radioControlsSchema = z.strictObject({
   state: z.optional(z.enum(RADIO_STATES)),
   scanFault: z.optional(z.nullable(z.enum(SCAN_FAULTS))),
+  limitScans: z.optional(z.boolean()),
 });
+
+const phoneControlsSchema = z.strictObject({ wifi: z.boolean() });
+const routerControlsSchema = z.strictObject({ up: z.boolean() });
 
 async function readBody<Body>(context: Context, schema: z.ZodMiniType<Body>): Promise<Body> {
   const body = schema.safeParse(parseJson(await context.req.text()), {
@@ -41,25 +45,50 @@ export function controlRoutes(
 ): Hono {
   const unitOf = (context: Context): SimulatedUnit => site.unit(Number(context.req.param("n")));
   const radioReport = async (context: Context): Promise<Response> =>
-    context.json({ state: await radio.state(), permissionRequests: radio.permissionRequests });
+    context.json({
+      state: await radio.state(),
+      permissionRequests: radio.permissionRequests,
+      ...radio.report(),
+    });
+  const phoneReport = (context: Context): Response =>
+    context.json({ wifi: site.lan.isPhoneOnWifi });
+  const routerReport = (context: Context): Response => context.json({ up: site.lan.isRouterUp });
 
   return new Hono()
     .use("/radio/*", cors())
+    .use("/phone", cors())
     .get("/units", (context) => context.json(site.units.map(inspect)))
     .get("/units/:n", (context) => context.json(inspect(unitOf(context))))
     .post("/units/:n", async (context) => {
       const unit = unitOf(context);
       const { newAddress, ...controls } = await readBody(context, unitControlsSchema);
+      const message = validateControls(unit, controls);
+      if (message) throw new HTTPException(400, { message });
       const address = newAddress ? await openAddress() : null;
       applyControls(site, unit, controls);
       if (address) site.assign(unit, address);
       return context.json(inspect(unit));
     })
+    .get("/phone", phoneReport)
+    .post("/phone", async (context) => {
+      site.lan.set({ phoneWifi: (await readBody(context, phoneControlsSchema)).wifi });
+      return phoneReport(context);
+    })
+    .get("/router", routerReport)
+    .post("/router", async (context) => {
+      site.lan.set({ router: (await readBody(context, routerControlsSchema)).up });
+      return routerReport(context);
+    })
     .get("/radio", radioReport)
     .post("/radio", async (context) => {
-      const { state, scanFault = radio.scanFault } = await readBody(context, radioControlsSchema);
+      const {
+        state,
+        scanFault = radio.scanFault,
+        limitScans = radio.limitScans,
+      } = await readBody(context, radioControlsSchema);
       if (state) radio.setState(state);
       radio.scanFault = scanFault;
+      radio.limitScans = limitScans;
       return radioReport(context);
     })
     .post("/radio/permission", async (context) => {

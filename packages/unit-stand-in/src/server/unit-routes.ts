@@ -1,4 +1,3 @@
-import { isUtf8 } from "node:buffer";
 import { once } from "node:events";
 
 import type { HttpBindings } from "@hono/node-server";
@@ -20,25 +19,22 @@ function resetConnection(context: Context<UnitEnv>): Response {
   return RESPONSE_ALREADY_SENT;
 }
 
-/** A body that is not UTF-8 reads as empty, which the unit calls INVALID. */
-async function readText(context: Context<UnitEnv>): Promise<string> {
-  const body = Buffer.from(await context.req.arrayBuffer());
-  return isUtf8(body) ? body.toString() : "";
-}
-
 /** One address on the pretend LAN, answered by whichever unit holds it at the time. */
 export function unitRoutes(holder: () => SimulatedUnit | undefined): Hono<UnitEnv> {
-  const respond = async (context: Context<UnitEnv>, text: string): Promise<Response> => {
+  const respond = async (context: Context<UnitEnv>, message: Uint8Array): Promise<Response> => {
     const unit = holder();
     if (!unit) return resetConnection(context);
     const release = unit.acceptHttp(() => resetConnection(context));
     const hungUp = once(context.env.outgoing, "close").then(release, release);
 
-    const delivery = await deliverOverWifi(unit, text);
+    const delivery = await deliverOverWifi(unit, message);
     if (delivery === "nothing") return hungUp.then(() => RESPONSE_ALREADY_SENT);
     release();
     if (delivery !== "endless") {
-      return context.body(delivery.text, 200, { "Content-Type": "application/json" });
+      return context.body(new Uint8Array(delivery), 200, {
+        "Content-Type": "application/json",
+        "Cache-Control": "no-store",
+      });
     }
     return stream(context, async (body) => {
       while (!body.aborted) await body.write(FILLER).then(() => body.sleep(1));
@@ -46,11 +42,16 @@ export function unitRoutes(holder: () => SimulatedUnit | undefined): Hono<UnitEn
   };
 
   return new Hono<UnitEnv>()
-    .use(async (context, next) => (holder()?.network ? next() : resetConnection(context)))
+    .use(async (context, next) =>
+      holder()?.isReachableOverWifi ? next() : resetConnection(context),
+    )
     .use(cors({ maxAge: 600 }))
     .post(
       RPC_PATH,
-      bodyLimit({ maxSize: MAX_REQUEST_BYTES, onError: (context) => respond(context, "") }),
-      async (context) => respond(context, await readText(context)),
+      bodyLimit({
+        maxSize: MAX_REQUEST_BYTES,
+        onError: (context) => respond(context, new Uint8Array()),
+      }),
+      async (context) => respond(context, new Uint8Array(await context.req.arrayBuffer())),
     );
 }

@@ -1,10 +1,11 @@
 import {
   chunkSize,
   DEFAULT_MTU,
-  frameLine,
+  encodeText,
   LineDecoder,
-  LinkFault,
+  LinkError,
   MAX_REQUEST_BYTES,
+  toChunks,
   type Cancel,
   type Clock,
   type RadioConnection,
@@ -16,6 +17,11 @@ import type { LinkModel } from "./link-model";
 
 const LOOK_AGAIN_MS = 100;
 const SLOW_PAIRING_MS = 8000;
+
+function lineOf(unit: SimulatedUnit, reply: Uint8Array): Uint8Array {
+  const ending = unit.isMinimal ? "\r\n\0" : unit.conditions.trailingNul ? "\n\0" : "\n";
+  return Uint8Array.from([...reply, ...encodeText(ending)]);
+}
 
 /** One phone's connection to one unit. It carries no value longer than the MTU allows. */
 export class VirtualConnection implements RadioConnection, BluetoothPeer {
@@ -49,12 +55,12 @@ export class VirtualConnection implements RadioConnection, BluetoothPeer {
 
   async write(chunk: Uint8Array): Promise<void> {
     const unit = this.connectedUnit();
-    if (chunk.length > chunkSize(this.mtu)) throw new LinkFault("dropped");
+    if (chunk.length > chunkSize(this.mtu)) throw new LinkError("dropped");
     if (!this.paired) await this.pair(unit);
     await this.wait(this.link.bluetoothWriteMs);
     for (const line of this.requests.push(chunk)) {
       // Rejects only when the connection ends, which its owner hears of separately.
-      this.respond(unit, "text" in line ? line.text : "").catch(() => {});
+      this.respond(unit, line === "tooLong" ? new Uint8Array() : line).catch(() => {});
     }
   }
 
@@ -84,24 +90,24 @@ export class VirtualConnection implements RadioConnection, BluetoothPeer {
   }
 
   private connectedUnit(): SimulatedUnit {
-    if (this.unit?.peer !== this) throw new LinkFault("dropped");
+    if (this.unit?.peer !== this) throw new LinkError("dropped");
     return this.unit;
   }
 
   private async pair({ conditions: { pairing } }: SimulatedUnit): Promise<void> {
-    if (pairing === "refused") throw new LinkFault("pairingRefused");
-    if (pairing === "stale") throw new LinkFault("pairingStale");
+    if (pairing === "refused") throw new LinkError("pairingRefused");
+    if (pairing === "stale") throw new LinkError("pairingStale");
     if (pairing === "slow") await this.wait(SLOW_PAIRING_MS);
     this.paired = true;
   }
 
-  private async respond(unit: SimulatedUnit, text: string): Promise<void> {
-    const delivery = await deliver(unit, text, this);
+  private async respond(unit: SimulatedUnit, message: Uint8Array): Promise<void> {
+    const delivery = await deliver(unit, message, this);
     if (delivery === "nothing") return;
     if (delivery === "endless") {
       for (;;) await this.notify([FILLER.subarray(0, chunkSize(this.mtu))]);
     }
-    this.outbox = this.outbox.then(() => this.notify(frameLine(delivery.text, this.mtu)));
+    this.outbox = this.outbox.then(() => this.notify(toChunks(lineOf(unit, delivery), this.mtu)));
     await this.outbox;
   }
 
@@ -115,14 +121,14 @@ export class VirtualConnection implements RadioConnection, BluetoothPeer {
   /** Rejects if the connection ends first. */
   private wait(ms: number): Promise<void> {
     return new Promise((resolve, reject) => {
-      if (this.closed) return reject(new LinkFault("dropped"));
+      if (this.closed) return reject(new LinkError("dropped"));
       const stopTimer = this.clock.after(ms, () => {
         this.waits.delete(cancel);
         resolve();
       });
       const cancel = (): void => {
         stopTimer();
-        reject(new LinkFault("dropped"));
+        reject(new LinkError("dropped"));
       };
       this.waits.add(cancel);
     });

@@ -1,6 +1,6 @@
 import { VirtualTime } from "@relay-control/simulation";
+import { decodeText, encodeText, NO_SCHEDULE } from "@relay-control/unit-protocol";
 
-import { NO_SCHEDULE } from "../../../unit-protocol/test/support/samples";
 import { applyControls, inspect, Site } from "../../src";
 import { deliver } from "../../src/model/delivery";
 
@@ -20,14 +20,15 @@ export const setChannel = (fields) => ({
 });
 
 /** One unit under virtual time, spoken to in raw JSON. */
-export function bench(controls = { pin: PIN }) {
+export function unitRig(controls = { pin: PIN }) {
   const time = new VirtualTime();
   const site = new Site(time, [{ ip: "192.168.1.11", port: 80 }]);
   const unit = site.unit(1);
   const control = (more) => applyControls(site, unit, more);
   const speaker = (origin) => async (request) => {
     const text = typeof request === "string" ? request : JSON.stringify(request);
-    return JSON.parse((await time.finish(deliver(unit, text, origin))).text);
+    const reply = await time.finish(deliver(unit, encodeText(text), origin));
+    return reply === "nothing" ? reply : JSON.parse(decodeText(reply));
   };
   const wifi = speaker("wifi");
   control(controls);

@@ -1,7 +1,7 @@
 import { localWallTime, type Clock, type WallTime } from "@relay-control/unit-protocol";
 
 /** A unit's two clocks: elapsed time, which only moves forward, and a wall clock that can be set. */
-export class UnitTime {
+export class UnitClock {
   synced = true;
   private elapsedAtMark = 0;
   private markedAt: number;

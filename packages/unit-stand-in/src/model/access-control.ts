@@ -1,18 +1,19 @@
 import { randomBytes } from "node:crypto";
 
-import { LOCK_SEC, PIN_TRIES, TOKEN_LIFE_SEC, type ErrorReply } from "@relay-control/unit-protocol";
+import { LOCK_SEC, PIN_TRIES, TOKEN_LIFE_SEC } from "@relay-control/unit-protocol";
 
-import type { UnitTime } from "./unit-time";
+import type { WireError } from "./replies";
+import type { UnitClock } from "./unit-clock";
 
 /** The PIN, its tries and lock, and what a right PIN earns: tokens and Bluetooth admission. */
-export class PinGuard {
+export class AccessControl {
   pin: string | null = null;
   private wrongTries = 0;
   private lockedUntil = 0;
   private readonly tokenEnds = new Map<string, number>();
   private admitted = new WeakSet<object>();
 
-  constructor(private readonly time: UnitTime) {}
+  constructor(private readonly time: UnitClock) {}
 
   get lockSecLeft(): number {
     return Math.max(0, Math.ceil((this.lockedUntil - this.time.elapsedMs) / 1000));
@@ -22,12 +23,12 @@ export class PinGuard {
     return this.lockSecLeft > 0 ? 0 : PIN_TRIES - this.wrongTries;
   }
 
-  get lockReply(): ErrorReply | null {
+  get lockReply(): WireError | null {
     return this.lockSecLeft > 0 ? { err: "LOCKED", retrySec: this.lockSecLeft } : null;
   }
 
   /** Null for the right PIN. The caller looks at the lock first. */
-  check(pin: string): ErrorReply | null {
+  check(pin: string): WireError | null {
     if (pin === this.pin) {
       this.wrongTries = 0;
       return null;

@@ -2,7 +2,15 @@ import type { Server } from "node:http";
 
 import { WebSocketServer, type WebSocket } from "ws";
 
-import { LARGEST_MTU, LinkFault, type Cancel, type Radio } from "@relay-control/unit-protocol";
+import { LARGEST_MTU, LinkError, type Cancel, type Radio } from "@relay-control/unit-protocol";
+
+import type { Lan } from "../model/lan";
+
+function bridgePhone(lan: Lan, socket: WebSocket): void {
+  const send = (wifi: boolean): void => socket.send(JSON.stringify({ wifi }));
+  send(lan.isPhoneOnWifi);
+  socket.on("close", lan.subscribe(send));
+}
 
 function bridgeScan(radio: Radio, socket: WebSocket): void {
   const stop = radio.scan(
@@ -18,7 +26,7 @@ function bridgeConnection(radio: Radio, id: string, socket: WebSocket): void {
     void step
       .then(
         (mtu) => ({ done: mtu ?? 0 }),
-        (error: unknown) => ({ fault: error instanceof LinkFault ? error.kind : "dropped" }),
+        (error: unknown) => ({ fault: error instanceof LinkError ? error.kind : "dropped" }),
       )
       .then((outcome) => socket.send(JSON.stringify(outcome)));
 
@@ -33,14 +41,16 @@ function bridgeConnection(radio: Radio, id: string, socket: WebSocket): void {
 /**
  * Lends a radio to a browser or a simulator: a socket to `/radio/scan` is a scan, and one to
  * `/radio/units/<id>` a connection. Binary frames are Bluetooth values; text frames are the rest.
+ * A socket to `/phone` hears whether the phone is on Wi-Fi.
  */
-export function bridgeRadio(server: Server, radio: Radio): Cancel {
+export function serveSockets(server: Server, radio: Radio, lan: Lan): Cancel {
   const sockets = new WebSocketServer({ server, maxPayload: LARGEST_MTU * 2 });
   sockets.on("connection", (socket, { url = "" }) => {
     socket.on("error", () => socket.terminate());
     const id = /^\/radio\/units\/(.+)$/.exec(url)?.[1];
     if (id) bridgeConnection(radio, id, socket);
     else if (url === "/radio/scan") bridgeScan(radio, socket);
+    else if (url === "/phone") bridgePhone(lan, socket);
     else socket.close();
   });
   return () => {
