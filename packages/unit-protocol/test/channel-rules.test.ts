@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { applyInputs, factorySettings, MOTION_AT_START, passTime, reportChannel } from "../src";
+import { applyInputs, factorySettings, RELAY_AT_START, passTime, reportChannel } from "../src";
 import { holdsFor, histories, wallTimeOf } from "./support/histories";
 import { NaiveChannel } from "./support/naive-channel";
 import { channel, during, NO_SCHEDULE } from "./support/samples";
@@ -8,16 +8,16 @@ import { channel, during, NO_SCHEDULE } from "./support/samples";
 /** Feeds the rules the same events that the naive channel takes. */
 function ruledChannel(config, clock) {
   let inputs = { config, acPresent: true, time: wallTimeOf(clock) };
-  let motion = applyInputs(MOTION_AT_START, inputs);
+  let relay = applyInputs(RELAY_AT_START, inputs);
   return ({ wait = 0, ac = "UNKNOWN", clock: newClock, restart, configure }) => {
-    motion = restart ? MOTION_AT_START : passTime(motion, inputs, wait * 1000);
+    relay = restart ? RELAY_AT_START : passTime(relay, inputs, wait * 1000);
     inputs = {
       config: { ...inputs.config, ...configure },
       acPresent: ac === "UNKNOWN" ? inputs.acPresent : ac === "PRESENT",
       time: newClock ? wallTimeOf(newClock) : inputs.time + wait * 1000,
     };
-    motion = applyInputs(motion, inputs);
-    return { ...reportChannel(motion, inputs), closed: motion.closed };
+    relay = applyInputs(relay, inputs);
+    return { ...reportChannel(relay, inputs), closed: relay.closed };
   };
 }
 
@@ -26,10 +26,10 @@ const LOST = { ac: "LOST" };
 const BACK = { ac: "PRESENT" };
 const wait = (seconds) => ({ wait: seconds });
 const set = (configure) => ({ configure });
-const on = { s: "ON", r: 0, closed: true };
-const off = { s: "OFF", r: 0, closed: false };
-const onIn = (r) => ({ s: "PENDING", r, closed: false });
-const offIn = (r) => ({ s: "PENDING", r, closed: true });
+const on = { state: "ON", remainingSec: 0, closed: true };
+const off = { state: "OFF", remainingSec: 0, closed: false };
+const onIn = (remainingSec) => ({ state: "PENDING", remainingSec, closed: false });
+const offIn = (remainingSec) => ({ state: "PENDING", remainingSec, closed: true });
 
 const slow = { timeoutSec: 10 };
 const standby = { ...slow, mode: "AC_OFF" };
@@ -75,7 +75,9 @@ test.each([
 });
 
 test("factory settings", () => {
-  expect({ i: 4, knobSec: 0, ...factorySettings(4) }).toEqual(channel({ i: 4, name: "Channel 4" }));
+  expect({ index: 4, knobSec: 0, ...factorySettings(4) }).toEqual(
+    channel({ index: 4, name: "Channel 4" }),
+  );
 });
 
 test("the rules do what a second-by-second channel does, through any history", () => {
@@ -87,8 +89,8 @@ test("the rules do what a second-by-second channel does, through any history", (
       naive.play(event);
       expect(play(event)).toEqual({ ...naive.report, closed: naive.closed });
       if (!naive.gateOpen && naive.target) reach(naive.settled ? "gated off" : "hidden countdown");
-      if (naive.report.s === "PENDING") reach(`waiting to go ${naive.target ? "on" : "off"}`);
-      if (naive.report.s === "ON") reach("on");
+      if (naive.report.state === "PENDING") reach(`waiting to go ${naive.target ? "on" : "off"}`);
+      if (naive.report.state === "ON") reach("on");
     }
   });
 });

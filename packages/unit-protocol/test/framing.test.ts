@@ -1,9 +1,12 @@
 import { expect, test } from "vitest";
 
-import { frameLine, LineDecoder } from "../src";
+import { decodeText, frameLine, LineDecoder } from "../src";
 
 const TEXT = JSON.stringify({ name: "Bomba ñ 水泵 💡👩‍🌾\n".repeat(3) });
 const LONG_TEXT = TEXT.repeat(12);
+
+const push = (decoder, bytes) =>
+  decoder.push(Buffer.from(bytes)).map((line) => (line === "tooLong" ? line : decodeText(line)));
 
 test("cuts a line into full chunks of min(MTU - 3, 512) bytes at every MTU", () => {
   for (let mtu = 23; mtu <= 517; mtu += 1) {
@@ -14,7 +17,7 @@ test("cuts a line into full chunks of min(MTU - 3, 512) bytes at every MTU", () 
     expect(Buffer.concat(chunks).toString()).toBe(`${LONG_TEXT}\n`);
 
     const decoder = new LineDecoder(16_384);
-    expect(chunks.flatMap((chunk) => decoder.push(chunk))).toEqual([{ text: LONG_TEXT }]);
+    expect(chunks.flatMap((chunk) => push(decoder, chunk))).toEqual([LONG_TEXT]);
   }
 });
 
@@ -32,27 +35,35 @@ test("joins two lines wherever two cuts fall, inside characters too", () => {
     for (let second = first; second <= bytes.length; second += 1) {
       const decoder = new LineDecoder(1024);
       const parts = [bytes.subarray(0, first), bytes.subarray(first, second)];
-      const lines = [...parts, bytes.subarray(second)].flatMap((part) => decoder.push(part));
+      const lines = [...parts, bytes.subarray(second)].flatMap((part) => push(decoder, part));
       readings.add(JSON.stringify(lines));
     }
   }
-  expect([...readings]).toEqual([JSON.stringify([{ text: TEXT }, { text: '"ñ"' }])]);
+  expect([...readings]).toEqual([JSON.stringify([TEXT, '"ñ"'])]);
 });
 
 test("takes a line of exactly the limit", () => {
-  expect(new LineDecoder(4).push(Buffer.from("ññ\n"))).toEqual([{ text: "ññ" }]);
+  expect(push(new LineDecoder(4), "ññ\n")).toEqual(["ññ"]);
 });
 
 test("reports a longer line once, without waiting for its end, and then recovers", () => {
   const decoder = new LineDecoder(4);
-  expect(decoder.push(Buffer.from("12345"))).toEqual([{ flaw: "tooLong" }]);
+  expect(decoder.push(Buffer.from("12345"))).toEqual(["tooLong"]);
   expect(decoder.push(Buffer.alloc(100_000, "x"))).toEqual([]);
   expect(decoder.isMidLine).toBe(true);
-  expect(decoder.push(Buffer.from("\nok\n"))).toEqual([{ text: "ok" }]);
+  expect(push(decoder, "\nok\n")).toEqual(["ok"]);
   expect(decoder.isMidLine).toBe(false);
 });
 
-test("reports a line that ends inside a character", () => {
-  const bytes = Uint8Array.of(0xc3, 0x0a, 0x61, 0x0a);
-  expect(new LineDecoder(4).push(bytes)).toEqual([{ flaw: "notUtf8" }, { text: "a" }]);
+test("bytes that are not UTF-8 read as U+FFFD, and spoil no other line", () => {
+  expect(push(new LineDecoder(4), [0xc3, 0x0a, 0x61, 0x0a])).toEqual(["\uFFFD", "a"]);
 });
+
+test.each(["ok\r\n", "ok\n\0", "\0ok\0\n", "\r\n\nok\n \n", "ok\n\r", "ok\n  "])(
+  "CR, NUL and blank lines are skipped in %j, and leave no line begun",
+  (text) => {
+    const decoder = new LineDecoder(4);
+    expect([...text].flatMap((byte) => push(decoder, byte))).toEqual(["ok"]);
+    expect(decoder.isMidLine).toBe(false);
+  },
+);

@@ -34,7 +34,7 @@ test.each([
 test.each([
   {},
   { op: "reboot" },
-  { op: "status", mac: "AABBCCDDEEFF" },
+  { op: "status", mac: "AABBCCDDEE" },
   { op: "auth" },
   ...[1234, "123", "1234567", "12a4", "١٢٣٤", "1234\n", " 1234"].map((pin) => ({
     op: "auth",
@@ -80,6 +80,17 @@ test.each([
   expect(needsBluetooth(request)).toBe(needs);
 });
 
+test.each([
+  ["status", 3000],
+  ["setChannel", 3000],
+  ["auth", 8000],
+  ["setPin", 8000],
+  ["wifiScan", 15_000],
+  ["wifiSet", 30_000],
+])("the app waits for %s for %i ms", (op, ms) => {
+  expect(protocol.replyDeadlineMs(op)).toBe(ms);
+});
+
 test("holds the limits and endpoints that firmware has to match", () => {
   expect({ ...protocol }).toMatchObject({
     RPC_PATH: "/rpc",
@@ -93,6 +104,7 @@ test("holds the limits and endpoints that firmware has to match", () => {
     LOCK_SEC: 300,
     TOKEN_LIFE_SEC: 300,
     REPLY_DEADLINE_MS: 3000,
+    PIN_DEADLINE_MS: 8000,
     WIFI_SCAN_DEADLINE_MS: 15_000,
     WIFI_JOIN_ANSWER_MS: 25_000,
     WIFI_JOIN_DEADLINE_MS: 30_000,

@@ -35,10 +35,10 @@ function strays(naive, wanted, [first, second], gapSec) {
     const moved = closed !== wasClosed;
     wasClosed = closed;
     // A load may still be waiting out a timeout, but it may not move the wrong way.
-    return !isAsked && (moved || saving.report.s !== "PENDING");
+    return !isAsked && (moved || saving.report.state !== "PENDING");
   };
 
-  saving.receive(first);
+  if (first) saving.receive(first);
   for (let seconds = 0; seconds <= HORIZON_SEC; seconds += 1) {
     if (isAstray()) return true;
     if (second && seconds === gapSec) saving.receive(second);
@@ -66,9 +66,7 @@ test("the writes are valid, and leave the unit with what was wanted", () => {
   holdsFor(saves, ["MANUAL", "AC_OFF"], ({ naive, wanted }, reach) => {
     const saving = naive.copy();
     for (const write of planSave(naive.config, wanted)) saving.receive(requestSchema.parse(write));
-    // The toggle is hidden outside Manual.
-    const { manualOn } = wanted.mode === "MANUAL" ? wanted : naive.config;
-    expect(saving.config).toEqual({ ...naive.config, ...wanted, manualOn });
+    expect(saving.config).toEqual({ ...naive.config, ...wanted });
     reach(wanted.mode);
   });
 });
@@ -84,11 +82,31 @@ test("under one schedule, two writes move the contact as a single one would", ()
       expect([naive.closed, saved.closed]).toContain(saving.closed);
     }
     expect(saving.report).toEqual(saved.report);
-    if (writes.length === 2 && naive.report.s === "PENDING") reach("two writes during a countdown");
+    if (writes.length === 2 && naive.report.state === "PENDING")
+      reach("two writes during a countdown");
   });
 });
 
-test("entering Manual sends the toggle first, even if it looks unchanged", () => {
-  const writes = planSave(channel(), settingsAfter(channel(), { mode: "MANUAL" }));
-  expect(writes).toMatchObject([{ op: "setManual", ch: 1, on: false }, { op: "setChannel" }]);
+test("every write changes something, and a name is sent only if it is new", () => {
+  holdsFor(saves, ["no writes", "renamed", "same name"], ({ naive, wanted }, reach) => {
+    const saving = naive.copy();
+    const writes = planSave(naive.config, wanted);
+    for (const write of writes) {
+      const before = saving.config;
+      saving.receive(write);
+      expect(saving.config).not.toEqual(before);
+    }
+    const isRenamed = wanted.name !== naive.config.name;
+    expect(writes.some((write) => "name" in write)).toBe(isRenamed);
+    reach(writes.length === 0 ? "no writes" : isRenamed ? "renamed" : "same name");
+  });
+});
+
+test.each([
+  ["entering Manual sends the toggle first", "AC_ON", "MANUAL", ["setManual", "setChannel"]],
+  ["leaving Manual sends it last", "MANUAL", "AC_ON", ["setChannel", "setManual"]],
+])("%s", (_, from, mode, order) => {
+  const current = channel({ mode: from });
+  const writes = planSave(current, settingsAfter(current, { mode, manualOn: true }));
+  expect(writes.map(({ op }) => op)).toEqual(order);
 });

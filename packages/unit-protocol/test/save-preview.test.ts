@@ -9,7 +9,7 @@ import {
   histories,
   holdsFor,
   settingsAfter,
-  sightingOf,
+  readingOf,
 } from "./support/histories";
 import { isGateOpen, NaiveChannel, secondsToMove } from "./support/naive-channel";
 import { channel, during, NO_SCHEDULE } from "./support/samples";
@@ -17,12 +17,18 @@ import { channel, during, NO_SCHEDULE } from "./support/samples";
 function previewAtNoon(config, edit, events = []) {
   const naive = new NaiveChannel(config, 12 * 3600);
   for (const event of events) naive.play(event);
-  return previewSave(config, settingsAfter(config, edit), sightingOf(naive));
+  return previewSave(config, settingsAfter(config, edit), readingOf(naive));
 }
 
 test("says when a save turns the load off", () => {
   const preview = previewAtNoon(channel(), { mode: "AC_OFF", timeoutSec: 45 });
-  expect(preview).toEqual({ kind: "switches", on: false, inSec: 45, atMost: false });
+  expect(preview).toEqual({
+    kind: "switches",
+    on: false,
+    inSec: 45,
+    atMost: false,
+    timeoutSec: 45,
+  });
 });
 
 test("says that a new name leaves the load alone", () => {
@@ -32,7 +38,7 @@ test("says that a new name leaves the load alone", () => {
 test("gives only an upper bound where the schedule may be hiding a countdown", () => {
   const config = channel({ timeoutSec: 30, schedule: during("18:00", "19:00") });
   const preview = previewAtNoon(config, { schedule: NO_SCHEDULE });
-  expect(preview).toEqual({ kind: "switches", on: true, inSec: 30, atMost: true });
+  expect(preview).toEqual({ kind: "switches", on: true, inSec: 30, atMost: true, timeoutSec: 30 });
 });
 
 test("says nothing where the new mode hangs on an unknown AC", () => {
@@ -45,7 +51,7 @@ test("each preview is what a second-by-second channel does with the save", () =>
   holdsFor(fc.tuple(histories, edits), cases, ([history, edit], reach) => {
     const before = channelAfter(history);
     const wanted = settingsAfter(before.config, edit);
-    const preview = previewSave(before.config, wanted, sightingOf(before));
+    const preview = previewSave(before.config, wanted, readingOf(before));
     const after = before.copy();
     for (const write of planSave(before.config, wanted)) after.receive(write);
 

@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, test, vi } from "vitest";
 
-import { gateAt, localWallTime, parseWallTime, scheduleFlaw, wallTimeText } from "../src";
+import { gateAt, localWallTime, parseWallTime, validateSchedule, wallTimeText } from "../src";
 import { during, NO_SCHEDULE } from "./support/samples";
 
 const WEEKDAY_EVENINGS = during("18:00", "23:30", 31);
@@ -60,6 +60,6 @@ test.each([
   [during("08:00", "08:00"), "startIsEnd"],
   [{ enabled: false, days: 0, start: "08:00", end: "08:00" }, null],
   [MONDAY_NIGHT, null],
-])("the flaw in %j is %s", (schedule, flaw) => {
-  expect(scheduleFlaw(schedule)).toBe(flaw);
+])("the error in %j is %s", (schedule, error) => {
+  expect(validateSchedule(schedule)).toBe(error);
 });

@@ -5,7 +5,7 @@ import { effectiveTimeoutSec, type ChannelConfig, type ChannelSettings } from ".
 import { applyInputs, msToNextEvent, passTime } from "./channel-rules";
 import { afterWrite } from "./channel-write";
 import { planSave } from "./save-plan";
-import { gateAt } from "./schedule";
+import { gateAt, validateSchedule } from "./schedule";
 import { inferRelay, needsUnknownInput, type ChannelReading } from "./state-reason";
 import type { WallTime } from "./wall-time";
 
@@ -70,6 +70,8 @@ export function isAsPreviewed(
   wanted: ChannelSettings,
   reading: ChannelReading | null,
 ): boolean {
+  // Two phones' edits to one schedule can merge into one that no unit takes.
+  if (validateSchedule(wanted.schedule)) return false;
   if (behavesAlike(current, wanted)) return true;
   const now = reading && previewSave(current, wanted, reading);
   if (!now || !reading) return shown === null;
@@ -83,6 +85,7 @@ export function isAsPreviewed(
     shown.kind === "switches" &&
     shown.on === now.on &&
     (shown.inSec === 0) === (now.inSec === 0) &&
+    (shown.atMost || !now.atMost) &&
     (now.inSec === 0 || shown.timeoutSec === now.timeoutSec)
   );
 }

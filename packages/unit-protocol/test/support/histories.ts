@@ -35,7 +35,7 @@ const behaviour = {
 /** Some of the settings, as an editor would change them. */
 export const edits = fc.record({ ...behaviour, name: fc.constant("Lamp") }, { requiredKeys: [] });
 
-const events = fc.oneof(
+export const events = fc.oneof(
   { weight: 5, arbitrary: fc.record({ wait: fc.integer({ min: 1, max: 130 }) }) },
   { weight: 3, arbitrary: fc.record({ ac: fc.constantFrom("PRESENT", "LOST", "UNKNOWN") }) },
   { weight: 2, arbitrary: fc.record({ configure: fc.record({ manualOn: fc.boolean() }) }) },
@@ -47,7 +47,7 @@ const events = fc.oneof(
 
 export const histories = fc.record({
   config: fc.record({
-    i: fc.constant(1),
+    index: fc.constant(1),
     name: fc.constant("Pump"),
     knobSec: timeouts,
     ...behaviour,
@@ -56,17 +56,17 @@ export const histories = fc.record({
   events: fc.array(events, { maxLength: 16, size: "max" }),
 });
 
-export function channelAfter({ config, clock, events }) {
-  const channel = new NaiveChannel(config, clock);
-  for (const event of events) channel.play(event);
+export function channelAfter(history) {
+  const channel = new NaiveChannel(history.config, history.clock);
+  for (const event of history.events) channel.play(event);
   return channel;
 }
 
-export function sightingOf(channel, synced = true) {
+export function readingOf(channel, synced = true) {
   return { ...channel.report, ac: channel.ac, time: wallTimeOf(channel.clock), synced };
 }
 
-export function settingsAfter({ i: _i, knobSec: _knobSec, ...settings }, edit) {
+export function settingsAfter({ index: _i, knobSec: _knobSec, ...settings }, edit) {
   return { ...settings, ...edit };
 }
 

@@ -51,9 +51,10 @@ export class NaiveChannel {
   }
 
   get report() {
-    if (!this.gateOpen) return { s: "OFF", r: 0 };
-    if (this.settled === this.target) return { s: this.settled ? "ON" : "OFF", r: 0 };
-    return { s: "PENDING", r: this.timeout - this.secondsSinceTarget };
+    if (!this.gateOpen) return { state: "OFF", remainingSec: 0 };
+    if (this.settled === this.target)
+      return { state: this.settled ? "ON" : "OFF", remainingSec: 0 };
+    return { state: "PENDING", remainingSec: this.timeout - this.secondsSinceTarget };
   }
 
   tick() {

@@ -9,7 +9,7 @@ export const SET_CHANNEL_TEXT =
   '{"op":"setChannel","token":"…","ch":2,"mode":"AC_OFF","timeoutSource":"VIRTUAL","timeoutSec":45,"schedule":{"enabled":true,"days":31,"start":"18:00","end":"23:30"}}';
 
 export const channel = (fields = {}) => ({
-  i: 1,
+  index: 1,
   name: "Channel 1",
   mode: "AC_ON",
   manualOn: false,
@@ -19,6 +19,11 @@ export const channel = (fields = {}) => ({
   schedule: NO_SCHEDULE,
   ...fields,
 });
+
+export const wireChannel = (fields = {}) => {
+  const { index, ...rest } = channel();
+  return { i: index, ...rest, ...fields };
+};
 
 export const during = (start, end, days = 127) => ({ enabled: true, days, start, end });
 
@@ -33,12 +38,12 @@ export const REPLIES = {
     ssid: "Barn ",
     hasPin: true,
     rev: "9f",
-    ch: [channel()],
+    ch: [wireChannel()],
   },
   auth: { token: "abc" },
   setChannel: { ok: true },
   setManual: { ok: true },
-  wifiScan: { networks: [{ ssid: "", rssi: 2, secured: false }] },
+  wifiScan: { networks: [{ ssid: "", rssi: -70, secured: false }] },
   wifiSet: { wifi: "connected", ip: "192.168.1.9", port: 80 },
   setPin: { ok: true },
   resetChannels: { ok: true },

@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { channelOutlook, parseWallTime } from "../src";
-import { channelAfter, clockOf, histories, holdsFor, sightingOf } from "./support/histories";
+import { explainState, isContactClosed, parseWallTime } from "../src";
+import { channelAfter, clockOf, histories, holdsFor, readingOf } from "./support/histories";
 import { isGateOpen, secondsToMove } from "./support/naive-channel";
 import { channel, during } from "./support/samples";
 
@@ -10,9 +10,9 @@ const HORIZON_SEC = 700;
 const at = (time) => parseWallTime(`2026-03-02T${time}`);
 const evenings = channel({ timeoutSec: 60, schedule: during("18:00", "23:30", 31) });
 const standby = channel({ mode: "AC_OFF", timeoutSec: 45 });
-const seen = (s, time, fields) => ({
-  s,
-  r: 0,
+const seen = (state, time, fields) => ({
+  state,
+  remainingSec: 0,
   ac: "PRESENT",
   synced: true,
   time: at(time),
@@ -22,36 +22,37 @@ const seen = (s, time, fields) => ({
 test.each([
   [
     standby,
-    seen("PENDING", "12:00:00", { r: 32, ac: "LOST" }),
+    seen("PENDING", "12:00:00", { remainingSec: 32, ac: "LOST" }),
     { kind: "switching", on: true, cause: "powerLost" },
   ],
   [standby, seen("OFF", "12:00:00"), { kind: "steady", on: false, cause: "powerPresent" }],
   [evenings, seen("OFF", "12:00:00"), { kind: "outsideSchedule", until: at("18:00:00") }],
   [evenings, seen("ON", "19:00:00"), { kind: "onUntil", until: at("23:30:00") }],
   [evenings, seen("OFF", "12:00:00", { synced: false }), { kind: "outsideSchedule", until: null }],
-])("explains a tile (%#)", (config, sighting, outlook) => {
-  expect(channelOutlook(config, sighting)).toEqual(outlook);
+])("explains a tile (%#)", (config, reading, reason) => {
+  expect(explainState(config, reading)).toEqual(reason);
 });
 
 test.each([
   ["on against its mode", standby, seen("ON", "12:00:00")],
   ["on outside its schedule", evenings, seen("ON", "12:00:00")],
   ["off inside its schedule", evenings, seen("OFF", "19:00:00")],
-  ["counting from beyond its timeout", standby, seen("PENDING", "12:00:00", { r: 46 })],
+  ["counting from beyond its timeout", standby, seen("PENDING", "12:00:00", { remainingSec: 46 })],
   ["following an unknown AC", standby, seen("OFF", "12:00:00", { ac: "UNKNOWN" })],
-  ["due on as its gate shuts", evenings, seen("PENDING", "23:29:30", { r: 30 })],
-])("says nothing of a channel that is %s", (_, config, sighting) => {
-  expect(channelOutlook(config, sighting)).toBeNull();
+  ["scheduled, on a unit that gives no time", evenings, { ...seen("ON", "19:00:00"), time: null }],
+  ["due on as its gate shuts", evenings, seen("PENDING", "23:29:30", { remainingSec: 30 })],
+])("says nothing of a channel that is %s", (_, config, reading) => {
+  expect(explainState(config, reading)).toBeNull();
 });
 
 /** Each kind of prediction, held against what the naive channel goes on to do. */
 const CHECKS = {
   switching({ on }, naive) {
     expect(naive.closed).toBe(!on);
-    expect(secondsToMove(naive, HORIZON_SEC)).toBe(naive.report.r);
+    expect(secondsToMove(naive, HORIZON_SEC)).toBe(naive.report.remainingSec);
   },
   steady({ on }, naive, synced) {
-    expect(naive.report.s).toBe(on ? "ON" : "OFF");
+    expect(naive.report.state).toBe(on ? "ON" : "OFF");
     const isScheduleUnspoken = on && !synced && naive.config.schedule.enabled;
     if (!isScheduleUnspoken) expect(secondsToMove(naive, HORIZON_SEC)).toBeNull();
   },
@@ -83,16 +84,16 @@ test("each prediction is what a second-by-second channel then does", () => {
     ([history, edit, synced], reach) => {
       const naive = channelAfter(history);
       naive.configure(edit);
-      const outlook = channelOutlook(naive.config, sightingOf(naive, synced));
-      const isPending = naive.report.s === "PENDING";
-      reach(outlook?.kind ?? "silent");
-      if (!outlook) {
-        const racesGate = isPending && !isGateOpenThrough(naive, naive.report.r);
+      const reason = explainState(naive.config, readingOf(naive, synced));
+      const isPending = naive.report.state === "PENDING";
+      reach(reason?.kind ?? "silent");
+      if (!reason) {
+        const racesGate = isPending && !isGateOpenThrough(naive, naive.report.remainingSec);
         return expect(racesGate || naive.ac === "UNKNOWN").toBe(true);
       }
-      if (isPending && outlook.kind === "onUntil") reach("countdown cut short by the gate");
-      if (!synced) expect(outlook.until ?? null).toBeNull();
-      CHECKS[outlook.kind](outlook, naive, synced);
+      if (isPending && reason.kind === "onUntil") reach("countdown cut short by the gate");
+      if (!synced) expect(reason.until ?? null).toBeNull();
+      CHECKS[reason.kind](reason, naive, synced);
     },
   );
 });
@@ -100,3 +101,15 @@ test("each prediction is what a second-by-second channel then does", () => {
 function isGateOpenThrough(naive, seconds) {
   return !naive.config.schedule.enabled || firstGateMove(naive) > naive.clock + seconds;
 }
+
+test("the contact is told truly, and is unknown only in a countdown that hangs on an unknown AC", () => {
+  const cases = ["pending, closed", "pending, open", "unknown"];
+  holdsFor(histories, cases, (history, reach) => {
+    const naive = channelAfter(history);
+    const isPending = naive.report.state === "PENDING";
+    const isUnknown = isPending && naive.ac === "UNKNOWN" && naive.config.mode.startsWith("AC_");
+    expect(isContactClosed(naive.config, readingOf(naive))).toBe(isUnknown ? null : naive.closed);
+    expect(isContactClosed(null, readingOf(naive))).toBe(isPending ? null : naive.closed);
+    if (isPending) reach(isUnknown ? "unknown" : `pending, ${naive.closed ? "closed" : "open"}`);
+  });
+});
