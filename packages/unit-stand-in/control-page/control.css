@@ -22,9 +22,10 @@ header,
   gap: 8px;
 }
 header {
-  justify-content: space-between;
+  column-gap: 24px;
 }
 h1 {
+  flex-basis: 100%;
   font-size: 20px;
 }
 h2 {

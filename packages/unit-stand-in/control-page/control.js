@@ -10,6 +10,8 @@ const TOGGLES = {
 
 const problem = document.querySelector("#problem");
 const radio = document.querySelector("#radio");
+const router = document.querySelector("#router");
+const phone = document.querySelector("#phone");
 const sections = new Map();
 let refusal = "";
 
@@ -25,6 +27,11 @@ function copyOf(templateId) {
 // Rewriting unchanged text would clear the selection of someone copying a password.
 function setText(element, text) {
   if (element.textContent !== text) element.textContent = text;
+}
+
+// A field that is being edited is left alone.
+function setValue(field, value) {
+  if (document.activeElement !== field) field.value = value;
 }
 
 function buildSection(unit) {
@@ -44,6 +51,7 @@ function buildSection(unit) {
   for (const button of section.querySelectorAll("[data-key]")) {
     button.onclick = () => send({ [button.dataset.key]: JSON.parse(button.value) });
   }
+  section.querySelector(".firmware").onchange = ({ target }) => send({ firmware: target.value });
   section.querySelector("form").onsubmit = (event) => {
     event.preventDefault();
     void send({ time: `${event.target.elements.time.value}:00` });
@@ -62,7 +70,7 @@ function showChannels(section, unit) {
     lamp.ariaLabel = `Lamp ${i} ${unit.relays[index] ? "lit" : "dark"}`;
     setText(item.querySelector(".name"), name);
     setText(item.querySelector(".state"), s === "PENDING" ? `${s} ${r} s` : s);
-    if (document.activeElement !== knob) knob.value = knobSec;
+    setValue(knob, knobSec);
   });
 }
 
@@ -88,7 +96,8 @@ function showUnit(unit) {
   ];
   setText(section.querySelector("h2"), unit.name);
   setText(section.querySelector(".facts"), facts.join(" · "));
-  setText(section.querySelector("time"), unit.status.time.replace("T", " "));
+  setText(section.querySelector("time"), unit.status.time.slice(0, 19).replace("T", " "));
+  setValue(section.querySelector(".firmware"), unit.firmware);
   for (const button of section.querySelectorAll("[data-key]")) {
     const { values, labels } = TOGGLES[button.dataset.key];
     const isNormal = { ...unit, ...unit.status }[button.dataset.key] === values[0];
@@ -102,9 +111,14 @@ function showUnit(unit) {
 async function refresh() {
   try {
     const read = async (path) => (await fetch(path)).json();
-    const [units, { state }] = await Promise.all([read("/units"), read("/radio")]);
+    const [units, { state }, { up }, { wifi }] = await Promise.all(
+      ["/units", "/radio", "/router", "/phone"].map(read),
+    );
     units.forEach(showUnit);
-    if (document.activeElement !== radio) radio.value = state;
+    setValue(radio, state);
+    setValue(router, up);
+    setValue(phone, wifi);
+    phone.disabled = !up;
     setText(problem, refusal);
   } catch {
     setText(problem, "The stand-in is not running.");
@@ -113,4 +127,6 @@ async function refresh() {
 }
 
 radio.onchange = () => post("/radio", { state: radio.value });
+router.onchange = () => post("/router", { up: router.value === "true" });
+phone.onchange = () => post("/phone", { wifi: phone.value === "true" });
 await refresh();

@@ -12,6 +12,20 @@
     <header>
       <h1>Relay unit stand-in</h1>
       <label>
+        Router
+        <select id="router">
+          <option value="true">Running</option>
+          <option value="false">Dead</option>
+        </select>
+      </label>
+      <label>
+        The phone's Wi-Fi
+        <select id="phone">
+          <option value="true">On</option>
+          <option value="false">Off</option>
+        </select>
+      </label>
+      <label>
         The phone's Bluetooth
         <select id="radio">
           <option value="ready">On</option>
@@ -37,6 +51,15 @@
           <button data-send="newAddress">Move to a new address</button>
           <button data-send="restart">Restart</button>
           <button data-send="reset">Make factory-fresh</button>
+          <label>
+            Firmware
+            <select class="firmware">
+              <option>standard</option>
+              <option>bare</option>
+              <option>newer</option>
+              <option>minimal</option>
+            </select>
+          </label>
         </div>
         <form class="row">
           <time></time>
@@ -64,7 +87,7 @@
         <span class="lamp" role="img"></span>
         <span class="name"></span>
         <span class="state"></span>
-        <label>Knob <input type="number" min="0" max="600" /> s</label>
+        <label>Knob <input type="number" min="0" /> s</label>
       </li>
     </template>
   </body>

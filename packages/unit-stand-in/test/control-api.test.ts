@@ -70,6 +70,9 @@ test.each([
   [{ pin: 1234 }, "pin"],
   [{ time: "01:00" }, "time"],
   [{ knobSec: { 7: 45 } }, "knobSec"],
+  [{ knobSec: { 1: 601 } }, "knobSec"],
+  [{ firmware: "minimal", channels: { 1: { knobSec: 3601 } } }, "knobSec"],
+  [{ replyPatch: [{ op: "status", path: "ch.__proto__" }] }, "path"],
   [{ advanceSec: -1 }, "advanceSec"],
   [{ channels: { 1: { timeout: 5 } } }, "timeout"],
   [{ failNext: { op: "setchannel", err: "BUSY" } }, "failNext.op"],
@@ -82,6 +85,11 @@ test.each([
     expect.stringContaining(name),
   ]);
   expect((await look()).status.ac).toBe("PRESENT");
+});
+
+test("the minimal firmware's knob goes past 600 s", async () => {
+  const report = await (await serve()).control({ firmware: "minimal", knobSec: { 1: 900 } });
+  expect(report.channels[0].knobSec).toBe(900);
 });
 
 test.each(["0", "2", "one"])("there is no unit %s", async (n) => {

@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 
-import { inProcessLink } from "../src";
+import { inProcessLink, TYPICAL_LINK, virtualFetch } from "../src";
+import { deliver } from "../src/model/delivery";
 import { unitRig, OK, PIN, setChannel } from "./support/unit-rig";
 
 async function tryChange(controls, posingAs = "wifi") {
@@ -73,4 +74,60 @@ test("newer firmware adds fields, and leaves junk in r", async () => {
   const status = await unitRig({ pin: PIN, firmware: "newer" }).wifi({ op: "status" });
   expect(status).toHaveProperty("uptime");
   expect(new Set(status.ch.map(({ r }) => r))).toEqual(new Set([-1, 4_294_967_295]));
+});
+
+test("replyPatch sets and deletes fields in every such reply, until it is cleared", async () => {
+  const replyPatch = [
+    { op: "getConfig", path: "ch[3].name", value: null },
+    { op: "getConfig", path: "ch[0].schedule.days" },
+    { op: "getConfig", path: "ch[5]" },
+    { op: "getConfig", path: "nowhere.at.all", value: 1 },
+  ];
+  const { wifi, control } = unitRig();
+  const read = async () => [await wifi({ op: "getConfig" }), await wifi({ op: "status" })];
+  const whole = await read();
+  const patched = structuredClone(whole);
+  patched[0].ch[3].name = null;
+  delete patched[0].ch[0].schedule.days;
+  patched[0].ch.pop();
+
+  control({ replyPatch });
+  expect([await read(), await read()]).toEqual([patched, patched]);
+  control({ replyPatch: [] });
+  expect(await read()).toEqual(whole);
+});
+
+test("a network can be named by raw bytes, beside one whose name only looks like an escape", async () => {
+  const networks = [
+    { ssid: "GBK", ssidHex: "B2E2CAD4", rssi: -60, password: "" },
+    { ssid: "\\udcb2 ñ", rssi: -50, password: "" },
+  ];
+  const { unit, time, signIn } = unitRig({ pin: PIN, networks });
+  const request = Buffer.from(JSON.stringify({ op: "wifiScan", token: await signIn() }));
+  const reply = Buffer.from(await time.finish(deliver(unit, request, { drop() {} })));
+  expect(reply.toString("latin1")).toContain('"ssid":"\xb2\xe2\xca\xd4"');
+  expect(JSON.parse(reply.toString()).networks[1].ssid).toBe(networks[1].ssid);
+});
+
+test("with addressDelayMs a unit has no address for a moment after a join", async () => {
+  const { connect, signIn, time } = unitRig({ pin: PIN, addressDelayMs: 1500 });
+  const ask = connect();
+  const joined = await ask({ op: "wifiSet", token: await signIn(), ssid: "Guest", pass: "" });
+  expect([joined.ip, (await ask({ op: "getConfig" })).ip]).toEqual(["0.0.0.0", "0.0.0.0"]);
+  await time.pass(1500);
+  expect((await ask({ op: "getConfig" })).ip).toBe("192.168.1.11");
+});
+
+test("a dead router leaves a unit with no network, no HTTP and an empty scan", async () => {
+  const { site, time, connect, signIn } = unitRig();
+  const [ask, token] = [connect(), await signIn()];
+  const options = { body: '{"op":"status"}', signal: new AbortController().signal };
+  const poll = () =>
+    time.finish(virtualFetch(site, TYPICAL_LINK)("http://192.168.1.11/rpc", options));
+  site.lan.set({ router: false });
+  await expect(poll()).rejects.toThrow(TypeError);
+  expect(await ask({ op: "getConfig", token })).toMatchObject({ ip: null, ssid: null });
+  expect(await ask({ op: "wifiScan", token })).toEqual({ networks: [] });
+  site.lan.set({ router: true });
+  expect((await poll()).status).toBe(200);
 });

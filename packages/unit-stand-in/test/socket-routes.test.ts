@@ -37,6 +37,34 @@ test("a connection holds to its MTU, and closes when the unit is out of range", 
   await Promise.all([once(socket, "close"), control({ bluetooth: "away" })]);
 });
 
+test("the radio's report counts a scan", async () => {
+  const { controlUrl } = await serve();
+  await open(controlUrl, "/radio/scan").next();
+  const report = await (await fetch(`${controlUrl}/radio`)).json();
+  expect(report).toMatchObject({ scansStarted: 1, connectsStarted: 0 });
+});
+
+test.each([
+  ["/phone", "wifi"],
+  ["/router", "up"],
+])("%s takes the phone off Wi-Fi and back, and its socket is told", async (path, key) => {
+  const { controlUrl, control, rpc } = await serve();
+  await control({ pin: "1234" });
+  const { next } = open(controlUrl, "/phone");
+  expect(await next()).toEqual({ wifi: true });
+
+  expect(await (await post(controlUrl + path, { [key]: false })).json()).toEqual({ [key]: false });
+  expect(await next()).toEqual({ wifi: false });
+  const response = await fetch(`${controlUrl}/phone`);
+  expect(response.headers.get("access-control-allow-origin")).toBe("*");
+  expect(await response.json()).toEqual({ wifi: false });
+  await expect(rpc({ op: "status" })).rejects.toThrow();
+
+  await post(controlUrl + path, { [key]: true });
+  expect(await next()).toEqual({ wifi: true });
+  expect(await rpc({ op: "status" })).toHaveProperty("ac");
+});
+
 test("a page from another origin may read the radio's state and ask for permission", async () => {
   const { controlUrl } = await serve();
   await post(`${controlUrl}/radio`, { state: "denied" });

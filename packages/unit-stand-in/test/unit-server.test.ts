@@ -26,6 +26,7 @@ test("errors come as JSON with status 200", async () => {
   const response = await post(rpcUrl(), { op: "auth", pin: "0000" });
   expect(response.status).toBe(200);
   expect(response.headers.get("content-type")).toBe("application/json");
+  expect(response.headers.get("cache-control")).toBe("no-store");
   expect(await response.json()).toEqual({ err: "BAD_PIN", left: 4 });
 });
 
@@ -67,13 +68,13 @@ test("a page from another origin may post JSON and read the reply", async () => 
     headers: {
       origin,
       "access-control-request-method": "POST",
-      "access-control-request-headers": "content-type",
+      "access-control-request-headers": "cache-control,content-type",
     },
   });
   expect(preflight.ok).toBe(true);
   expect(Object.fromEntries(preflight.headers)).toMatchObject({
     "access-control-allow-origin": "*",
-    "access-control-allow-headers": "content-type",
+    "access-control-allow-headers": "cache-control,content-type",
   });
   const response = await post(rpcUrl(), STATUS, { headers: { origin } });
   expect(response.headers.get("access-control-allow-origin")).toBe("*");

@@ -85,3 +85,56 @@ test.each([
   const { write } = await connected({ pairing });
   await expect(write(STATUS)).rejects.toMatchObject({ kind });
 });
+
+test.each([
+  [{ trailingNul: true }, "}\n\0"],
+  [{ firmware: "minimal" }, "}\r\n\0"],
+])("with %j a line ends in %j", async (controls, ending) => {
+  const { write, time, chunks } = await connected(controls);
+  await write(STATUS);
+  await time.pass(1000);
+  expect(Buffer.concat(chunks).toString().slice(-ending.length)).toBe(ending);
+});
+
+test("the minimal firmware's hang-up is a lost connection with no reply", async () => {
+  const { write, time, chunks, onLost } = await connected({ firmware: "minimal", pin: "1234" });
+  await write(STATUS);
+  await time.pass(1000);
+  expect([onLost.mock.calls.length, chunks]).toEqual([1, []]);
+});
+
+test.each([
+  [false, []],
+  [true, [25_000]],
+])("with limitScans %s, scans every 5 s are refused at %j", async (limitScans, expected) => {
+  const { site, time } = unitRig();
+  const radio = Object.assign(new VirtualRadio(site, TYPICAL_LINK), { limitScans });
+  const refusedAt = [];
+  for (let at = 0; at <= 30_000; at += 5000) {
+    const stop = radio.scan(vi.fn(), (fault) => fault === "tooOften" && refusedAt.push(at));
+    await time.pass(5000);
+    stop();
+  }
+  expect(refusedAt).toEqual(expected);
+});
+
+test("the report counts connects and scans, and overlapping busy time once", async () => {
+  const { radio, time } = await connected();
+  const scanStartedAt = time.now() + 10_000;
+  await time.pass(10_000);
+  const stopScan = radio.scan(vi.fn(), vi.fn());
+  const searching = ["far-1", "far-2"].map((id) => radio.connect(id, vi.fn()));
+  await time.pass(1000);
+  stopScan();
+  await time.pass(2000);
+  for (const connection of searching) connection.close();
+  await time.pass(10_000);
+  expect(radio.report()).toEqual({
+    connectsStarted: 3,
+    mostConnections: 3,
+    mostOpening: 2,
+    scansStarted: 1,
+    scanStartTimes: [scanStartedAt],
+    busyMs: TYPICAL_LINK.bluetoothConnectMs + 3000,
+  });
+});
