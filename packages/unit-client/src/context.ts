@@ -1,40 +1,69 @@
-import { BluetoothLine } from "./access/bluetooth-line";
-import type { Contact } from "./access/bluetooth-route";
-import { PinDesk } from "./access/pin-desk";
-import { Session } from "./access/session";
-import type { Lan } from "./access/wifi-route";
+import type { Clock } from "@relay-control/unit-protocol";
+
+import { ResultList } from "./actions/result-list";
+import { CancelScope } from "./async/cancel-scope";
+import { oncePerKey } from "./async/keyed";
+import { SerialQueue } from "./async/serial-queue";
+import { steadyClock } from "./async/steady-clock";
+import { PinPrompter } from "./auth/pin-prompter";
 import { httpLinks } from "./links/http-link";
 import type { ClientPlatform } from "./platform";
+import { NearbyScanner } from "./site/nearby-scanner";
 import { UnitRecords } from "./storage/unit-records";
-import { oncePerKey } from "./support/keyed";
-import { Lane } from "./support/lane";
+import { BluetoothPool } from "./transport/bluetooth-pool";
+import { BluetoothTransport } from "./transport/bluetooth-transport";
+import { isUnexpected, traceOf } from "./errors";
+import type { Lan } from "./transport/wifi-transport";
 
-/** What every unit's owner, and setup, share within one client. */
-export type ClientContext = Pick<ClientPlatform, "clock" | "radio" | "foreground"> & {
+/** What all units, and setup, share within one client. */
+export type ClientContext = Pick<ClientPlatform, "radio" | "foreground"> & {
+  /** For deadlines and ages. */
+  clock: Clock;
+  /** For dates that are stored or shown. */
+  wallClock: Clock;
+  /** Ends when the client is disposed of. */
+  scope: CancelScope;
+  /** Logs an error, unless it is one that links and units give in normal use. */
+  report(operation: string, error: unknown): void;
   lan: Lan;
+  scanner: NearbyScanner;
   records: UnitRecords;
-  pinDesk: PinDesk;
-  contactFor(bleId: string): Contact;
+  pinPrompter: PinPrompter;
+  results: ResultList;
+  bluetoothFor(bleId: string): BluetoothTransport;
 };
 
 export function createContext(platform: ClientPlatform): ClientContext {
-  const { clock, radio, foreground, network, allowLoopback } = platform;
+  const { radio, foreground, network, allowLoopback, log } = platform;
+  const clock = steadyClock(platform.clock, foreground);
+  const report = (operation: string, error: unknown): void => {
+    if (isUnexpected(error)) log({ kind: "unexpected", operation, details: traceOf(error) });
+  };
+  const scope = new CancelScope(clock, (error) => report("cancelled work", error));
+  const pool = new BluetoothPool(clock);
+  const shared = { clock, radio, foreground, scope, report };
+  scope.onCancel(
+    foreground.onChange(() => {
+      // A reading, so that the clock knows of the absence.
+      clock.now();
+      if (!foreground.isActive()) pool.closeUnneeded();
+    }),
+  );
   return {
-    clock,
-    radio,
-    foreground,
+    ...shared,
+    wallClock: platform.clock,
     lan: {
       clock,
+      log,
       network,
       allowLoopback,
       linkTo: httpLinks(platform.fetch, clock),
-      laneTo: oncePerKey(() => new Lane(clock)),
+      queueFor: oncePerKey(() => new SerialQueue(clock)),
     },
-    records: new UnitRecords(platform.storage),
-    pinDesk: new PinDesk(clock),
-    contactFor: oncePerKey((bleId) => ({
-      line: new BluetoothLine(radio, bleId, clock),
-      session: new Session(clock),
-    })),
+    scanner: new NearbyScanner({ ...shared, pool }),
+    records: new UnitRecords(platform),
+    pinPrompter: new PinPrompter(shared),
+    results: new ResultList(),
+    bluetoothFor: oncePerKey((bleId) => new BluetoothTransport({ ...shared, log, pool }, bleId)),
   };
 }

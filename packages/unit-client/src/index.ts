@@ -1,19 +1,30 @@
-export type { PinDesk, PinProblem, PinPrompt, PinPurpose } from "./access/pin-desk";
-export type { LinkKind } from "./access/route";
-export type { BluetoothProblem, WifiProblem } from "./access/unreached";
+export type { PreviewedChanges } from "./actions/channel-actions";
+export {
+  changedNothing,
+  needsAttention,
+  type ActionLabel,
+  type ActionResult,
+  type ChannelName,
+  type Outcome,
+} from "./actions/result";
+export type { Readable } from "./async/store";
+export type { PinProblem, PinPrompt, PinPrompter, PinPurpose } from "./auth/pin-prompter";
+export { isLocalAddress } from "./links/address-rules";
 export { BluetoothLink } from "./links/bluetooth-link";
 export { httpLinks } from "./links/http-link";
 export * from "./names";
 export type * from "./platform";
 export { RelayClient } from "./relay-client";
-export { networkKey, ssidFlaw, wifiPasswordFlaw } from "./setup/networks";
+export { networkKey, validateSsid, validateWifiPassword } from "./setup/networks";
 export type { SetupFlow, SetupStep } from "./setup/setup-flow";
 export type { FoundUnit, ScanPhase, ScanState } from "./setup/unit-scan";
 export type { WifiFailure, WifiJoin, WifiJoinState } from "./setup/wifi-join";
+export type { ListWatcher } from "./site/list-watcher";
+export type { SiteStatus } from "./site/site-controller";
 export type { UnitRecord, UnreadableRecords } from "./storage/unit-records";
-export { VersionedStorage } from "./storage/versioned-storage";
-export type { Readable } from "./support/store";
-export type { Outcome } from "./unit/action-runner";
-export type { PinFate } from "./unit/pin-actions";
+export { tryToStore, VersionedStorage } from "./storage/versioned-storage";
+export type { BluetoothProblem, Failure, UnreadableField, WifiProblem } from "./errors";
+export type { LinkKind } from "./transport/transport";
+export * from "./unit/previews";
 export type * from "./unit/snapshot";
-export type { UnitOwner } from "./unit/unit-owner";
+export type { UnitController } from "./unit/unit-controller";

@@ -21,6 +21,15 @@ export interface Foreground {
   onChange(listener: () => void): Cancel;
 }
 
+/** It names operations, fields and places in the code, and never holds a value. */
+export type LogEntry = {
+  /** `unexpected` is a fault in the app itself. */
+  kind: "unexpected" | "unreadableReply" | "storage";
+  operation: string;
+  /** Field paths, or an error's class and stack frames. */
+  details: string[];
+};
+
 /** All that the client takes from the outside world. */
 export interface ClientPlatform {
   clock: Clock;
@@ -29,6 +38,7 @@ export interface ClientPlatform {
   storage: KeyValueStorage;
   network: PhoneNetwork;
   foreground: Foreground;
+  log(entry: LogEntry): void;
   newId(): string;
   /** Only for a build that is pointed at the stand-in. */
   allowLoopback: boolean;

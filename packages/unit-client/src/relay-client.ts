@@ -1,32 +1,46 @@
-import type { Cancel, ConfigReply } from "@relay-control/unit-protocol";
+import { DEFAULT_PORT, type Clock, type UnitAddress } from "@relay-control/unit-protocol";
 
-import type { PinDesk } from "./access/pin-desk";
+import type { ActionResult, Ending } from "./actions/result";
+import type { ResultList } from "./actions/result-list";
+import { Store, type Readable } from "./async/store";
+import type { PinPrompter } from "./auth/pin-prompter";
 import { createContext, type ClientContext } from "./context";
 import type { ClientPlatform } from "./platform";
 import { SetupFlow, type NewUnit } from "./setup/setup-flow";
-import type { SavedUnit, UnreadableRecords } from "./storage/unit-records";
-import { Store, type Readable } from "./support/store";
-import type { PinFate } from "./unit/pin-actions";
-import { UnitOwner } from "./unit/unit-owner";
+import { assignAddress } from "./site/addresses";
+import { SiteController } from "./site/site-controller";
+import { EMPTY_CACHE, type SavedUnit, type UnreadableRecords } from "./storage/unit-records";
+import { tryToStore } from "./storage/versioned-storage";
+import { UnitController } from "./unit/unit-controller";
 
 /** The app's whole connection to its units: the saved ones, and the way to add one. */
 export class RelayClient {
-  readonly unreadable: UnreadableRecords;
+  readonly site: SiteController;
   private readonly context: ClientContext;
-  private readonly owners = new Map<string, UnitOwner>();
+  private readonly controllers = new Map<string, UnitController>();
   private readonly ids = new Store<string[]>([]);
-  private readonly subscriptions: Cancel[];
+  private readonly unreadableRecords = new Store<UnreadableRecords>({ damaged: 0, newer: 0 });
 
   constructor(private readonly platform: ClientPlatform) {
     this.context = createContext(platform);
-    const { units, unreadable } = this.context.records.load();
-    this.unreadable = unreadable;
-    for (const saved of units) this.owners.set(saved.record.id, this.newOwner(saved));
-    this.publishIds();
-    this.subscriptions = [
-      platform.foreground.onChange(() => this.owners.forEach((owner) => owner.applyAttention())),
-      platform.network.onChange(() => this.owners.forEach((owner) => owner.onNetworkChange())),
-    ];
+    this.load();
+    this.site = new SiteController(this.context, {
+      get: () => this.units,
+      subscribe: (listener) => this.ids.subscribe(() => listener(this.units)),
+    });
+    const { scope } = this.context;
+    const { foreground, network } = platform;
+    scope.onCancel(
+      foreground.onChange(() => this.units.forEach(({ parts }) => parts.monitor.updateLevel())),
+    );
+    scope.onCancel(
+      network.onChange(() => this.units.forEach(({ parts }) => parts.monitor.restartWifi())),
+    );
+  }
+
+  /** The clock of every deadline in a snapshot or a prompt. It never runs backwards. */
+  get clock(): Clock {
+    return this.context.clock;
   }
 
   /** In the order that they were added. */
@@ -34,63 +48,122 @@ export class RelayClient {
     return this.ids;
   }
 
-  get pinDesk(): PinDesk {
-    return this.context.pinDesk;
+  get unreadable(): Readable<UnreadableRecords> {
+    return this.unreadableRecords;
   }
 
-  unit(id: string): UnitOwner | undefined {
-    return this.owners.get(id);
+  get pinPrompter(): PinPrompter {
+    return this.context.pinPrompter;
+  }
+
+  get results(): ResultList {
+    return this.context.results;
+  }
+
+  unit(id: string): UnitController | undefined {
+    return this.controllers.get(id);
   }
 
   /** The caller closes it. */
   startSetup(): SetupFlow {
     return new SetupFlow(this.context, {
-      records: () => [...this.owners.values()].map(({ record }) => record),
-      save: (unit, config) => this.saveUnit(unit, config),
+      records: () => this.units.map(({ record }) => record),
+      save: (unit) => this.saveUnit(unit),
     });
   }
 
-  /** Null if nothing was deleted, for want of the right PIN. */
-  async deleteUnit(id: string): Promise<PinFate | null> {
-    const owner = this.unit(id);
-    const fate = (await owner?.pin.forget()) ?? null;
-    if (!owner || fate === null) return null;
-    owner.erase();
-    this.owners.delete(id);
-    this.publishIds();
-    return fate;
+  /** Asks for the PIN if the unit can be reached. `unitIds` tells whether it is gone. */
+  async deleteUnit(id: string, { keepsPin = false } = {}): Promise<ActionResult | null> {
+    const unit = this.unit(id);
+    const ending = await unit?.pin.forget(keepsPin);
+    if (!unit || !ending || this.unit(id) !== unit) return null;
+    if (["done", "pinKept", "pinMaybeKept"].includes(ending.outcome)) {
+      return this.remove(unit, keepsPin, ending);
+    }
+    return this.results.add(unit.record, { type: "delete", keepsPin }, ending);
+  }
+
+  /** "Remove it anyway", after a delete that the unit was too busy for or refused. */
+  removeUnit(id: string): ActionResult | null {
+    const unit = this.unit(id);
+    return unit ? this.remove(unit, false, { outcome: "pinKept" }) : null;
+  }
+
+  /** Removes the records that still can't be read. False if the storage refused. */
+  discardDamaged(): boolean {
+    const { records } = this.context;
+    const isDone = tryToStore(() => this.load().forEach((id) => records.remove(id)));
+    this.load();
+    return isDone;
   }
 
   dispose(): void {
-    for (const cancel of this.subscriptions) cancel();
-    this.pinDesk.cancel();
-    this.owners.forEach((owner) => owner.retire());
+    this.context.scope.cancel();
+    for (const unit of this.units) unit.dispose();
   }
 
-  private ownerOf(mac: string): UnitOwner | undefined {
-    return [...this.owners.values()].find(({ record }) => record.mac === mac);
+  private get units(): UnitController[] {
+    return [...this.controllers.values()];
   }
 
-  private newOwner(saved: SavedUnit): UnitOwner {
-    return new UnitOwner(this.context, saved, (mac) => this.ownerOf(mac));
+  private unitWith(mac: string): UnitController | undefined {
+    return this.units.find(({ record }) => record.mac === mac);
   }
 
-  private saveUnit(unit: NewUnit, config: ConfigReply): string {
-    const now = new Date(this.context.clock.now()).toISOString();
-    const fields = { ...unit, mac: config.mac, firmware: config.fw, lastSeen: now };
-    const owner =
-      this.ownerOf(config.mac) ??
-      this.newOwner({
-        record: { ...fields, id: this.platform.newId(), addedAt: now },
-        cache: { rev: null, channels: [] },
-      });
-    owner.adopt(fields, config);
-    this.owners.set(owner.record.id, owner);
+  /** Takes in the stored units that it lacks, and returns the ids of the damaged records. */
+  private load(): string[] {
+    const { units, damagedIds, newer } = this.context.records.load();
+    const macs = new Set(this.units.map(({ record }) => record.mac));
+    const spareIds = damagedIds.filter((id) => !this.controllers.has(id));
+    for (const saved of units.filter(({ record }) => !this.controllers.has(record.id))) {
+      // A record that could not be read for a while may have been replaced by a new setup.
+      if (macs.has(saved.record.mac)) spareIds.push(saved.record.id);
+      else this.controllers.set(saved.record.id, this.newController(saved));
+      macs.add(saved.record.mac);
+    }
+    this.unreadableRecords.set({ damaged: spareIds.length, newer });
     this.publishIds();
-    return owner.record.id;
+    return spareIds;
+  }
+
+  private newController(saved: SavedUnit): UnitController {
+    return new UnitController(this.context, saved, (mac: string, address: UnitAddress) =>
+      assignAddress(this.units, mac, address),
+    );
+  }
+
+  private saveUnit({ name, bleId, address, config }: NewUnit): string {
+    const now = new Date(this.context.wallClock.now()).toISOString();
+    const { mac } = config.reply;
+    const fields = { name, bleId, ip: null, port: DEFAULT_PORT, ...address, lastSeen: now };
+    const known = this.unitWith(mac);
+    const record = { ...fields, mac, firmware: "", id: this.platform.newId(), addedAt: now };
+    const unit = known ?? this.newController({ record, cache: EMPTY_CACHE, holds: [] });
+    try {
+      unit.adopt({ ...fields, lastAc: undefined }, config);
+    } catch (error) {
+      if (!known) unit.parts.scope.cancel();
+      throw error;
+    }
+    this.controllers.set(unit.record.id, unit);
+    this.publishIds();
+    return unit.record.id;
+  }
+
+  private remove(unit: UnitController, keepsPin: boolean, ending: Ending): ActionResult {
+    const { record } = unit;
+    const label = { type: "delete", keepsPin } as const;
+    if (!tryToStore(() => this.context.records.remove(record.id))) {
+      const isUntouched = keepsPin || ending.outcome === "pinKept";
+      return this.results.add(record, label, { outcome: isUntouched ? "notStored" : "partial" });
+    }
+    unit.dispose();
+    this.controllers.delete(record.id);
+    this.publishIds();
+    return this.results.add(record, label, ending);
   }
 
   private publishIds(): void {
-    this.ids.set([...this.owners.keys()]);
+    this.ids.set([...this.controllers.keys()]);
   }
 }

@@ -1,15 +1,15 @@
 import {
+  decodeText,
   DEFAULT_MTU,
   frameLine,
   LARGEST_MTU,
   LineDecoder,
-  LinkFault,
+  LinkError,
   MAX_REPLY_BYTES,
   PAIRING_DEADLINE_MS,
   readReply,
   REPLY_DEADLINE_MS,
-  WIFI_JOIN_DEADLINE_MS,
-  WIFI_SCAN_DEADLINE_MS,
+  replyDeadlineMs,
   type Clock,
   type Operation,
   type Radio,
@@ -19,21 +19,16 @@ import {
   type UnitLink,
 } from "@relay-control/unit-protocol";
 
-import { Deadline } from "../support/deadline";
+import { withLinkDeadline } from "./link-deadline";
 
-const CONNECT_DEADLINE_MS = 6000;
+export const CONNECT_DEADLINE_MS = 6000;
 /** A reply that keeps trickling is never silent, so it also gets a limit on the whole. */
 const WHOLE_REPLY_FACTOR = 3;
-
-const SLOW_OPERATIONS: Partial<Record<Operation, number>> = {
-  wifiScan: WIFI_SCAN_DEADLINE_MS,
-  wifiSet: WIFI_JOIN_DEADLINE_MS,
-};
 
 type AwaitedReply = {
   onProgress(): void;
   resolve(text: string): void;
-  reject(fault: LinkFault): void;
+  reject(error: LinkError): void;
 };
 
 /** One Bluetooth connection. Any fault ends it, so that a late reply never answers a new request. */
@@ -41,7 +36,7 @@ export class BluetoothLink implements UnitLink {
   private readonly connection: RadioConnection;
   private readonly decoder = new LineDecoder(MAX_REPLY_BYTES);
   private mtu = DEFAULT_MTU;
-  private mayBePairing = true;
+  private hasWritten = false;
   private awaited: AwaitedReply | null = null;
   private ended = false;
 
@@ -58,13 +53,18 @@ export class BluetoothLink implements UnitLink {
     return this.ended;
   }
 
+  /** The first write is out, and may be waiting on the phone's pairing dialog. */
+  get mayBePairing(): boolean {
+    return this.awaited !== null && !this.hasWritten;
+  }
+
   async open(): Promise<void> {
     try {
-      await Deadline.run(this.clock, CONNECT_DEADLINE_MS, () => this.connection.opened);
-      this.mtu = await Deadline.run(this.clock, REPLY_DEADLINE_MS, () =>
+      await withLinkDeadline(this.clock, CONNECT_DEADLINE_MS, () => this.connection.opened);
+      this.mtu = await withLinkDeadline(this.clock, REPLY_DEADLINE_MS, () =>
         this.connection.requestMtu(LARGEST_MTU),
       ).catch(() => DEFAULT_MTU);
-      if (this.ended) throw new LinkFault("dropped");
+      if (this.ended) throw new LinkError("dropped");
       this.connection.listen((chunk) => this.receive(chunk));
     } catch (error) {
       this.close();
@@ -76,39 +76,39 @@ export class BluetoothLink implements UnitLink {
     try {
       return readReply(request, await this.exchange(request));
     } catch (error) {
-      if (error instanceof LinkFault) this.close(error);
+      if (error instanceof LinkError) this.close(error);
       throw error;
     }
   }
 
-  close(fault = new LinkFault("dropped")): void {
+  close(error?: LinkError): void {
     if (this.ended) return;
     this.ended = true;
     this.connection.close();
-    this.awaited?.reject(fault);
+    this.awaited?.reject(error ?? new LinkError("dropped"));
     this.awaited = null;
     this.onClosed();
   }
 
   private exchange(request: RequestOf<Operation>): Promise<string> {
-    if (this.ended) return Promise.reject(new LinkFault("dropped"));
-    const patienceMs = SLOW_OPERATIONS[request.op] ?? REPLY_DEADLINE_MS;
-    const firstWriteMs = this.mayBePairing ? PAIRING_DEADLINE_MS : REPLY_DEADLINE_MS;
+    if (this.ended) return Promise.reject(new LinkError("dropped"));
+    const patienceMs = replyDeadlineMs(request.op);
+    const firstWriteMs = this.hasWritten ? REPLY_DEADLINE_MS : PAIRING_DEADLINE_MS;
 
-    return Deadline.run(this.clock, firstWriteMs, (silence) => {
+    return withLinkDeadline(this.clock, firstWriteMs, (silence) => {
       let giveUpAt = Infinity;
       const onProgress = (): void =>
-        silence.reset(Math.min(REPLY_DEADLINE_MS, giveUpAt - this.clock.now()));
+        silence.setDeadline(Math.min(REPLY_DEADLINE_MS, giveUpAt - this.clock.now()));
       const write = async (): Promise<void> => {
         for (const chunk of frameLine(JSON.stringify(request), this.mtu)) {
           // After a suspended app, the rest of a change must not go out.
-          if (silence.isOver) throw new LinkFault("silence");
+          silence.throwIfCancelled();
           await this.connection.write(chunk);
-          this.mayBePairing = false;
+          this.hasWritten = true;
           onProgress();
         }
         giveUpAt = this.clock.now() + patienceMs * WHOLE_REPLY_FACTOR;
-        silence.reset(patienceMs);
+        silence.setDeadline(patienceMs);
       };
       const reply = new Promise<string>((resolve, reject) => {
         this.awaited = { onProgress, resolve, reject };
@@ -119,13 +119,15 @@ export class BluetoothLink implements UnitLink {
   }
 
   private receive(chunk: Uint8Array): void {
-    const { awaited } = this;
-    const [line, ...surplus] = this.decoder.push(chunk);
+    const { awaited, decoder } = this;
+    const [line, ...surplus] = decoder.push(chunk);
+    if (!line && !decoder.isMidLine) return;
+    if (!line && awaited) return awaited.onProgress();
     // Bytes that nobody asked for would be taken for the next reply.
-    if (!awaited || (line && "flaw" in line)) return this.close(new LinkFault("badReply"));
-    if (!line) return awaited.onProgress();
-    if (surplus.length > 0 || this.decoder.isMidLine) return this.close(new LinkFault("badReply"));
+    if (!awaited || !line || line === "tooLong" || surplus.length > 0 || decoder.isMidLine) {
+      return this.close(new LinkError("badReply"));
+    }
     this.awaited = null;
-    awaited.resolve(line.text);
+    awaited.resolve(decodeText(line));
   }
 }

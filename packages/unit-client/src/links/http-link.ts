@@ -2,10 +2,10 @@ import axios, { type AxiosRequestConfig } from "axios";
 
 import {
   decodeText,
-  LinkFault,
+  LinkError,
   MAX_REPLY_BYTES,
   readReply,
-  REPLY_DEADLINE_MS,
+  replyDeadlineMs,
   RPC_PATH,
   type BodyReader,
   type Clock,
@@ -15,9 +15,9 @@ import {
   type UnitLink,
 } from "@relay-control/unit-protocol";
 
-import { Deadline } from "../support/deadline";
+import { withLinkDeadline } from "./link-deadline";
 
-/** Null for a body that is too long or not text. On a phone, axios would read all of it first. */
+/** Null for a body that is too long. */
 async function readCapped(reader: BodyReader | undefined): Promise<string | null> {
   let body = new Uint8Array(0);
   for (let chunk = await reader?.read(); chunk?.value; chunk = await reader?.read()) {
@@ -27,30 +27,29 @@ async function readCapped(reader: BodyReader | undefined): Promise<string | null
     longer.set(chunk.value, body.length);
     body = longer;
   }
-  try {
-    return decodeText(body);
-  } catch {
-    return null;
-  }
+  return decodeText(body);
 }
 
+// The spec names axios, but on a phone its XHR adapter follows redirects anywhere, and its fetch
+// adapter reads a whole body before it checks the size and builds a React Native Request, which
+// drops the redirect and credentials settings. So axios gets this fetch, and no Request class.
 async function confinedFetch(
   url: string,
   { body, fetch, hangUp }: { body: string; fetch: Fetch; hangUp: FetchOptions["signal"] },
 ): Promise<object> {
   const response = await fetch(url, {
     method: "POST",
-    headers: { "Content-Type": "application/json" },
+    // iOS may otherwise write a request's body, with its PIN or token, to the disk cache.
+    headers: { "Content-Type": "application/json", "Cache-Control": "no-store" },
     body,
     signal: hangUp,
     redirect: "error",
     credentials: "omit",
   });
   const text = await readCapped(response.body?.getReader());
-  return { status: response.status, headers: {}, text: async () => text ?? "" };
+  return { status: response.status, headers: {}, text: async () => text };
 }
 
-// React Native's Request drops the redirect and credentials settings, so axios gets none.
 const AXIOS_ENVIRONMENT = {
   fetch: confinedFetch,
   Request: null,
@@ -76,14 +75,15 @@ export function httpLinks(fetch: Fetch, clock: Clock): HttpLinks {
       // Not as `signal`: axios stops passing that on once it has a reply, even one left half read.
       const fetchOptions = { hangUp: connection.signal };
       try {
-        const { data } = await Deadline.run(clock, REPLY_DEADLINE_MS, () =>
+        const { data } = await withLinkDeadline(clock, replyDeadlineMs(request.op), () =>
           http
-            .post<string>(`http://${ip}:${port}${RPC_PATH}`, request, { fetchOptions })
-            .catch(() => Promise.reject(new LinkFault("dropped"))),
+            .post<string | null>(`http://${ip}:${port}${RPC_PATH}`, request, { fetchOptions })
+            .catch(() => Promise.reject(new LinkError("dropped"))),
         );
+        if (data === null) throw new LinkError("badReply");
         return readReply(request, data);
       } catch (error) {
-        if (error instanceof LinkFault) connection.abort();
+        if (error instanceof LinkError) connection.abort();
         throw error;
       }
     },

@@ -1,8 +1,9 @@
-import { sleep, type UnitAddress } from "@relay-control/unit-protocol";
+import type { UnitAddress } from "@relay-control/unit-protocol";
 
-import type { Session } from "../access/session";
-import type { WifiProblem } from "../access/unreached";
-import { WifiRoute, type Lan } from "../access/wifi-route";
+import type { CancelScope } from "../async/cancel-scope";
+import type { Session } from "../auth/session";
+import { isUnexpected, type WifiProblem } from "../errors";
+import { WifiTransport, type Lan } from "../transport/wifi-transport";
 
 const TRIES = 3;
 const PAUSE_MS = 1000;
@@ -13,24 +14,25 @@ const PAUSE_MS = 1000;
  */
 export async function checkLan(
   lan: Lan,
-  unit: { mac: string; address: UnitAddress; session: Session },
-  isWanted: () => boolean,
+  { mac, address, session }: { mac: string; address: UnitAddress; session: Session },
+  scope: CancelScope,
 ): Promise<WifiProblem | null> {
   let problem: WifiProblem = "badReply";
-  const route = new WifiRoute(lan, {
-    mac: unit.mac,
-    session: () => unit.session,
-    address: () => unit.address,
+  const transport = new WifiTransport(lan, {
+    session: () => session,
+    address: () => address,
     onProblem: (latest) => (problem = latest),
   });
-  for (let tries = 1; isWanted(); tries += 1) {
+  for (let tries = 1; ; tries += 1) {
     try {
-      await route.prepare({ isWanted });
+      await transport.run({ priority: "user", scope, mac }, (turn) =>
+        turn.send({ op: "getConfig" }),
+      );
       return null;
-    } catch {
-      if (tries === TRIES || !isWanted()) break;
-      await sleep(lan.clock, PAUSE_MS);
+    } catch (error) {
+      if (isUnexpected(error)) throw error;
+      if (tries === TRIES) return problem;
+      await scope.sleep(PAUSE_MS);
     }
   }
-  return problem;
 }

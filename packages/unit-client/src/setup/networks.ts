@@ -1,9 +1,13 @@
 import { ssidSchema, wifiPasswordSchema, type WifiNetwork } from "@relay-control/unit-protocol";
 
+const NO_SIGNAL = -1000;
+
 /** Strongest first, one per name and security. Hidden networks have no name to list. */
 export function listNetworks(accessPoints: WifiNetwork[]): WifiNetwork[] {
   const strongest = new Map<string, WifiNetwork>();
-  for (const point of [...accessPoints].sort((a, b) => b.rssi - a.rssi)) {
+  for (const point of [...accessPoints].sort(
+    (a, b) => (b.rssi ?? NO_SIGNAL) - (a.rssi ?? NO_SIGNAL),
+  )) {
     const key = networkKey(point);
     if (point.ssid !== "" && !strongest.has(key)) strongest.set(key, point);
   }
@@ -14,15 +18,18 @@ export function networkKey({ ssid, secured }: WifiNetwork): string {
   return `${secured ? "secured" : "open"}:${ssid}`;
 }
 
-export type CredentialFlaw = "empty" | "tooLong";
+export type CredentialError = "empty" | "tooLong";
 
-export function ssidFlaw(ssid: string): CredentialFlaw | null {
+export function validateSsid(ssid: string): CredentialError | null {
   if (ssid === "") return "empty";
   return ssidSchema.safeParse(ssid).success ? null : "tooLong";
 }
 
 /** Short passwords pass: WPA2 wants eight characters, but other schemes take fewer. */
-export function wifiPasswordFlaw(password: string, isRequired: boolean): CredentialFlaw | null {
+export function validateWifiPassword(
+  password: string,
+  isRequired: boolean,
+): CredentialError | null {
   if (password === "") return isRequired ? "empty" : null;
   return wifiPasswordSchema.safeParse(password).success ? null : "tooLong";
 }

@@ -2,14 +2,13 @@ import {
   SCAN_DURATION_MS,
   type Advertisement,
   type Cancel,
-  type Clock,
-  type Radio,
   type RadioState,
   type ScanFault,
 } from "@relay-control/unit-protocol";
 
-import { Beat } from "../support/beat";
-import { Store } from "../support/store";
+import { Poller } from "../async/poller";
+import { Store } from "../async/store";
+import type { ClientContext } from "../context";
 
 /** No event tells of a permission or of location services, so the radio is asked again. */
 const RADIO_CHECK_MS = 500;
@@ -30,18 +29,21 @@ export type ScanState = { phase: ScanPhase; units: FoundUnit[] };
 /** Looks for units for 15 s, and starts by itself once the radio can. */
 export class UnitScan {
   readonly state = new Store<ScanState>({ phase: "starting", units: [] });
-  private readonly radioCheck: Beat;
+  private readonly radioCheck: Poller;
   private waitsForRadio = true;
   private fault: ScanFault | null = null;
   private wanted = false;
   private stopListening: Cancel | null = null;
 
   constructor(
-    private readonly clock: Clock,
-    private readonly radio: Radio,
+    private readonly context: ClientContext,
     private readonly isAdded: (bleId: string) => boolean,
   ) {
-    this.radioCheck = new Beat(clock, () => this.checkRadio());
+    this.radioCheck = new Poller(
+      context.scope,
+      () => this.checkRadio(),
+      (error) => context.report("scan", error),
+    );
   }
 
   async start(): Promise<void> {
@@ -49,19 +51,19 @@ export class UnitScan {
     this.wanted = true;
     this.waitsForRadio = true;
     this.state.set({ phase: "starting", units: [] });
-    await this.radio.requestPermission();
-    this.radioCheck.setOn(this.wanted);
+    await this.context.radio.requestPermission();
+    this.radioCheck.setRunning(this.wanted);
   }
 
   stop(): void {
     this.wanted = false;
-    this.radioCheck.setOn(false);
+    this.radioCheck.setRunning(false);
     this.stopListening?.();
   }
 
   private async checkRadio(): Promise<number> {
-    const radioState = await this.radio.state();
-    if (!this.radioCheck.isOn) return Infinity;
+    const radioState = await this.context.radio.state();
+    if (!this.radioCheck.isRunning) return Infinity;
     if (radioState !== "ready") {
       this.waitsForRadio = true;
       this.stopListening?.();
@@ -84,12 +86,12 @@ export class UnitScan {
     const fail = (fault: ScanFault): void => {
       this.stopListening?.();
       this.fault = fault;
-      this.radioCheck.kick();
+      this.radioCheck.runNow();
     };
     this.fault = null;
     this.state.patch({ phase: "scanning" });
-    const stopTimer = this.clock.after(SCAN_DURATION_MS, finish);
-    const stopScan = this.radio.scan((unit) => this.merge(unit), fail);
+    const stopTimer = this.context.scope.after(SCAN_DURATION_MS, finish);
+    const stopScan = this.context.scanner.scanInForeground((unit) => this.merge(unit), fail);
     this.stopListening = () => {
       this.stopListening = null;
       stopTimer();

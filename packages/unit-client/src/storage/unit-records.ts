@@ -1,72 +1,120 @@
 import * as z from "zod/mini";
 
-import { channelConfigSchema, macSchema, portSchema } from "@relay-control/unit-protocol";
+import {
+  acSchema,
+  channelBehaviourShape,
+  channelIndexSchema,
+  daysSchema,
+  macSchema,
+  portSchema,
+  timeOfDaySchema,
+  toWireChannel,
+  wireChannelSchema,
+} from "@relay-control/unit-protocol";
 
-import type { KeyValueStorage } from "../platform";
-import { VersionedStorage } from "./versioned-storage";
+import type { ClientPlatform } from "../platform";
+import { tryToStore, VersionedStorage } from "./versioned-storage";
 
-const RECORD_PREFIX = "unit/";
-const CACHE_PREFIX = "channels/";
+const KEY_PREFIXES = { record: "unit/", cache: "channels/", holds: "holds/" } as const;
 
 const recordSchema = z.object({
   id: z.string(),
   name: z.string().check(z.minLength(1)),
   bleId: z.string(),
   mac: macSchema,
+  /** Null for a unit that is used over Bluetooth only. */
   ip: z.nullable(z.string()),
   port: portSchema,
   firmware: z.string(),
+  /** To the minute. It is also the date of the cached config. */
   lastSeen: z.nullable(z.iso.datetime()),
+  /** The mains as of `lastSeen`. */
+  lastAc: z.optional(acSchema),
   addedAt: z.iso.datetime(),
 });
 export type UnitRecord = z.infer<typeof recordSchema>;
 
 const cacheSchema = z.object({
   rev: z.nullable(z.string()),
-  channels: z.array(channelConfigSchema),
+  channels: z.array(wireChannelSchema),
 });
 export type ChannelCache = z.infer<typeof cacheSchema>;
 
-export type SavedUnit = { record: UnitRecord; cache: ChannelCache };
+const { schedule: _schedule, ...restorableShape } = channelBehaviourShape;
+
+const holdSchema = z.object({
+  index: channelIndexSchema,
+  /** What "Back to normal" writes. */
+  restore: z.partial(
+    z.object({
+      ...restorableShape,
+      manualOn: z.boolean(),
+      scheduleEnabled: z.boolean(),
+      days: daysSchema,
+      start: timeOfDaySchema,
+      end: timeOfDaySchema,
+    }),
+  ),
+  /** When a write that may still land went out, by the phone's clock. Null if none may. */
+  writtenAt: z.nullable(z.number()),
+});
+export type Hold = z.infer<typeof holdSchema>;
+
+export type SavedUnit = { record: UnitRecord; cache: ChannelCache; holds: Hold[] };
 /** Records that this version can't show. They stay in storage as they are. */
 export type UnreadableRecords = { damaged: number; newer: number };
 
+export const EMPTY_CACHE: ChannelCache = { rev: null, channels: [] };
+
+/** The saved units in the phone's storage, under three keys each. */
 export class UnitRecords {
   private readonly storage: VersionedStorage;
 
-  constructor(storage: KeyValueStorage) {
-    this.storage = new VersionedStorage(storage);
+  constructor(platform: Pick<ClientPlatform, "storage" | "log">) {
+    this.storage = new VersionedStorage(platform);
   }
 
-  load(): { units: SavedUnit[]; unreadable: UnreadableRecords } {
-    const units: SavedUnit[] = [];
-    const unreadable = { damaged: 0, newer: 0 };
-    for (const key of this.storage.keys(RECORD_PREFIX)) {
+  /** Oldest first. `damagedIds` are the ids in the keys of the records that can't be read. */
+  load(): { units: SavedUnit[]; damagedIds: string[]; newer: number } {
+    const found = { units: [] as SavedUnit[], damagedIds: [] as string[], newer: 0 };
+    let keys: string[] = [];
+    tryToStore(() => (keys = this.storage.keys(KEY_PREFIXES.record)));
+    for (const key of keys) {
+      const id = key.slice(KEY_PREFIXES.record.length);
       const entry = this.storage.read(key, recordSchema);
-      if (typeof entry === "string" || key !== RECORD_PREFIX + entry.data.id) {
-        unreadable[entry === "newer" ? "newer" : "damaged"] += 1;
-        continue;
-      }
-      const cache = this.storage.read(CACHE_PREFIX + entry.data.id, cacheSchema);
-      units.push({
-        record: entry.data,
-        cache: typeof cache === "string" ? { rev: null, channels: [] } : cache.data,
-      });
+      if (entry === "newer") found.newer += 1;
+      else if (typeof entry === "string" || entry.data.id !== id) found.damagedIds.push(id);
+      else found.units.push(this.loadRest(entry.data));
     }
-    units.sort((a, b) => Date.parse(a.record.addedAt) - Date.parse(b.record.addedAt));
-    return { units, unreadable };
+    found.units.sort((a, b) => Date.parse(a.record.addedAt) - Date.parse(b.record.addedAt));
+    return found;
   }
 
-  saveRecord(record: UnitRecord): void {
-    this.storage.write(RECORD_PREFIX + record.id, record);
+  /** Throws a `StorageError` if the storage refuses. */
+  save(unit: SavedUnit, part: keyof SavedUnit): void {
+    const { record, cache, holds } = unit;
+    const key = KEY_PREFIXES[part] + record.id;
+    if (part === "record") this.storage.write(key, record);
+    else if (part === "cache") {
+      this.storage.write(key, { ...cache, channels: cache.channels.map(toWireChannel) });
+    } else if (holds.length > 0) this.storage.write(key, holds);
+    else this.storage.remove(key);
   }
 
-  saveCache(id: string, cache: ChannelCache): void {
-    this.storage.write(CACHE_PREFIX + id, cache);
-  }
-
+  /** Throws a `StorageError`, with nothing removed, unless the record itself goes. */
   remove(id: string): void {
-    this.storage.remove(CACHE_PREFIX + id);
-    this.storage.remove(RECORD_PREFIX + id);
+    this.storage.remove(KEY_PREFIXES.record + id);
+    tryToStore(() => this.storage.remove(KEY_PREFIXES.cache + id));
+    tryToStore(() => this.storage.remove(KEY_PREFIXES.holds + id));
+  }
+
+  private loadRest(record: UnitRecord): SavedUnit {
+    const cache = this.storage.read(KEY_PREFIXES.cache + record.id, cacheSchema);
+    const holds = this.storage.read(KEY_PREFIXES.holds + record.id, z.array(holdSchema));
+    return {
+      record,
+      cache: typeof cache === "string" ? EMPTY_CACHE : cache.data,
+      holds: typeof holds === "string" ? [] : holds.data,
+    };
   }
 }

@@ -1,8 +1,9 @@
 import * as z from "zod/mini";
 
-import { parseJson } from "@relay-control/unit-protocol";
+import { findingsOf, parseJson } from "@relay-control/unit-protocol";
 
-import type { KeyValueStorage } from "../platform";
+import type { ClientPlatform } from "../platform";
+import { ExpectedError, traceOf } from "../errors";
 
 export const STORAGE_FORMAT = 1;
 
@@ -10,30 +11,69 @@ const envelopeSchema = z.object({ format: z.int().check(z.gte(1)), data: z.optio
 
 export type StoredEntry<Data> = { data: Data } | "missing" | "damaged" | "newer";
 
+/** The phone's storage refused a change, which is in the log. */
+export class StorageError extends ExpectedError {
+  constructor() {
+    super("The phone could not store the change");
+  }
+}
+
 /** Each key carries its own format and is validated alone, so that one can't spoil another. */
 export class VersionedStorage {
-  constructor(private readonly storage: KeyValueStorage) {}
+  constructor(private readonly platform: Pick<ClientPlatform, "storage" | "log">) {}
 
+  /** Throws a `StorageError`, as `write` and `remove` do. */
   keys(prefix: string): string[] {
-    return this.storage.keys().filter((key) => key.startsWith(prefix));
+    const keys = this.guarded("keys", () => this.platform.storage.keys());
+    return keys.filter((key) => key.startsWith(prefix));
   }
 
+  /** A key that the storage refuses to read counts as damaged. */
   read<Data>(key: string, schema: z.ZodMiniType<Data>): StoredEntry<Data> {
-    const text = this.storage.read(key);
+    let text: string | undefined;
+    try {
+      text = this.guarded("read", () => this.platform.storage.read(key));
+    } catch {
+      return "damaged";
+    }
     if (text === undefined) return "missing";
     const { data: envelope } = envelopeSchema.safeParse(parseJson(text));
     if (envelope && envelope.format > STORAGE_FORMAT) return "newer";
     const content = schema.safeParse(envelope?.data);
-    return content.success ? { data: content.data } : "damaged";
+    if (content.success) return { data: content.data };
+    const details = findingsOf(content.error).map(({ field }) => field);
+    this.platform.log({ kind: "storage", operation: "read", details });
+    return "damaged";
   }
 
-  /** Leaves alone what a newer version of the app wrote. Throws if the storage refuses. */
+  /** Leaves alone what a newer version of the app wrote. */
   write(key: string, data: unknown): void {
     if (this.read(key, z.unknown()) === "newer") return;
-    this.storage.write(key, JSON.stringify({ format: STORAGE_FORMAT, data }));
+    const text = JSON.stringify({ format: STORAGE_FORMAT, data });
+    this.guarded("write", () => this.platform.storage.write(key, text));
   }
 
   remove(key: string): void {
-    this.storage.remove(key);
+    this.guarded("remove", () => this.platform.storage.remove(key));
+  }
+
+  private guarded<Result>(operation: string, call: () => Result): Result {
+    try {
+      return call();
+    } catch (error) {
+      this.platform.log({ kind: "storage", operation, details: traceOf(error) });
+      throw new StorageError();
+    }
+  }
+}
+
+/** False if the storage refused. */
+export function tryToStore(change: () => void): boolean {
+  try {
+    change();
+    return true;
+  } catch (error) {
+    if (error instanceof StorageError) return false;
+    throw error;
   }
 }

@@ -5,7 +5,7 @@ const GOOD_ENOUGH_MS = 100;
 type Timing = { sentAt: number; receivedAt: number };
 
 /**
- * When a pending channel will switch, on the phone's clock. `r` is whole seconds, so one reply
+ * When a pending channel will switch, on the phone's clock. The unit gives whole seconds, so one reply
  * gives a window a second wide, and replies at other phases narrow it.
  */
 export type Countdown = {
@@ -50,6 +50,6 @@ export function bestPollTime(countdown: Countdown, now: number, due: number): nu
   // A reply taken a whole number of seconds before the middle of the window halves it.
   const middle = (earliest + latest - roundTripMs) / 2;
   const halving = middle - Math.max(0, Math.ceil((middle - due) / SECOND_MS)) * SECOND_MS;
-  const wishes = [shownEnd, latest, ...(worthNarrowing ? [Math.round(halving)] : [])];
-  return Math.min(due, ...wishes.filter((time) => time > now));
+  const times = [shownEnd, latest, ...(worthNarrowing ? [Math.round(halving)] : [])];
+  return Math.min(due, ...times.filter((time) => time > now));
 }

@@ -1,112 +1,89 @@
-import {
-  CHANNEL_NUMBERS,
-  channelOutlook,
-  type ChannelConfig,
-  type Clock,
-} from "@relay-control/unit-protocol";
+import type { ChannelConfig, StatusReply, UnitAddress } from "@relay-control/unit-protocol";
 
-import { STALE_AFTER_MS, type Exchange, type LinkKind } from "../access/route";
-import type { WifiProblem } from "../access/unreached";
-import { keepIfEqual, Store } from "../support/store";
-import { LiveStatus } from "./live-status";
-import { Liveness } from "./liveness";
-import type { BluetoothStanding, ChannelView, Reach, UnitSnapshot } from "./snapshot";
-import type { StoredUnit } from "./stored-unit";
+import type { SavedUnit, UnitRecord } from "../storage/unit-records";
+import type { UnreadableField, WifiProblem } from "../errors";
+import type { Exchange, LinkKind } from "../transport/transport";
+import type { Countdown } from "./countdown";
+import type { Liveness } from "./liveness";
+import type { BluetoothStatus, ChannelActivity } from "./snapshot";
 
-/** All that is known of one unit. Replies come in here, and snapshots go out. */
-export class UnitState {
-  readonly snapshot: Store<UnitSnapshot>;
-  readonly liveness: Liveness;
-  /** Manual states on their way to the unit, by channel. */
-  readonly sending = new Map<number, boolean>();
-  status: LiveStatus | null = null;
-  wifiProblem: WifiProblem | null = null;
-  bluetooth: BluetoothStanding | null = null;
-  isFactoryFresh = false;
-  /** Deleted, or its client is disposed of: no PIN is asked for, and no change is sent. */
-  isRetired = false;
-  /** A write may have landed that no read has seen. */
-  awaitsRefetch = false;
-  private link: LinkKind = "wifi";
-  private configOrder = 0;
+/**
+ * How closely a unit is watched. `offScreen` is a row that is scrolled away, `listed` one in view,
+ * and `open` a unit whose own screens are shown, or that an action is running on.
+ */
+export const WATCH_LEVELS = ["none", "offScreen", "listed", "open"] as const;
+export type WatchLevel = (typeof WATCH_LEVELS)[number];
 
-  constructor(
-    readonly stored: StoredUnit,
-    clock: Clock,
-  ) {
-    this.liveness = new Liveness(clock, () => this.publish());
-    this.snapshot = new Store(this.describe([]));
-  }
+export type TrackedStatus = Exchange<"status"> & {
+  /** By channel. */
+  countdowns: Record<number, Countdown>;
+  /** How far the unit's clock is ahead of the phone's. Null if it is unsynced or unknown. */
+  clockAheadMinutes: number | null;
+};
 
-  get reach(): Reach {
-    return this.isFactoryFresh ? "needsSetup" : this.liveness.standing;
-  }
+/** All that is known of one unit. Only `reduce` makes a new one. */
+export type UnitState = {
+  saved: SavedUnit;
+  watchLevel: WatchLevel;
+  liveness: Liveness;
+  status: TrackedStatus | null;
+  /** The last config read since launch. Its channels are also in `saved.cache`. */
+  config: Exchange<"getConfig"> | null;
+  isReloadDue: boolean;
+  /** Channels whose settings changed after the status was taken. */
+  outdatedChannels: number[];
+  hasPin: boolean;
+  ssid: string | null;
+  wifiProblem: WifiProblem | null;
+  hasWifiWorked: boolean;
+  bluetooth: BluetoothStatus | null;
+  unreadable: (UnreadableField & { link: LinkKind; timesInARow: number }) | null;
+  /** By channel. */
+  activities: Record<number, ChannelActivity | null>;
+};
 
-  get isConfigCurrent(): boolean {
-    return this.reach === "live" && !this.awaitsRefetch && !this.isConfigOutdated;
-  }
+export type UnitRead = {
+  status?: Exchange<"status">;
+  /** Read after the status, if there are both. */
+  config?: Exchange<"getConfig">;
+  /** The status was taken after our writes were acknowledged, so it shows their effect. */
+  followsWrites?: boolean;
+};
 
-  private get isConfigOutdated(): boolean {
-    const { status, stored } = this;
-    const rev = status?.rev ?? stored.cache.rev;
-    return status !== null && status.order > this.configOrder && rev !== stored.cache.rev;
-  }
+export type UnitEvent =
+  | ({ type: "read" } & UnitRead)
+  | { type: "reloadAsked" }
+  | { type: "statusExpired" }
+  | { type: "watchChanged"; level: WatchLevel }
+  | { type: "wifiAnswered" }
+  | { type: "wifiFailed"; problem: WifiProblem }
+  | { type: "bluetoothPollMissed" }
+  | { type: "bluetoothChanged"; status: BluetoothStatus | null }
+  | ({ type: "replyUnreadable"; link: LinkKind } & UnreadableField)
+  | { type: "pinLearnt"; hasPin: boolean }
+  | { type: "networkJoined"; ssid: string | null }
+  | { type: "addressChanged"; address: UnitAddress }
+  | { type: "recordEdited"; fields: Partial<UnitRecord> }
+  | { type: "activityChanged"; index: number; activity: ChannelActivity | null }
+  | { type: "holdWritten"; index: number; restore: SavedUnit["holds"][number]["restore"] }
+  | { type: "holdSettled" | "holdDropped"; index: number };
 
-  config(channel: number): ChannelConfig | null {
-    return this.stored.cache.channels.find(({ i }) => i === channel) ?? null;
-  }
+/** When an event happened: `now` on the client's steady clock, `wallNow` on the phone's own. */
+export type EventTime = { now: number; wallNow: number };
 
-  takeConfig({ reply, order }: Exchange<"getConfig">): void {
-    if (order < this.configOrder) return;
-    this.configOrder = order;
-    this.awaitsRefetch = false;
-    this.isFactoryFresh = !reply.hasPin;
-    this.stored.takeConfig(reply);
-    this.publish();
-  }
+export function addressOf({ saved: { record } }: UnitState): UnitAddress | null {
+  return record.ip === null ? null : { ip: record.ip, port: record.port };
+}
 
-  takeStatus(exchanged: Exchange<"status">, link: LinkKind): void {
-    const { order, sentAt, receivedAt } = exchanged;
-    if (order < (this.status?.order ?? 0) || receivedAt - sentAt > STALE_AFTER_MS) return;
-    this.status = new LiveStatus(exchanged, this.status);
-    // Both links poll for a moment after Wi-Fi returns.
-    this.link = this.wifiProblem === null ? "wifi" : link;
-    this.liveness.heard(sentAt);
-    this.stored.markSeen(receivedAt);
-    this.publish();
-  }
+export function channelsOf({ saved }: UnitState): ChannelConfig[] {
+  return saved.cache.channels;
+}
 
-  publish(): void {
-    this.snapshot.set(this.describe(this.snapshot.get().channels));
-  }
+/** Wi-Fi is failing or late, or the unit is on none. */
+export function isWifiInDoubt(state: UnitState): boolean {
+  return state.wifiProblem !== null || addressOf(state) === null;
+}
 
-  private describe(shownChannels: ChannelView[]): UnitSnapshot {
-    const { reach } = this;
-    return {
-      record: this.stored.record,
-      reach,
-      link: reach === "live" ? this.link : null,
-      wifiProblem: this.wifiProblem,
-      bluetooth: this.bluetooth,
-      status: this.status?.summary ?? null,
-      channels: CHANNEL_NUMBERS.map((number, index) =>
-        keepIfEqual(shownChannels[index], this.describeChannel(number)),
-      ),
-    };
-  }
-
-  private describeChannel(number: number): ChannelView {
-    const config = this.config(number);
-    const seen = this.status?.sighting(number);
-    const isLive = this.reach === "live";
-    const canExplain = isLive && config && seen && !this.isConfigOutdated;
-    return {
-      number,
-      config,
-      state: seen?.s ?? null,
-      switchesAt: isLive ? (this.status?.switchesAt(number) ?? null) : null,
-      outlook: canExplain ? channelOutlook(config, seen) : null,
-      sending: this.sending.get(number) ?? null,
-    };
-  }
+export function isRevisionCurrent(state: UnitState, { rev }: StatusReply): boolean {
+  return rev !== null && rev === state.saved.cache.rev;
 }

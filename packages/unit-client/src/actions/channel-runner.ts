@@ -1,0 +1,122 @@
+import {
+  channelAt,
+  factoryName,
+  type ChannelChanges,
+  type ChannelConfig,
+} from "@relay-control/unit-protocol";
+
+import type { UnitParts } from "../unit/unit-parts";
+import { channelsOf } from "../unit/unit-state";
+import type { ActionQueue, ActionRequest } from "./action-queue";
+import { writeAndConfirm } from "./confirmed-write";
+import { PendingChange, type ChangeOptions, type Plan } from "./pending-change";
+import {
+  isSwitchingOff,
+  type ActionLabel,
+  type ActionResult,
+  type ChannelName,
+  type Ending,
+  type Outcome,
+} from "./result";
+import type { WriteLog } from "./write-log";
+
+export type ChannelTask = Pick<ChangeOptions, "beforeWrite"> & {
+  index: number;
+  plan(current: ChannelConfig): Plan | Outcome;
+  /** The plan checks a preview against the channel's present state. */
+  hasPreview?: boolean;
+};
+
+export type ChannelRequest = Pick<ActionRequest, "label" | "scope">;
+
+/** Runs changes to channels: it marks their tiles meanwhile, and turns each into a result. */
+export class ChannelRunner {
+  /** By channel, the request that its tile shows. */
+  private readonly shown = new Map<number, ChannelRequest>();
+
+  constructor(
+    private readonly unit: UnitParts,
+    private readonly queue: ActionQueue,
+    private readonly writeLog: WriteLog,
+  ) {}
+
+  nameOf(index: number): ChannelName {
+    const config = channelAt(channelsOf(this.unit.store.state), index);
+    return { index, name: config?.name ?? factoryName(index) };
+  }
+
+  /** The latest action on the channel that has no result yet. */
+  labelOn(index: number): ActionLabel | undefined {
+    return this.shown.get(index)?.label;
+  }
+
+  /** Resolves with a change for each task, all of them ended. */
+  run(request: ChannelRequest, tasks: ChannelTask[]): Promise<PendingChange[]> {
+    const changes = tasks.map(
+      ({ index, plan, hasPreview, beforeWrite }) =>
+        new PendingChange({
+          beforeWrite,
+          readsChannel: hasPreview ? index : undefined,
+          plan({ channels }) {
+            const current = channelAt(channels, index);
+            return current ? plan(current) : "refused";
+          },
+        }),
+    );
+    const keys = tasks.map(({ index }) => index);
+    return this.runChanges({ ...request, keys, needs: "token" }, changes).then(() => changes);
+  }
+
+  async runChanges(request: ActionRequest, changes: PendingChange[]): Promise<void> {
+    const { unit, writeLog } = this;
+    const { label, keys } = request;
+    const goesFirst = isSwitchingOff(label);
+    const switchTo = label.type === "switch" ? label.on : null;
+    const mark = (isSending: boolean | null): void => {
+      const activity = isSending === null ? null : { switchTo, isSending };
+      for (const index of keys.filter((key) => this.shown.get(key) === request)) {
+        if (!activity) this.shown.delete(index);
+        unit.store.dispatch({ type: "activityChanged", index, activity });
+      }
+    };
+    for (const index of keys) this.shown.set(index, request);
+    mark(false);
+    const onPrompt = (): void => mark(false);
+    const ending = await this.queue.run({ ...request, onPrompt }, async (action) => {
+      const onSending = (): void => mark(true);
+      await writeAndConfirm({ unit, writeLog, action, goesFirst, onSending }, changes);
+      // For any change that was still waiting its turn when the time to confirm another ran out.
+      return { outcome: "unreachable" };
+    });
+    for (const change of changes) change.stop(ending);
+    mark(null);
+    if (changes.some(({ sent }) => sent)) {
+      unit.store.dispatch({ type: "reloadAsked" });
+      unit.monitor.pollNow();
+    }
+  }
+
+  /** `asked` is the user's word on the channel, where the change may have needed no write for it. */
+  publish(
+    label: ActionLabel,
+    change: PendingChange,
+    { asked, ...fields }: Partial<Ending> & { asked?: ChannelChanges; groupId?: number } = {},
+  ): ActionResult {
+    const { context, store } = this.unit;
+    const { writeLog } = this;
+    const ending = { ...change.stop({ outcome: "cancelled" }), ...fields };
+    const index = label.channel?.index ?? 0;
+    const hasTaken = ending.outcome === "done" || ending.outcome === "nameNotKept";
+    if (hasTaken && asked) writeLog.noteAsked(index, asked);
+    const mayBeUndone = hasTaken && writeLog.mayUndo(index);
+    const result = context.results.add(store.state.saved.record, label, { ...ending, mayBeUndone });
+    if (mayBeUndone) writeLog.clearWarningLater(result, index);
+    if (change.sent) {
+      writeLog.settleLater(result, (config) => {
+        change.check(config);
+        return change.ending?.outcome;
+      });
+    }
+    return result;
+  }
+}

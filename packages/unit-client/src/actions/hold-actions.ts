@@ -1,0 +1,92 @@
+import {
+  channelAt,
+  fieldsOf,
+  heldConfig,
+  planHold,
+  type ChannelChanges,
+  type SavePreview,
+} from "@relay-control/unit-protocol";
+
+import { isHeld } from "../unit/holds";
+import { readingOf } from "../unit/select-snapshot";
+import type { UnitParts } from "../unit/unit-parts";
+import { channelsOf, type UnitState } from "../unit/unit-state";
+import { planChanges, planOf } from "./channel-plans";
+import type { ChannelRunner, ChannelTask } from "./channel-runner";
+import type { ActionResult } from "./result";
+import type { WriteLog } from "./write-log";
+
+/** What "Back to normal" would write. Undefined unless the channel is held. */
+function restoreOf(state: UnitState, index: number): ChannelChanges | undefined {
+  const hold = channelAt(state.saved.holds, index);
+  const config = channelAt(channelsOf(state), index);
+  return hold && config && isHeld(hold, config) ? hold.restore : undefined;
+}
+
+/** Holds a load on or off in Manual, and remembers on the phone how to put the channel back. */
+export class HoldActions {
+  constructor(
+    private readonly unit: UnitParts,
+    private readonly runner: ChannelRunner,
+    private readonly writeLog: WriteLog,
+  ) {
+    unit.store.subscribe((state, before) => {
+      if (state.saved.cache !== before.saved.cache) this.tellOfEndedHolds(state, before);
+    });
+  }
+
+  async hold(index: number, on: boolean): Promise<ActionResult> {
+    const { store } = this.unit;
+    const label = { type: "hold", channel: this.runner.nameOf(index), on } as const;
+    let restore: ChannelChanges | null = null;
+    const task: ChannelTask = {
+      index,
+      plan(current) {
+        const held = heldConfig(current, on, store.state.status?.reply.time ?? null);
+        const writes = planHold(current, held);
+        const { name: _name, ...fields } = fieldsOf(current);
+        const changesSettings = writes.some(({ op }) => op === "setChannel");
+        restore = changesSettings ? { ...fields, ...restoreOf(store.state, index) } : null;
+        return planOf(current, writes);
+      },
+      beforeWrite: () => restore && store.commit({ type: "holdWritten", index, restore }, "holds"),
+    };
+    const [change] = await this.runner.run({ label }, [task]);
+    if (!this.writeLog.mayLand(index)) store.dispatch({ type: "holdSettled", index });
+    return this.runner.publish(label, change!, { asked: { mode: "MANUAL", manualOn: on } });
+  }
+
+  async release(index: number, shown: SavePreview | null): Promise<ActionResult> {
+    const { store } = this.unit;
+    const label = { type: "release", channel: this.runner.nameOf(index) } as const;
+    const task: ChannelTask = {
+      index,
+      hasPreview: true,
+      plan(current) {
+        const restore = restoreOf(store.state, index);
+        // The hold has ended meanwhile, which has a result of its own.
+        if (!restore) return "cancelled";
+        return planChanges(current, restore, shown, readingOf(store.state, index));
+      },
+    };
+    const [change] = await this.runner.run({ label }, [task]);
+    const result = this.runner.publish(label, change!);
+    this.dropIfReplaced(index, result);
+    return result;
+  }
+
+  /** For an action that sets the whole channel, after which there is nothing to go back to. */
+  dropIfReplaced(index: number, { outcome }: ActionResult): void {
+    if (outcome !== "done" && outcome !== "nameNotKept") return;
+    this.unit.store.dispatch({ type: "holdDropped", index });
+  }
+
+  private tellOfEndedHolds(state: UnitState, before: UnitState): void {
+    for (const config of channelsOf(state)) {
+      const hasEnded = config.mode !== "MANUAL" && restoreOf(before, config.index);
+      if (!hasEnded || this.writeLog.wroteMode(config)) continue;
+      const label = { type: "release", channel: this.runner.nameOf(config.index) } as const;
+      this.unit.context.results.add(state.saved.record, label, { outcome: "holdEnded" });
+    }
+  }
+}

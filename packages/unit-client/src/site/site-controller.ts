@@ -1,0 +1,81 @@
+import { Store, type Readable } from "../async/store";
+import type { ClientContext } from "../context";
+import type { BluetoothStatus } from "../unit/snapshot";
+import type { UnitController } from "../unit/unit-controller";
+import { ListWatcher } from "./list-watcher";
+import { checkNearbyUnits } from "./nearby-check";
+
+const RADIO_OBSTACLES = ["off", "denied", "locationOff", "unsupported"] as const;
+
+export type SiteStatus = {
+  /** The units that "Check nearby units" would ask a PIN for, in the list's order. */
+  needPinIds: string[];
+  /** Why the phone can't look for the units that Wi-Fi does not reach. */
+  radioObstacle: (typeof RADIO_OBSTACLES)[number] | null;
+  isChecking: boolean;
+};
+
+/** What spans all saved units: who is polled in the list, and who is nearby. */
+export class SiteController {
+  private readonly store = new Store<SiteStatus>({
+    needPinIds: [],
+    radioObstacle: null,
+    isChecking: false,
+  });
+  /** How Bluetooth stands for each unit that is not live. */
+  private readonly unreached = new WeakMap<UnitController, BluetoothStatus | null>();
+
+  constructor(
+    private readonly context: ClientContext,
+    private readonly units: Readable<UnitController[]>,
+  ) {
+    this.followUnits();
+    units.subscribe(() => this.followUnits());
+  }
+
+  get status(): Readable<SiteStatus> {
+    return this.store;
+  }
+
+  /** For as long as the list of units is shown. The caller stops it. */
+  watchList(): ListWatcher {
+    return new ListWatcher(this.context.scope.child(), this.units);
+  }
+
+  async checkNearby(): Promise<void> {
+    if (this.store.get().isChecking) return;
+    this.store.patch({ isChecking: true });
+    await checkNearbyUnits(this.context, this.unitsThatNeedPin);
+    this.store.patch({ isChecking: false });
+  }
+
+  /** For a tap on a `denied` obstacle. The scan notices the answer by itself. */
+  requestBluetooth(): Promise<void> {
+    return this.context.radio.requestPermission();
+  }
+
+  private get unitsThatNeedPin(): UnitController[] {
+    return this.units.get().filter((unit) => this.unreached.get(unit) === "needsPin");
+  }
+
+  private followUnits(): void {
+    for (const unit of this.units.get().filter((one) => !this.unreached.has(one))) {
+      this.unreached.set(unit, null);
+      unit.snapshot.subscribe(({ connection, bluetooth }) => {
+        const status = connection === "live" ? null : bluetooth;
+        if (status === this.unreached.get(unit)) return;
+        this.unreached.set(unit, status);
+        this.publish();
+      });
+    }
+    this.publish();
+  }
+
+  private publish(): void {
+    const statuses = new Set(this.units.get().map((unit) => this.unreached.get(unit)));
+    this.store.patch({
+      needPinIds: this.unitsThatNeedPin.map(({ record }) => record.id),
+      radioObstacle: RADIO_OBSTACLES.find((obstacle) => statuses.has(obstacle)) ?? null,
+    });
+  }
+}

@@ -1,0 +1,150 @@
+import type { Cancel, UnitAddress } from "@relay-control/unit-protocol";
+
+import { ActionQueue } from "../actions/action-queue";
+import { ChannelActions } from "../actions/channel-actions";
+import { PinActions } from "../actions/pin-actions";
+import type { Readable } from "../async/store";
+import { UnitAuth } from "../auth/unit-auth";
+import type { ClientContext } from "../context";
+import { MAX_UNIT_NAME_LENGTH, tidyName, validateName } from "../names";
+import { WifiJoin } from "../setup/wifi-join";
+import type { SavedUnit, UnitRecord } from "../storage/unit-records";
+import type { BluetoothTransport } from "../transport/bluetooth-transport";
+import { LinkSelector } from "../transport/link-selector";
+import type { Exchange } from "../transport/transport";
+import { WifiTransport } from "../transport/wifi-transport";
+import { UnitMonitor } from "./monitor";
+import type { UnitSnapshot } from "./snapshot";
+import type { UnitParts } from "./unit-parts";
+import { addressOf, isWifiInDoubt, type WatchLevel } from "./unit-state";
+import { UnitStore } from "./unit-store";
+
+/** Tells the site that the unit with this `mac` is at this address. */
+export type OnAddress = (mac: string, address: UnitAddress) => void;
+
+function assemble(context: ClientContext, saved: SavedUnit, onAddress: OnAddress): UnitParts {
+  const { mac } = saved.record;
+  const scope = context.scope.child();
+  const store = new UnitStore(context, scope, saved);
+  const bluetooth = (): BluetoothTransport => context.bluetoothFor(store.state.saved.record.bleId);
+  const wifi = new WifiTransport(context.lan, {
+    session: () => bluetooth().session,
+    address: () => addressOf(store.state),
+    onAnswer: () => store.dispatch({ type: "wifiAnswered" }),
+    onProblem: (problem) => store.dispatch({ type: "wifiFailed", problem }),
+    onMacMismatch: onAddress,
+  });
+  const links = new LinkSelector({
+    wifi,
+    bluetooth,
+    mac,
+    isWifiInDoubt: () => isWifiInDoubt(store.state),
+    onChange: (listener) => store.subscribe(listener),
+  });
+  store.subscribe(({ config }, before) => {
+    const isNewOverBluetooth = config !== before.config && config?.link === "bluetooth";
+    if (isNewOverBluetooth && config.reply.address) onAddress(mac, config.reply.address);
+  });
+  const monitor = new UnitMonitor({ context, scope, store, wifi, bluetooth });
+  return { context, scope, store, links, monitor, bluetooth };
+}
+
+/** One saved unit. Every screen watches it and acts through it. */
+export class UnitController {
+  readonly channels: ChannelActions;
+  readonly pin: PinActions;
+  /** For the site and setup. Screens use neither. */
+  readonly parts: UnitParts;
+  readonly auth: UnitAuth;
+
+  constructor(
+    context: ClientContext,
+    saved: SavedUnit,
+    private readonly onAddress: OnAddress,
+  ) {
+    this.parts = assemble(context, saved, onAddress);
+    this.auth = new UnitAuth(this.parts);
+    const queue = new ActionQueue(this.parts, this.auth);
+    this.channels = new ChannelActions(this.parts, queue);
+    this.pin = new PinActions(this.parts, queue, this.auth, this.channels.writeLog);
+  }
+
+  get snapshot(): Readable<UnitSnapshot> {
+    return this.parts.store.snapshot;
+  }
+
+  get record(): UnitRecord {
+    return this.parts.store.state.saved.record;
+  }
+
+  /** Keeps the unit polled until cancelled. */
+  watch(level: Exclude<WatchLevel, "none">): Cancel {
+    const { monitor, store } = this.parts;
+    const isOpening = level === "open" && store.state.watchLevel !== "open";
+    const stop = monitor.watch(level);
+    if (isOpening) monitor.retryBluetooth();
+    return stop;
+  }
+
+  /** Reads the status and the config again, now. */
+  reload(): void {
+    this.parts.store.dispatch({ type: "reloadAsked" });
+    this.parts.monitor.pollNow();
+  }
+
+  /** For a tap on a remedy, which is the only time that a system prompt may open. */
+  async retry(): Promise<void> {
+    const { context, monitor } = this.parts;
+    await context.radio.requestPermission();
+    monitor.retryBluetooth();
+    monitor.restartWifi();
+  }
+
+  /** Throws for an invalid name, or a `StorageError` if the storage refuses. */
+  rename(typed: string): void {
+    if (validateName(typed, MAX_UNIT_NAME_LENGTH)) throw new RangeError("That is not a unit name");
+    this.parts.store.commit({ type: "recordEdited", fields: { name: tidyName(typed) } }, "record");
+  }
+
+  /** Opens with a fresh PIN. The caller closes it. */
+  changeWifi(): WifiJoin {
+    const { context, scope, store, bluetooth } = this.parts;
+    const { mac } = this.record;
+    return new WifiJoin(context, {
+      scope,
+      transport: bluetooth(),
+      mac,
+      needsFreshPin: true,
+      unlock: (joinScope, isRenewal) =>
+        this.auth.ask({
+          purpose: { type: "changeWifi" },
+          scope: joinScope,
+          isRenewal,
+          only: "bluetooth",
+        }),
+      onJoined: (address, ssid) => {
+        store.dispatch({ type: "networkJoined", ssid });
+        this.onAddress(mac, address);
+      },
+    });
+  }
+
+  /** Takes what a run of setup found. Throws a `StorageError` if the storage refuses. */
+  adopt(fields: Partial<UnitRecord>, config: Exchange<"getConfig">): void {
+    const { store, monitor } = this.parts;
+    store.commit({ type: "recordEdited", fields }, "record");
+    // The address in that config is from before the join.
+    store.dispatch({
+      type: "read",
+      config: { ...config, reply: { ...config.reply, address: null } },
+    });
+    store.dispatch({ type: "pinLearnt", hasPin: true });
+    monitor.retryBluetooth();
+    monitor.restartWifi();
+  }
+
+  dispose(): void {
+    this.parts.scope.cancel();
+    this.parts.bluetooth().session.clear();
+  }
+}
