@@ -10,6 +10,10 @@ export const test = base.extend<{ app: App; units: number }>({
     const standIn = await startStandIn({ host: "127.0.0.1", port: 0, units, appPort: 0 });
     const crashes: string[] = [];
     page.on("pageerror", (error) => crashes.push(error.message));
+    page.on(
+      "console",
+      (line) => line.text().startsWith("[unexpected]") && crashes.push(line.text()),
+    );
     await provide(new App(page, standIn));
     await page.close();
     await standIn.stop();

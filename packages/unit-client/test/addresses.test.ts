@@ -35,18 +35,18 @@ test.each([true, false])("with loopback allowed: %s", (allowLoopback) => {
 test.each(["203.0.113.5", "relay.example.com", "127.0.0.1"])(
   "a unit that reports %s gets no HTTP there, and is used over Bluetooth",
   async (reportedIp) => {
-    const { control, time, view, http, save } = await dashboard();
+    const { control, time, view, http, save, outcome } = await dashboard();
     control({ reportedIp, wifi: "silent" });
     await time.pass(20_000);
     expect(view()).toMatchObject({ link: "bluetooth", wifiProblem: "notLocal" });
-    expect(await time.finish(save(1, { mode: "ALWAYS" }))).toBe("done");
+    expect(await outcome(save(1, { mode: "ALWAYS" }))).toBe("done");
     expect(distinct(http.map(({ url }) => new URL(url).hostname))).toEqual(["192.168.1.11"]);
   },
 );
 
 test("every request is a JSON POST to /rpc that follows no redirect", async () => {
-  const { time, http, save } = await dashboard();
-  await time.finish(save(1, { mode: "ALWAYS" }));
+  const { time, http, save, outcome } = await dashboard();
+  await outcome(save(1, { mode: "ALWAYS" }));
   expect(http.length).toBeGreaterThan(1);
   for (const { url, options } of http) {
     expect(new URL(url).href).toBe("http://192.168.1.11/rpc");

@@ -18,7 +18,7 @@ test.each([...FLAWS, "lostReply"])("a %s ends the Bluetooth connection alone", a
   await time.until(() => !look().bluetoothConnected, 6000);
   expect(view().status.ac).toBe("PRESENT");
   await time.until(() => view().status.ac === "LOST", 3000);
-  expect(distinct(shown.map(({ reach }) => reach))).toEqual(["live"]);
+  expect(distinct(shown.map(({ connection }) => connection))).toEqual(["live"]);
 });
 
 test("a late Bluetooth reply never answers the next request", async () => {
@@ -57,9 +57,9 @@ describe("over HTTP", () => {
   });
 
   test("an error body counts under any status", async () => {
-    const { tap, time, save } = await dashboard();
+    const { tap, time, save, outcome } = await dashboard();
     tap.fetch = async ({ op }, send) =>
       op === "setChannel" ? Response.json({ err: "BUSY" }, { status: 503 }) : send();
-    expect(await time.finish(save(1, { mode: "ALWAYS" }))).toBe("busy");
+    expect(await outcome(save(1, { mode: "ALWAYS" }))).toBe("busy");
   });
 });

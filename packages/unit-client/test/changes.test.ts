@@ -6,14 +6,14 @@ const STANDBY = { mode: "AC_OFF", timeoutSec: 45 };
 
 describe.each(["wifi", "bluetooth"])("a save over %s", (link) => {
   test("is sent, read back, cached, and followed at once by a status", async () => {
-    const { save, time, look, tile, stored, shown } = await dashboardOver(link);
+    const { save, time, look, tile, stored, shown, outcome } = await dashboardOver(link);
     const before = look().received.length;
     const saving = save(2, { ...STANDBY, name: "  Sump   pump " });
     await time.until(() => look().channels[1].mode === "AC_OFF");
     expect(distinct(shown.map(({ channels }) => channels[1].config.mode))).not.toContain("AC_OFF");
     expect(stored()).not.toContain("AC_OFF");
 
-    expect(await time.finish(saving)).toBe("done");
+    expect(await outcome(saving)).toBe("done");
     await time.until(() => tile(2).state === "PENDING", 200);
     expect(look().received.slice(before)).toEqual(["setChannel", "getConfig", "status"]);
     expect(tile(2).config).toMatchObject({ ...STANDBY, name: "Sump pump" });
@@ -21,15 +21,15 @@ describe.each(["wifi", "bluetooth"])("a save over %s", (link) => {
   });
 
   test.each(["lostReply", "cutReply"])("succeeds through a %s, sent once", async (kind) => {
-    const { save, time, control, count } = await dashboardOver(link);
+    const { save, time, control, count, outcome } = await dashboardOver(link);
     control({ mishapNext: { op: "setChannel", kind } });
-    expect([await time.finish(save(2, STANDBY), 8000), count("setChannel")]).toEqual(["done", 1]);
+    expect([await outcome(save(2, STANDBY), 8000), count("setChannel")]).toEqual(["done", 1]);
   });
 
   test.each(["notApplied", "lostRequest"])("is unconfirmed in 8 s after %s", async (kind) => {
-    const { save, time, control, look, tile, stored, count } = await dashboardOver(link);
+    const { save, time, control, look, tile, stored, count, outcome } = await dashboardOver(link);
     control({ mishapNext: { op: "setChannel", kind } });
-    expect(await time.finish(save(2, STANDBY), 8001)).toBe("unconfirmed");
+    expect(await outcome(save(2, STANDBY), 8001)).toBe("unconfirmed");
     const reads = count("getConfig");
     await time.until(() => count("getConfig") > reads, 1000);
     await time.pass(60_000);
@@ -40,54 +40,54 @@ describe.each(["wifi", "bluetooth"])("a save over %s", (link) => {
   test.each([
     [1, "done"],
     [2, "busy"],
-  ])("that meets BUSY %i times retries once after 1 s, and is %s", async (times, outcome) => {
-    const { save, time, control, count } = await dashboardOver(link);
+  ])("that meets BUSY %i times retries once after 1 s, and is %s", async (times, expected) => {
+    const { save, time, control, count, outcome } = await dashboardOver(link);
     for (let n = 0; n < times; n += 1) control({ failNext: { op: "setChannel", err: "BUSY" } });
     const saving = save(2, STANDBY);
     await time.until(() => count("setChannel") === 1);
     const pauseMs = await time.until(() => count("setChannel") === 2);
     expect(pauseMs).toBeGreaterThanOrEqual(1000);
     expect(pauseMs).toBeLessThan(1500);
-    expect(await time.finish(saving)).toBe(outcome);
+    expect(await outcome(saving)).toBe(expected);
     await time.pass(30_000);
     expect(count("setChannel")).toBe(2);
   });
 
   test("that meets BAD_TOKEN asks for the PIN once, and is kept", async () => {
-    const { save, time, control, phone, prompt, look, count } = await dashboardOver(link);
+    const { save, time, control, phone, prompt, look, count, outcome } = await dashboardOver(link);
     control({ restart: true });
     const saving = save(2, STANDBY);
     await phone.enterPin(PIN);
-    expect([await time.finish(saving), prompt(), count("auth")]).toEqual(["done", null, 1]);
+    expect([await outcome(saving), prompt(), count("auth")]).toEqual(["done", null, 1]);
     expect(look().channels[1]).toMatchObject(STANDBY);
   });
 
   test("that meets INVALID is refused", async () => {
-    const { save, time, control, count } = await dashboardOver(link);
+    const { save, time, control, count, outcome } = await dashboardOver(link);
     control({ failNext: { op: "setChannel", err: "INVALID" } });
-    expect([await time.finish(save(2, STANDBY)), count("setChannel")]).toEqual(["refused", 1]);
+    expect([await outcome(save(2, STANDBY)), count("setChannel")]).toEqual(["refused", 1]);
   });
 });
 
 test("a refused token is never sent again", async () => {
-  const { save, time, control, phone, http, prompt } = await dashboard();
+  const { save, time, control, phone, http, prompt, outcome } = await dashboard();
   control({ restart: true });
   void save(2, STANDBY);
   await time.until(() => prompt() !== null);
-  phone.client.pinDesk.cancel();
+  phone.client.pinPrompter.cancel();
   const saving = save(2, STANDBY);
   await phone.enterPin(PIN);
-  await time.finish(saving);
+  await outcome(saving);
   const tokens = http.flatMap(({ token }) => token ?? []);
   expect(distinct(tokens)).toEqual([tokens[0], tokens[1]]);
   expect(tokens).toHaveLength(2);
 });
 
 test("a save that found no link never fires later", async () => {
-  const { save, time, control, count } = await dashboard();
+  const { save, time, control, count, outcome } = await dashboard();
   control({ wifi: "silent", bluetooth: "away" });
   await time.pass(15_000);
-  expect(await time.finish(save(2, STANDBY), 10_001)).toBe("unreachable");
+  expect(await outcome(save(2, STANDBY), 10_001)).toBe("unreachable");
   control({ wifi: "up", bluetooth: "up" });
   await time.pass(60_000);
   expect(count("setChannel")).toBe(0);
@@ -106,13 +106,13 @@ test.each([
   { name: "x".repeat(21) },
   { schedule: { enabled: true, days: 0, start: "08:00", end: "09:00" } },
 ])("a draft with %j is refused, unsent", async (edit) => {
-  const { save, time, count } = await dashboard();
-  expect([await time.finish(save(2, edit)), count("setChannel")]).toEqual(["refused", 0]);
+  const { save, time, count, outcome } = await dashboard();
+  expect([await outcome(save(2, edit)), count("setChannel")]).toEqual(["refused", 0]);
 });
 
 test("a draft is previewed only while the unit is live", async () => {
-  const { owner, tile, control, time } = await dashboard();
-  const preview = () => owner.channels.preview(2, { ...tile(2).config, ...STANDBY });
+  const { unit, tile, control, time } = await dashboard();
+  const preview = () => unit.channels.preview(2, { ...tile(2).config, ...STANDBY });
   expect(preview()).toMatchObject({ kind: "switches", on: false, inSec: 45 });
   control({ wifi: "silent", bluetooth: "away" });
   await time.pass(15_000);

@@ -13,7 +13,7 @@ test.each(["wifi", "bluetooth"].flatMap((link) => PHASES_MS.map((phase) => [link
     control({ ac: "LOST" });
     const switchesAt = time.now() + 20_000;
     await time.until(() => tile(2).state === "PENDING", 3200);
-    expect(tile(2).outlook).toEqual({ kind: "switching", on: true, cause: "powerLost" });
+    expect(tile(2).reason).toEqual({ kind: "switching", on: true, cause: "powerLost" });
     await time.until(() => tile(2).state === "ON");
 
     const ends = shown.flatMap(({ channels }) => channels[1].switchesAt ?? []);

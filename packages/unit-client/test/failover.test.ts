@@ -9,7 +9,7 @@ test("with a live token, Bluetooth takes over before a third failure, with no ta
   expect(http.length).toBeLessThan(3);
   expect([tile(1).state, count("auth")]).toEqual(["OFF", 0]);
   await time.pass(30_000);
-  expect(distinct(shown.map(({ reach }) => reach))).toEqual(["live"]);
+  expect(distinct(shown.map(({ connection }) => connection))).toEqual(["live"]);
 });
 
 test("a phone that loses Wi-Fi goes to Bluetooth at once, and sends no HTTP", async () => {
@@ -29,32 +29,32 @@ test("Wi-Fi's return is noticed, and the Bluetooth link is let go", async () => 
 });
 
 test("without a token the unit is only nearby, until the user gives the PIN", async () => {
-  const { control, time, view, tile, prompt, owner, phone } = await dashboard({ token: false });
+  const { control, time, view, tile, prompt, unit, phone } = await dashboard({ token: false });
   control({ wifi: "silent", ac: "LOST" });
   await time.pass(20_000);
-  expect(view()).toMatchObject({ reach: "offline", bluetooth: "needsPin" });
+  expect(view()).toMatchObject({ connection: "offline", bluetooth: "needsPin" });
   expect([tile(1).state, prompt()]).toEqual(["ON", null]);
 
-  void owner.pin.connect();
+  void unit.pin.connect();
   await phone.enterPin(PIN);
   await time.until(() => view().link === "bluetooth", 2000);
   expect(tile(1).state).toBe("OFF");
 });
 
 test("an admitted connection reads past the token's life, and a change asks again", async () => {
-  const { time, shown, save, phone, look } = await dashboardOver("bluetooth");
+  const { time, shown, save, phone, look, outcome } = await dashboardOver("bluetooth");
   shown.length = 0;
   await time.pass(TOKEN_LIFE_MS + 10_000);
   expect(distinct(shown.map(({ link }) => link))).toEqual(["bluetooth"]);
   const saving = save(1, { mode: "AC_OFF" });
   await phone.enterPin(PIN);
-  expect([await time.finish(saving), look().relays[0]]).toEqual(["done", false]);
+  expect([await outcome(saving), look().relays[0]]).toEqual(["done", false]);
 });
 
 test("a dropped connection comes back by itself while the token lives", async () => {
   const { control, time, view } = await dashboardOver("bluetooth");
   control({ bluetooth: "away" });
-  await time.until(() => view().reach === "offline", 15_000);
+  await time.until(() => view().connection === "offline", 15_000);
   control({ bluetooth: "up" });
   await time.until(() => view().link === "bluetooth", 5000);
 });

@@ -17,53 +17,53 @@ describe.each(FIRMWARES)("on %s firmware", (firmware) => {
     control({ swapAddressWith: 2 });
     await time.pass(20_000);
     expect(distinct(shown.map(({ status }) => status.ac))).toEqual(["PRESENT"]);
-    expect(view()).toMatchObject({ reach: "live", link: "wifi", record: look().address });
+    expect(view()).toMatchObject({ connection: "live", link: "wifi", record: look().address });
   });
 
   test("a stranger that looks just like ours is found out within five polls", async () => {
-    const { control, time, view, phone, owners } = await neighbours();
+    const { control, time, view, phone, units, outcome } = await neighbours();
     control({ ac: "PRESENT", wifi: "down", bluetooth: "away" }, 2);
-    await time.finish(phone.client.deleteUnit(owners[1].record.id));
+    await outcome(phone.client.deleteUnit(units[1].record.id));
     control({ wifi: "up" }, 2);
     control({ swapAddressWith: 2, bluetooth: "away" });
     await time.until(() => view().wifiProblem === "otherUnit", 15_000);
-    await time.until(() => view().reach === "offline", 10_000);
+    await time.until(() => view().connection === "offline", 10_000);
   });
 
   test("a PIN typed after a swap goes to our unit alone", async () => {
-    const { control, time, owner, phone, look, count } = await neighbours({ token: false });
-    const switching = owner.channels.switchManual(1, true);
+    const { control, time, unit, phone, look, count, outcome } = await neighbours({ token: false });
+    const switching = unit.channels.switchManual(1, true);
     control({ swapAddressWith: 2 });
     await phone.enterPin(PIN);
-    expect(await time.finish(switching)).toBe("done");
+    expect(await outcome(switching)).toBe("done");
     expect([count("auth", 2), count("setManual", 2)]).toEqual([0, 0]);
     expect([look(1).relays[0], look(2).relays[0]]).toEqual([true, false]);
   });
 
   test("a change sent in the instant of a swap names our unit, and ends there", async () => {
-    const { control, time, owner, look, http } = await neighbours();
+    const { control, time, unit, look, http, outcome } = await neighbours();
     control({ swapAddressWith: 2 });
-    expect(await time.finish(owner.channels.switchManual(1, true))).toBe("done");
+    expect(await outcome(unit.channels.switchManual(1, true))).toBe("done");
     expect([look(1).relays[0], look(2).relays[0]]).toEqual([true, false]);
     const macs = http.filter(({ token }) => token).map(({ mac }) => mac);
     expect(distinct(macs)).toEqual([look(1).mac]);
   });
 
   test("a change finds out that the unit has lost its PIN", async () => {
-    const { control, time, view, owner, phone } = await neighbours();
+    const { control, time, view, unit, phone, outcome } = await neighbours();
     control({ pin: null });
-    const switching = owner.channels.switchManual(1, true);
+    const switching = unit.channels.switchManual(1, true);
     await phone.enterPin(PIN);
-    expect([await time.finish(switching), view().reach]).toEqual(["needsSetup", "needsSetup"]);
+    expect([await outcome(switching), view().connection]).toEqual(["needsSetup", "needsSetup"]);
   });
 
   test("a unit made factory-fresh since the last look needs setup", async () => {
-    const { control, time, view, owner, prompt, count, phone } = await neighbours();
+    const { control, time, view, unit, prompt, count, phone, outcome } = await neighbours();
     phone.foreground.set(false);
     control({ pin: null });
     phone.foreground.set(true);
-    await time.until(() => view().reach === "needsSetup", 500);
-    expect(await time.finish(owner.channels.switchManual(1, true))).toBe("needsSetup");
+    await time.until(() => view().connection === "needsSetup", 500);
+    expect(await outcome(unit.channels.switchManual(1, true))).toBe("needsSetup");
     expect([prompt(), count("auth")]).toEqual([null, 0]);
   });
 
@@ -71,6 +71,6 @@ describe.each(FIRMWARES)("on %s firmware", (firmware) => {
     const { control, time, view } = await neighbours();
     control({ reset: true, firmware });
     await time.pass(15_000);
-    expect(view().reach).toBe("needsSetup");
+    expect(view().connection).toBe("needsSetup");
   });
 });

@@ -6,10 +6,10 @@ const manual = (fields) => ({ channels: { 1: { mode: "MANUAL", ...fields } } });
 
 describe("the tile's switch", () => {
   test("shows that it is sending, and leaves the state to the unit", async () => {
-    const { owner, tile, time } = await dashboard(manual());
-    const switching = owner.channels.switchManual(1, true);
+    const { unit, tile, time, outcome } = await dashboard(manual());
+    const switching = unit.channels.switchManual(1, true);
     expect(tile(1)).toMatchObject({ sending: true, state: "OFF", config: { manualOn: false } });
-    expect(await time.finish(switching)).toBe("done");
+    expect(await outcome(switching)).toBe("done");
     await time.pass(200);
     expect(tile(1)).toMatchObject({ sending: null, state: "ON", config: { manualOn: true } });
   });
@@ -18,9 +18,9 @@ describe("the tile's switch", () => {
     "ends as last asked, with taps %i ms apart",
     async (gap) => {
       for (const taps of [4, 5]) {
-        const { owner, tile, time, look } = await dashboard(manual());
+        const { unit, tile, time, look } = await dashboard(manual());
         for (let tap = 1; tap <= taps; tap += 1) {
-          void owner.channels.switchManual(1, tap % 2 === 1);
+          void unit.channels.switchManual(1, tap % 2 === 1);
           await time.pass(gap);
         }
         await time.pass(1000);
@@ -32,19 +32,19 @@ describe("the tile's switch", () => {
   );
 
   test("never closes the relay for a tap taken back before the PIN", async () => {
-    const { owner, time, look, phone } = await dashboard({ token: false, ...manual() });
+    const { unit, time, look, phone, outcome } = await dashboard({ token: false, ...manual() });
     const { relayMoves } = look();
-    void owner.channels.switchManual(1, true);
-    const switching = owner.channels.switchManual(1, false);
+    void unit.channels.switchManual(1, true);
+    const switching = unit.channels.switchManual(1, false);
     await phone.enterPin(PIN);
-    expect([await time.finish(switching), look().relayMoves]).toEqual(["done", relayMoves]);
+    expect([await outcome(switching), look().relayMoves]).toEqual(["done", relayMoves]);
   });
 
   test("stays as it was if the unit acknowledges and does nothing", async () => {
-    const { owner, tile, time, control } = await dashboard(manual());
+    const { unit, tile, time, control, outcome } = await dashboard(manual());
     const before = tile(1);
     control({ mishapNext: { op: "setManual", kind: "notApplied" } });
-    expect(await time.finish(owner.channels.switchManual(1, true), 8001)).toBe("unconfirmed");
+    expect(await outcome(unit.channels.switchManual(1, true), 8001)).toBe("unconfirmed");
     expect(tile(1)).toEqual(before);
   });
 });
@@ -86,15 +86,15 @@ describe.each([
     ["nothing", "done", order],
     ["the second write", "unconfirmed", order.slice(0, 1)],
     ["the first write", "unconfirmed", []],
-  ])("moves no contact when %s is lost", async (_, outcome, arriving) => {
-    const { save, time, control, look } = await dashboard({
+  ])("moves no contact when %s is lost", async (_, expected, arriving) => {
+    const { save, time, control, look, outcome } = await dashboard({
       time: "2026-03-02T12:00:00",
       channels: { 1: before },
     });
     const { relayMoves } = look();
     const lost = order[arriving.length];
     if (lost) control({ mishapNext: { op: lost, kind: "lostRequest" } });
-    expect(await time.finish(save(1, edit))).toBe(outcome);
+    expect(await outcome(save(1, edit))).toBe(expected);
     await time.pass(30_000);
     expect(look().received.filter((op) => op.startsWith("set"))).toEqual(arriving);
     expect(look().relayMoves).toEqual(relayMoves);

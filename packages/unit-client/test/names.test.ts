@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { isSameName, nameFlaw, tidyName } from "../src";
+import { isSameName, validateName, tidyName } from "../src";
 
 test.each([
   ["  Sump   pump\n", "Sump pump"],
@@ -25,7 +25,7 @@ test.each([
   ["n\u0303".repeat(20), null],
   ["x".repeat(21), "tooLong"],
 ])("as a name of up to 20, the flaw in %j is %s", (typed, flaw) => {
-  expect(nameFlaw(typed, 20)).toBe(flaw);
+  expect(validateName(typed, 20)).toBe(flaw);
 });
 
 test.each([

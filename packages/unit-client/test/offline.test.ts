@@ -7,15 +7,15 @@ test.each(["silent", "down"])("the third poll to meet %s Wi-Fi means offline", a
   const seenAt = view().status.fetchedAt;
   control({ wifi, bluetooth: "away" });
   await time.until(() => http.length === 3);
-  expect(distinct(shown.map(({ reach }) => reach))).toEqual(["live"]);
-  await time.until(() => view().reach === "offline", 3001);
+  expect(distinct(shown.map(({ connection }) => connection))).toEqual(["live"]);
+  await time.until(() => view().connection === "offline", 3001);
 
-  expect(tile(1)).toMatchObject({ state: "ON", outlook: null, switchesAt: null });
+  expect(tile(1)).toMatchObject({ state: "ON", reason: null, switchesAt: null });
   expect(view().link).toBeNull();
   expect(seenAt - Date.parse(view().record.lastSeen)).toBeLessThan(60_000);
 
   control({ wifi: "up", ac: "LOST" });
-  await time.until(() => view().reach === "live", 3500);
+  await time.until(() => view().connection === "live", 3500);
   expect([tile(1).state, view().link]).toEqual(["OFF", "wifi"]);
 });
 
@@ -28,7 +28,7 @@ test("two lost polls, again and again, cause no flicker", async () => {
     await time.pass(9500);
   }
   expect(http.filter(({ options }) => options.signal.aborted)).toHaveLength(6);
-  expect(distinct(shown.map(({ reach }) => reach))).toEqual(["live"]);
+  expect(distinct(shown.map(({ connection }) => connection))).toEqual(["live"]);
 });
 
 test("a countdown is not shown or finished for a unit that has gone", async () => {
@@ -37,14 +37,18 @@ test("a countdown is not shown or finished for a unit that has gone", async () =
   await time.until(() => tile(1).state === "PENDING");
   control({ wifi: "silent", bluetooth: "away" });
   await time.pass(30_000);
-  expect([view().reach, tile(1).state, tile(1).switchesAt]).toEqual(["offline", "PENDING", null]);
+  expect([view().connection, tile(1).state, tile(1).switchesAt]).toEqual([
+    "offline",
+    "PENDING",
+    null,
+  ]);
 });
 
 test("after a relaunch the config is there, and no state is until the unit says", async () => {
-  const { phone, owner } = await dashboard({ channels: { 1: { name: "Pump" } } });
+  const { phone, unit } = await dashboard({ channels: { 1: { name: "Pump" } } });
   phone.relaunch();
-  const { reach, status, channels } = phone.client.unit(owner.record.id).snapshot.get();
-  expect([reach, status]).toEqual(["checking", null]);
+  const { connection, status, channels } = phone.client.unit(unit.record.id).snapshot.get();
+  expect([connection, status]).toEqual(["checking", null]);
   expect(channels[0]).toMatchObject({ state: null, config: { name: "Pump" } });
 });
 
@@ -62,17 +66,17 @@ test.each([
   arrange(rig);
   control({ wifi: "silent" });
   await time.pass(20_000);
-  expect(view()).toMatchObject({ reach: "offline", bluetooth: standing });
+  expect(view()).toMatchObject({ connection: "offline", bluetooth: standing });
   expect([rig.prompt(), phone.radio.permissionRequests]).toEqual([null, permissionRequests]);
 });
 
 test("a refused pairing is tried again only when the user asks", async () => {
-  const { control, time, view, owner } = await dashboard();
+  const { control, time, view, unit } = await dashboard();
   control({ wifi: "silent", pairing: "refused" });
   await time.until(() => view().bluetooth === "pairingRefused");
   control({ pairing: "quick" });
   await time.pass(30_000);
-  expect(view().reach).toBe("offline");
-  await owner.retryBluetooth();
+  expect(view().connection).toBe("offline");
+  await unit.retry();
   await time.until(() => view().link === "bluetooth", 3000);
 });

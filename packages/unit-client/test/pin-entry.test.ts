@@ -40,41 +40,41 @@ describe.each([
   });
 
   test("serves further changes for five minutes", async () => {
-    const { phone, time, saving, save, prompt, count } = await asking();
+    const { phone, time, saving, save, prompt, count, outcome } = await asking();
     await phone.enterPin(PIN);
-    expect(await time.finish(saving)).toBe("done");
+    expect(await outcome(saving)).toBe("done");
     await time.pass(TOKEN_LIFE_MS - 5000);
-    expect([await time.finish(save(2, EDIT)), count("auth")]).toEqual(["done", 1]);
+    expect([await outcome(save(2, EDIT)), count("auth")]).toEqual(["done", 1]);
     await time.pass(5000);
     void save(3, EDIT);
     await time.until(() => prompt() !== null, 100);
   });
 
   test("is not sent in part, and Cancel sends nothing", async () => {
-    const { phone, prompt, time, saving, count } = await asking();
+    const { phone, prompt, time, saving, count, outcome } = await asking();
     await phone.enterPin("246");
     expect(prompt().problem).toEqual({ kind: "malformed" });
-    phone.client.pinDesk.cancel();
-    expect(await time.finish(saving)).toBe("cancelled");
+    phone.client.pinPrompter.cancel();
+    expect(await outcome(saving)).toBe("cancelled");
     await time.pass(30_000);
     expect([count("auth"), count("setChannel")]).toEqual([0, 0]);
   });
 });
 
 test("a lock counts from the unit's figure, and outlasts the sheet", async () => {
-  const { save, phone, prompt, time, control } = await dashboard({ token: false });
+  const { save, phone, prompt, time, control, outcome } = await dashboard({ token: false });
   control({ failNext: { op: "auth", err: "LOCKED", retrySec: 42 } });
   void save(1, EDIT);
   await phone.enterPin(PIN);
   const lockedUntil = time.now() + 42_000;
-  phone.client.pinDesk.cancel();
+  phone.client.pinPrompter.cancel();
   await time.pass(10_000);
   const saving = save(1, EDIT);
   await time.until(() => prompt() !== null);
   expect(prompt().lockedUntil).toBe(lockedUntil);
   await time.pass(32_000);
   await phone.enterPin(PIN);
-  expect(await time.finish(saving)).toBe("done");
+  expect(await outcome(saving)).toBe("done");
 });
 
 test("a lock with no figure lasts five minutes", async () => {
@@ -89,9 +89,9 @@ test("Cancel while the PIN is being checked sends no change", async () => {
   const { save, phone, time, count, prompt } = await dashboard({ token: false });
   const saving = save(1, EDIT);
   await time.until(() => prompt() !== null);
-  void phone.client.pinDesk.submit(PIN);
+  void phone.client.pinPrompter.submit(PIN);
   await time.until(() => count("auth") === 1);
-  phone.client.pinDesk.cancel();
+  phone.client.pinPrompter.cancel();
   await time.pass(30_000);
   expect([await saving, count("setChannel")]).toEqual(["cancelled", 0]);
 });
@@ -100,6 +100,8 @@ test("a double tap on confirm spends one try", async () => {
   const { save, phone, time, look, prompt } = await dashboard({ token: false });
   void save(1, EDIT);
   await time.until(() => prompt() !== null);
-  await time.finish(Promise.all(["0000", "0000"].map((pin) => phone.client.pinDesk.submit(pin))));
+  await time.finish(
+    Promise.all(["0000", "0000"].map((pin) => phone.client.pinPrompter.submit(pin))),
+  );
   expect(look().triesLeft).toBe(4);
 });

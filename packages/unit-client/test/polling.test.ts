@@ -3,9 +3,9 @@ import { expect, test } from "vitest";
 import { dashboard, distinct, FIRMWARES } from "./support/rig";
 
 test("any number of screens cost one status every 3 s, and no Bluetooth", async () => {
-  const { owner, time, http, phone } = await dashboard();
-  owner.watch("listed");
-  owner.watch("open");
+  const { unit, time, http, phone } = await dashboard();
+  unit.watch("listed");
+  unit.watch("open");
   await time.pass(30_000);
   expect(http.map(({ op }) => op)).toEqual(Array(10).fill("status"));
   expect(distinct(http.slice(1).map(({ at }, index) => at - http[index].at))).toEqual([3000]);
@@ -13,19 +13,19 @@ test("any number of screens cost one status every 3 s, and no Bluetooth", async 
 });
 
 test("with 2.5 s replies, a save goes next, alone, and the unit stays live", async () => {
-  const { owner, time, http, control, look, save, shown } = await dashboard();
-  owner.watch("listed");
+  const { unit, time, http, control, look, save, shown, outcome } = await dashboard();
+  unit.watch("listed");
   control({ httpDelayMs: 2500, bluetooth: "away" });
   await time.pass(10_000);
   await time.until(() => look().openHttp === 1);
   http.length = 0;
   const saving = save(2, { mode: "AC_OFF" });
-  owner.reload();
-  expect(await time.finish(saving)).toBe("done");
+  unit.reload();
+  expect(await outcome(saving)).toBe("done");
   expect(http.slice(0, 2).map(({ op }) => op)).toEqual(["setChannel", "getConfig"]);
   await time.pass(10_000);
   expect(look().mostHttpAtOnce).toBe(1);
-  expect(shown.map(({ reach }) => reach)).not.toContain("offline");
+  expect(shown.map(({ connection }) => connection)).not.toContain("offline");
 });
 
 test("the background sends nothing, and the return refreshes before anything is live", async () => {
@@ -35,8 +35,8 @@ test("the background sends nothing, and the return refreshes before anything is 
   await time.pass(60_000);
   expect(http).toEqual([]);
   phone.foreground.set(true);
-  expect(view().reach).toBe("checking");
-  await time.until(() => view().reach === "live", 500);
+  expect(view().connection).toBe("checking");
+  await time.until(() => view().connection === "live", 500);
   expect(tile(1).state).toBe("OFF");
 });
 
@@ -60,16 +60,16 @@ test("a late Wi-Fi reply does not overwrite a newer one from Bluetooth", async (
 });
 
 test("a dead unit delays no other in the list, and the list uses no Bluetooth", async () => {
-  const { owners, leave, control, time, phone } = await dashboard({ units: 3 });
+  const { units, leave, control, time, phone } = await dashboard({ units: 3 });
   leave();
   await time.pass(10_000);
   control({ wifi: "silent" });
-  for (const owner of owners) owner.watch("listed");
-  const reaches = () => owners.map(({ snapshot }) => snapshot.get().reach);
+  for (const unit of units) unit.watch("listed");
+  const connections = () => units.map(({ snapshot }) => snapshot.get().connection);
   await time.pass(200);
-  expect(reaches()).toEqual(["checking", "live", "live"]);
+  expect(connections()).toEqual(["checking", "live", "live"]);
   await time.pass(10_000);
-  expect([reaches(), phone.radio.connectionCount]).toEqual([["offline", "live", "live"], 0]);
+  expect([connections(), phone.radio.connectionCount]).toEqual([["offline", "live", "live"], 0]);
 });
 
 test.each(FIRMWARES)("a turned knob shows in time on %s firmware", async (firmware) => {
@@ -95,7 +95,7 @@ test("a channel that the status leaves out is unknown", async () => {
   const { status } = look();
   tap.fetch = async () => Response.json({ ...status, ch: status.ch.slice(1) });
   await time.pass(3000);
-  expect([tile(1).state, tile(1).outlook, tile(2).state]).toEqual([null, null, "ON"]);
+  expect([tile(1).state, tile(1).reason, tile(2).state]).toEqual([null, null, "ON"]);
 });
 
 test("an unchanged poll keeps each tile the same object", async () => {

@@ -6,11 +6,11 @@ import { expectNothingLeft, HOME, setupAt } from "./support/setup-rig";
 test("finishing saves the unit, which is then live over Wi-Fi", async () => {
   const { setup, phone, time, look } = await setupAt("name");
   expect([phone.storage.keys(), look().bluetoothConnected]).toEqual([[], false]);
-  const owner = phone.client.unit(setup.finish(" Pump house "));
+  const unit = phone.client.unit(setup.finish(" Pump house "));
   const { mac, bleId, address } = look();
-  expect(owner.record).toMatchObject({ name: "Pump house", mac, bleId, ...address });
-  owner.watch("listed");
-  await time.until(() => owner.snapshot.get().link === "wifi", 500);
+  expect(unit.record).toMatchObject({ name: "Pump house", mac, bleId, ...address });
+  unit.watch("listed");
+  await time.until(() => unit.snapshot.get().link === "wifi", 500);
 });
 
 test("a name takes 1 to 32 characters", async () => {
@@ -33,8 +33,8 @@ test.each([
 });
 
 test("adding a saved unit again updates its one record", async () => {
-  const rig = await dashboard({ attention: "listed" });
-  const { id, addedAt, name } = rig.owner.record;
+  const rig = await dashboard({ level: "listed" });
+  const { id, addedAt, name } = rig.unit.record;
   rig.control({ pin: null });
   rig.world.site.assign(rig.world.site.unit(1), { ip: "10.0.0.8", port: 80 });
   const { setup, step } = await setupAt("name", {}, rig);
@@ -52,7 +52,7 @@ describe("leaving", () => {
     ["scan", "scanning", () => {}],
     ["scan", "connecting", ({ setup, found }) => setup.choose(found()[0])],
     ["pin", "typing", () => {}],
-    ["pin", "sending the PIN", ({ setup }) => setup.pinDesk.submit(PIN)],
+    ["pin", "sending the PIN", ({ setup }) => setup.pinPrompter.submit(PIN)],
     ["wifi", "choosing", () => {}],
     ["wifi", "rescanning", ({ setup }) => setup.wifi.rescan()],
     ["wifi", "joining", ({ setup }) => setup.wifi.join(...HOME)],
@@ -77,8 +77,8 @@ describe("leaving", () => {
       await expectNothingLeft(rig);
       expect(rig.look().received).toEqual(received);
 
-      const owner = await rig.phone.addUnit(rig.world.site.unit(1), PIN);
-      expect(owner.record.ip).toBe("192.168.1.11");
+      const unit = await rig.phone.addUnit(rig.world.site.unit(1), PIN);
+      expect(unit.record.ip).toBe("192.168.1.11");
     }
   });
 });
@@ -93,17 +93,17 @@ test("no PIN, token or Wi-Fi password is ever written, or put in a URL", async (
   phone.storage.write = (key, value) => write(key, value, written.push(key, value));
   rig.world.site.unit(1).onExchange = (_, { token }) => token && secrets.push(token);
 
-  const owner = await phone.addUnit(rig.world.site.unit(1), firstPin);
-  owner.watch("open");
-  const changing = owner.pin.change(secondPin);
+  const unit = await phone.addUnit(rig.world.site.unit(1), firstPin);
+  unit.watch("open");
+  const changing = unit.pin.change(secondPin);
   await phone.enterPin(firstPin);
-  expect(await time.finish(changing)).toBe("done");
-  await time.finish(owner.channels.switchManual(1, true));
+  expect(await outcome(changing)).toBe("done");
+  await outcome(unit.channels.switchManual(1, true));
   await time.pass(120_000);
 
   // A random id could hold six such digits.
-  const exposed = JSON.stringify([written, http.map(({ url }) => url), owner.snapshot.get()])
-    .split(owner.record.id)
+  const exposed = JSON.stringify([written, http.map(({ url }) => url), unit.snapshot.get()])
+    .split(unit.record.id)
     .join();
   expect([secrets.length, written.length > 0]).toEqual([6, true]);
   expect(secrets.filter((secret) => exposed.includes(secret))).toEqual([]);

@@ -5,14 +5,14 @@ import { setupAt } from "./support/setup-rig";
 
 test("a factory-fresh unit is read first, and gets a new PIN with its zeros", async () => {
   const { pinPrompt, typePin, look, step } = await setupAt("pin");
-  expect([pinPrompt().purpose, look().received]).toEqual(["create", ["getConfig"]]);
+  expect([pinPrompt().purpose.type, look().received]).toEqual(["create", ["getConfig"]]);
   await typePin("0042");
   expect([look().pin, step().name]).toEqual(["0042", "wifi"]);
 });
 
 test("a unit with a PIN asks for it, shows the tries left, and locks", async () => {
   const { pinPrompt, typePin, time, step } = await setupAt("pin", { pin: PIN });
-  expect(pinPrompt().purpose).toBe("setup");
+  expect(pinPrompt().purpose.type).toBe("setup");
   for (const triesLeft of [4, 3, 2, 1]) {
     await typePin("0000");
     expect(pinPrompt().problem).toEqual({ kind: "wrong", triesLeft });
@@ -35,7 +35,7 @@ test.each(["lostRequest", "notApplied"])("after a %s it is asked for anew", asyn
   const { pinPrompt, typePin, look } = await setupAt("wifi", {
     mishapNext: { op: "setPin", kind },
   });
-  expect([pinPrompt().purpose, look().pin]).toEqual(["create", null]);
+  expect([pinPrompt().purpose.type, look().pin]).toEqual(["create", null]);
   expect(pinPrompt().problem).not.toBeNull();
   await typePin(PIN);
   expect(look().pin).toBe(PIN);
@@ -56,7 +56,7 @@ test.each([
   const { control, typePin, pinPrompt, look } = await setupAt("pin", { pin: was });
   control({ pin: now });
   await typePin(PIN);
-  expect([pinPrompt().purpose, look().pin, look().triesLeft]).toEqual([purpose, now, 5]);
+  expect([pinPrompt().purpose.type, look().pin, look().triesLeft]).toEqual([purpose, now, 5]);
 });
 
 test.each([
@@ -84,7 +84,7 @@ test.each([
 
 test("Cancel goes back to the scan, and frees the unit", async () => {
   const { setup, time, step, found, look } = await setupAt("pin");
-  setup.pinDesk.cancel();
+  setup.pinPrompter.cancel();
   await time.pass(1000);
   expect([step().name, found().length, look().bluetoothConnected]).toEqual(["scan", 1, false]);
 });

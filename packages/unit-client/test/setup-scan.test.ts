@@ -67,7 +67,7 @@ test("rows keep their places as signals wander and stronger units turn up", asyn
 test("units that are already added are marked", async () => {
   const rig = await dashboard({ units: 2 });
   rig.control({ pin: null }, 2);
-  await rig.time.finish(rig.phone.client.deleteUnit(rig.owners[1].record.id));
+  await rig.time.finish(rig.phone.client.deleteUnit(rig.units[1].record.id));
   const { state } = scanning(rig);
   await rig.time.pass(1000);
   expect(state().units.map(({ alreadyAdded }) => alreadyAdded)).toEqual([true, false]);

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { ssidFlaw, wifiPasswordFlaw } from "../src";
+import { validateSsid, validateWifiPassword } from "../src";
 import { PIN, TOKEN_LIFE_MS } from "./support/rig";
 import { HOME, setupAt } from "./support/setup-rig";
 
@@ -112,9 +112,9 @@ test("a unit on Wi-Fi can keep its network, and one on none can't", async () => 
 
 test("typed credentials are judged by their bytes, with spaces counted", () => {
   const ssids = ["", " ", "é".repeat(16), "é".repeat(17)];
-  expect(ssids.map(ssidFlaw)).toEqual(["empty", null, null, "tooLong"]);
+  expect(ssids.map(validateSsid)).toEqual(["empty", null, null, "tooLong"]);
   const passwords = ["", "12345", "f".repeat(64), "f".repeat(65)];
-  const flaws = passwords.map((password) => wifiPasswordFlaw(password, true));
+  const flaws = passwords.map((password) => validateWifiPassword(password, true));
   expect(flaws).toEqual(["empty", null, null, "tooLong"]);
-  expect(wifiPasswordFlaw("", false)).toBeNull();
+  expect(validateWifiPassword("", false)).toBeNull();
 });

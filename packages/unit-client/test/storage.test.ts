@@ -18,10 +18,10 @@ function launch(texts = {}) {
   rig.control({ pin: PIN });
   phone.relaunch();
   const usePumpHouse = async () => {
-    const owner = phone.client.unit(PUMP_HOUSE);
-    owner.watch("open");
+    const unit = phone.client.unit(PUMP_HOUSE);
+    unit.watch("open");
     await rig.time.pass(1000);
-    return owner.snapshot.get();
+    return unit.snapshot.get();
   };
   return { ...rig, client: phone.client, usePumpHouse };
 }
@@ -35,7 +35,7 @@ test("format 1 opens, oldest unit first", async () => {
   expect(channels.map(({ config }) => config)).toEqual(
     FORMAT_1[`channels/${PUMP_HOUSE}`].data.channels,
   );
-  expect((await usePumpHouse()).reach).toBe("live");
+  expect((await usePumpHouse()).connection).toBe("live");
 });
 
 const barnWith = (fields, format = 1) =>
@@ -75,12 +75,12 @@ function fillDisk({ storage }) {
 }
 
 test("a full disk fails a rename, and does not stop control", async () => {
-  const { phone, owner, save, time } = await dashboard();
-  const { name } = owner.record;
+  const { phone, unit, save, time, outcome } = await dashboard();
+  const { name } = unit.record;
   fillDisk(phone);
-  expect(() => owner.rename("Barn")).toThrow("No space left");
-  expect(owner.record.name).toBe(name);
-  expect(await time.finish(save(1, { mode: "ALWAYS" }))).toBe("done");
+  expect(() => unit.rename("Barn")).toThrow("No space left");
+  expect(unit.record.name).toBe(name);
+  expect(await outcome(save(1, { mode: "ALWAYS" }))).toBe("done");
 });
 
 test("a full disk fails setup's last step, which can be tried again", async () => {

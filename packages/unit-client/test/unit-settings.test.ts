@@ -6,19 +6,19 @@ const NEW_PIN = "013579";
 const LINKS = ["wifi", "bluetooth"];
 
 test("renaming needs no PIN, and lasts", async () => {
-  const { owner, phone, http } = await dashboard({ token: false });
-  owner.rename("  Pump   house ");
-  expect(() => owner.rename(" ")).toThrow(RangeError);
+  const { unit, phone, http } = await dashboard({ token: false });
+  unit.rename("  Pump   house ");
+  expect(() => unit.rename(" ")).toThrow(RangeError);
   phone.relaunch();
-  expect([phone.client.unit(owner.record.id).record.name, http]).toEqual(["Pump house", []]);
+  expect([phone.client.unit(unit.record.id).record.name, http]).toEqual(["Pump house", []]);
 });
 
 describe.each(LINKS)("over %s, with a live token", (link) => {
   test("changing the PIN asks for the old one, and stays connected", async () => {
-    const { owner, phone, time, look, view } = await dashboardOver(link);
-    const changing = owner.pin.change(NEW_PIN);
+    const { unit, phone, time, look, view, outcome } = await dashboardOver(link);
+    const changing = unit.pin.change(NEW_PIN);
     await phone.enterPin(PIN);
-    expect([await time.finish(changing), look().pin]).toEqual(["done", NEW_PIN]);
+    expect([await outcome(changing), look().pin]).toEqual(["done", NEW_PIN]);
     await time.pass(15_000);
     expect(view().link).toBe(link);
   });
@@ -26,25 +26,25 @@ describe.each(LINKS)("over %s, with a live token", (link) => {
   test.each([
     ["lostReply", NEW_PIN, "done"],
     ["lostRequest", PIN, "refused"],
-  ])("a PIN change with a %s asks which PIN works", async (kind, pin, outcome) => {
-    const { owner, phone, time, control, prompt, look, count } = await dashboardOver(link);
+  ])("a PIN change with a %s asks which PIN works", async (kind, pin, expected) => {
+    const { unit, phone, time, control, prompt, look, count, outcome } = await dashboardOver(link);
     control({ mishapNext: { op: "setPin", kind } });
-    const changing = owner.pin.change(NEW_PIN);
+    const changing = unit.pin.change(NEW_PIN);
     await phone.enterPin(PIN);
-    await time.until(() => prompt()?.purpose === "whichPin");
+    await time.until(() => prompt()?.purpose.type === "whichPin");
     await time.pass(20_000);
     expect([look().pin, look().triesLeft, count("auth")]).toEqual([pin, 5, 1]);
     await phone.enterPin(pin);
-    expect(await time.finish(changing)).toBe(outcome);
+    expect(await outcome(changing)).toBe(expected);
   });
 
   test("a reset asks for the PIN, and restores all six", async () => {
-    const { owner, phone, time, view, look } = await dashboardOver(link, {
+    const { unit, phone, time, view, look, outcome } = await dashboardOver(link, {
       channels: { 1: { name: "Pump", mode: "AC_OFF" }, 6: { timeoutSec: 9 } },
     });
-    const resetting = owner.channels.resetAll();
+    const resetting = unit.channels.resetAll();
     await phone.enterPin(PIN);
-    expect(await time.finish(resetting)).toBe("done");
+    expect(await outcome(resetting)).toBe("done");
     expect(view().channels.map(({ config }) => config)).toMatchObject(
       [1, 2, 3, 4, 5, 6].map((i) => ({ name: `Channel ${i}`, mode: "AC_ON", timeoutSec: 0 })),
     );
@@ -52,12 +52,12 @@ describe.each(LINKS)("over %s, with a live token", (link) => {
   });
 
   test.each([null, "lostReply"])("a delete with mishap %s leaves nothing", async (kind) => {
-    const { owner, phone, time, look, control } = await dashboardOver(link);
+    const { unit, phone, time, look, control, outcome } = await dashboardOver(link);
     const { relayMoves } = look();
     if (kind) control({ mishapNext: { op: "factoryForget", kind } });
-    const deleting = phone.client.deleteUnit(owner.record.id);
+    const deleting = phone.client.deleteUnit(unit.record.id);
     await phone.enterPin(PIN);
-    expect(await time.finish(deleting)).toBe("forgotten");
+    expect(await outcome(deleting)).toBe("forgotten");
     await time.pass(10_000);
     expect(look()).toMatchObject({ pin: null, bluetoothConnected: false, relayMoves });
     expect([phone.storage.keys(), phone.client.unitIds.get()]).toEqual([[], []]);
@@ -65,17 +65,17 @@ describe.each(LINKS)("over %s, with a live token", (link) => {
   });
 
   test("a wrong PIN deletes nothing", async () => {
-    const { owner, phone, time, look, stored } = await dashboardOver(link);
-    const deleting = phone.client.deleteUnit(owner.record.id);
+    const { unit, phone, time, look, stored, outcome } = await dashboardOver(link);
+    const deleting = phone.client.deleteUnit(unit.record.id);
     await phone.enterPin("0000");
-    phone.client.pinDesk.cancel();
-    expect([await time.finish(deleting), look().pin]).toEqual([null, PIN]);
-    expect(stored()).toContain(owner.record.mac);
+    phone.client.pinPrompter.cancel();
+    expect([await outcome(deleting), look().pin]).toEqual([null, PIN]);
+    expect(stored()).toContain(unit.record.mac);
   });
 
   test("changing Wi-Fi asks for the PIN, and follows the unit to its new address", async () => {
-    const { owner, phone, time, look, world, view } = await dashboardOver(link);
-    const wifi = owner.changeWifi();
+    const { unit, phone, time, look, world, view } = await dashboardOver(link);
+    const wifi = unit.changeWifi();
     await phone.enterPin(PIN);
     await time.until(() => wifi.state.get().phase === "choosing");
     const joining = wifi.join("Farmhouse", "orchard-gate-7");
@@ -89,38 +89,38 @@ describe.each(LINKS)("over %s, with a live token", (link) => {
 });
 
 test("a PIN change that was only acknowledged is not called done", async () => {
-  const { owner, phone, time, control, prompt } = await dashboard();
+  const { unit, phone, time, control, prompt, outcome } = await dashboard();
   control({ mishapNext: { op: "setPin", kind: "notApplied" } });
-  const changing = owner.pin.change(NEW_PIN);
+  const changing = unit.pin.change(NEW_PIN);
   await phone.enterPin(PIN);
-  await time.until(() => prompt()?.purpose === "whichPin");
-  phone.client.pinDesk.cancel();
-  expect(await time.finish(changing)).toBe("unconfirmed");
+  await time.until(() => prompt()?.purpose.type === "whichPin");
+  phone.client.pinPrompter.cancel();
+  expect(await outcome(changing)).toBe("unconfirmed");
 });
 
-test("a unit out of reach is deleted with no PIN, and said to keep its own", async () => {
-  const { owner, owners, phone, time, control, stored } = await dashboard({ units: 2 });
+test("a unit out of connection is deleted with no PIN, and said to keep its own", async () => {
+  const { unit, units, phone, time, control, stored, outcome } = await dashboard({ units: 2 });
   control({ wifi: "silent", bluetooth: "away" });
-  expect(await time.finish(phone.client.deleteUnit(owner.record.id))).toBe("kept");
-  expect(stored()).not.toContain(owner.record.id);
-  expect(phone.client.unitIds.get()).toEqual([owners[1].record.id]);
+  expect(await outcome(phone.client.deleteUnit(unit.record.id))).toBe("kept");
+  expect(stored()).not.toContain(unit.record.id);
+  expect(phone.client.unitIds.get()).toEqual([units[1].record.id]);
 });
 
 test("Cancel on the Wi-Fi change's PIN sends nothing", async () => {
-  const { owner, phone, time, count, prompt } = await dashboard();
-  const wifi = owner.changeWifi();
+  const { unit, phone, time, count, prompt } = await dashboard();
+  const wifi = unit.changeWifi();
   await time.until(() => prompt() !== null);
-  phone.client.pinDesk.cancel();
+  phone.client.pinPrompter.cancel();
   await time.pass(5000);
   expect([wifi.state.get().phase, count("wifiScan")]).toEqual(["abandoned", 0]);
 });
 
 test("closing a Wi-Fi change leaves another action's PIN sheet open", async () => {
-  const { owner, phone, time, prompt } = await dashboard();
-  const wifi = owner.changeWifi();
+  const { unit, phone, time, prompt } = await dashboard();
+  const wifi = unit.changeWifi();
   await phone.enterPin(PIN);
-  void owner.channels.resetAll();
+  void unit.channels.resetAll();
   await time.until(() => prompt() !== null);
   wifi.close();
-  expect(prompt()?.purpose).toBe("reset");
+  expect(prompt()?.purpose.type).toBe("reset");
 });

@@ -1,6 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-import { RelayClient, type ClientPlatform, type UnitOwner } from "@relay-control/unit-client";
+import {
+  RelayClient,
+  type ClientPlatform,
+  type LogEntry,
+  type UnitController,
+} from "@relay-control/unit-client";
 import {
   HOME_NETWORK,
   virtualFetch,
@@ -19,6 +24,7 @@ export class Phone {
   readonly storage = new MemoryStorage();
   readonly wifi = new Switchable();
   readonly foreground = new Switchable();
+  readonly log: LogEntry[] = [];
   readonly radio: VirtualRadio;
   readonly platform: ClientPlatform;
   client: RelayClient;
@@ -37,13 +43,21 @@ export class Phone {
       radio: this.radio,
       storage: this.storage,
       network: {
-        ensureWifi: async () => wifi.isOn,
+        ensureWifi: async () => wifi.isOn && site.lan.isPhoneOnWifi,
         reportFailure: () => {},
-        onChange: (listener) => wifi.onChange(listener),
+        onChange(listener) {
+          const stops = [wifi.onChange(listener), site.lan.subscribe(listener)];
+          return () => stops.forEach((stop) => stop());
+        },
       },
       foreground: {
         isActive: () => foreground.isOn,
         onChange: (listener) => foreground.onChange(listener),
+      },
+      log: (entry) => {
+        this.log.push(entry);
+        // Nothing catches it, so it fails whatever test or run is under way.
+        if (entry.kind === "unexpected") void Promise.reject(new Error(JSON.stringify(entry)));
       },
       newId: randomUUID,
       allowLoopback: false,
@@ -58,16 +72,21 @@ export class Phone {
   }
 
   /** Runs setup as a user would, which leaves a live token. */
-  async addUnit(unit: SimulatedUnit, pin: string, name = unit.advertisedName): Promise<UnitOwner> {
+  async addUnit(
+    unit: SimulatedUnit,
+    pin: string,
+    { name = unit.advertisedName, bluetoothOnly = false } = {},
+  ): Promise<UnitController> {
     const { time } = this;
     const setup = this.client.startSetup();
     const listed = () => setup.scan.state.get().units.find(({ id }) => id === unit.bleId);
     await time.until(() => listed() !== undefined);
     void setup.choose(listed()!);
-    await time.until(() => setup.pinDesk.prompt.get() !== null);
-    void setup.pinDesk.submit(pin);
+    await time.until(() => setup.pinPrompter.prompt.get() !== null);
+    void setup.pinPrompter.submit(pin);
     await time.until(() => setup.wifi?.state.get().phase === "choosing");
-    if (unit.network) setup.wifi?.keepCurrentNetwork();
+    if (bluetoothOnly) setup.useBluetoothOnly();
+    else if (unit.network) setup.wifi?.keepCurrentNetwork();
     else void setup.wifi?.join(HOME_NETWORK.ssid, HOME_NETWORK.password);
     await time.until(() => {
       const step = setup.step.get();
@@ -78,8 +97,8 @@ export class Phone {
 
   /** Waits for the PIN sheet, types into it, and waits for the verdict. */
   async enterPin(pin: string): Promise<void> {
-    const { pinDesk } = this.client;
-    await this.time.until(() => pinDesk.prompt.get() !== null);
-    await this.time.finish(pinDesk.submit(pin));
+    const { pinPrompter } = this.client;
+    await this.time.until(() => pinPrompter.prompt.get() !== null);
+    await this.time.finish(pinPrompter.submit(pin));
   }
 }

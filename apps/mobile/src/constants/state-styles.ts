@@ -1,4 +1,4 @@
-import type { Reach } from "@relay-control/unit-client";
+import type { ConnectionStatus } from "@relay-control/unit-client";
 import type { AcState, ChannelState } from "@relay-control/unit-protocol";
 
 import type { SvgIconName } from "@/components/ui/svg-icon";
@@ -20,9 +20,10 @@ export const CHANNEL_STYLES: Record<ChannelState | "UNKNOWN", StateStyle> = {
   UNKNOWN: { tone: "muted", icon: "unknown" },
 };
 
-export const CONNECTION_STYLES: Record<Reach, { tone: Tone; dot: string }> = {
+export const CONNECTION_STYLES: Record<ConnectionStatus, { tone: Tone; dot: string }> = {
   live: { tone: "good", dot: "bg-good" },
   offline: { tone: "danger", dot: "bg-danger" },
   needsSetup: { tone: "warning", dot: "bg-warning" },
+  notUnderstood: { tone: "warning", dot: "bg-warning" },
   checking: { tone: "muted", dot: "bg-muted" },
 };

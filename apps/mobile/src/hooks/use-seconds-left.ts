@@ -1,13 +1,15 @@
 import { useCallback, useSyncExternalStore } from "react";
 
-/** Whole seconds to a moment on the phone's clock, rounded up. It ticks as each one ends. */
+import { steadyNow } from "@/state/client";
+
+/** Whole seconds to a moment on the client's clock, rounded up. It ticks as each one ends. */
 export function useSecondsLeft(endsAt: number | null): number {
   const subscribe = useCallback(
     (onTick: () => void) => {
       let timer: ReturnType<typeof setTimeout> | undefined;
       const tick = (): void => {
         onTick();
-        const leftMs = (endsAt ?? 0) - Date.now();
+        const leftMs = (endsAt ?? 0) - steadyNow();
         if (leftMs > 0) timer = setTimeout(tick, leftMs % 1000 || 1000);
       };
       tick();
@@ -16,6 +18,6 @@ export function useSecondsLeft(endsAt: number | null): number {
     [endsAt],
   );
   return useSyncExternalStore(subscribe, () =>
-    Math.max(0, Math.ceil(((endsAt ?? 0) - Date.now()) / 1000)),
+    Math.max(0, Math.ceil(((endsAt ?? 0) - steadyNow()) / 1000)),
   );
 }

@@ -1,6 +1,6 @@
 import { dequal } from "dequal/lite";
 
-import { nameFlaw, tidyName, type NameFlaw } from "@relay-control/unit-client";
+import { validateName, tidyName, type NameError } from "@relay-control/unit-client";
 import {
   MAX_CHANNEL_NAME_LENGTH,
   MAX_TIMEOUT_SEC,
@@ -16,7 +16,7 @@ export type ChannelEdits = Partial<Omit<ChannelSettings, "timeoutSec">> & { time
 export type ChannelDraft = {
   settings: ChannelSettings;
   timeoutText: string;
-  nameFlaw: NameFlaw | null;
+  nameError: NameError | null;
   isTimeoutInvalid: boolean;
   isChanged: boolean;
 };
@@ -42,7 +42,7 @@ export function draftOf(config: ChannelConfig, edits: ChannelEdits): ChannelDraf
   return {
     settings,
     timeoutText,
-    nameFlaw: nameFlaw(settings.name, MAX_CHANNEL_NAME_LENGTH),
+    nameError: validateName(settings.name, MAX_CHANNEL_NAME_LENGTH),
     isTimeoutInvalid,
     isChanged: isTimeoutInvalid || !dequal(comparable(settings), comparable(saved)),
   };

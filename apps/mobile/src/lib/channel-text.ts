@@ -21,7 +21,7 @@ function onOrOff(on: boolean): "on" | "off" {
 export function stateReasonText(
   t: TFunction,
   format: TimeFormat,
-  { outlook, config }: ChannelView,
+  { reason: outlook, config }: ChannelView,
   secondsLeft: number,
 ): string | null {
   switch (outlook?.kind) {

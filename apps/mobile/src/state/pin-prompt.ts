@@ -8,16 +8,16 @@ import { mirror } from "./mirror";
 
 const prompt$ = observable<PinPrompt | null>(null);
 
-mirror(client.pinDesk.prompt, (prompt) => prompt$.set(prompt));
+mirror(client.pinPrompter.prompt, (prompt) => prompt$.set(prompt));
 
 export function usePinPrompt(): PinPrompt | null {
   return useSelector(prompt$);
 }
 
 export function submitPin(pin: string): void {
-  void client.pinDesk.submit(pin);
+  void client.pinPrompter.submit(pin);
 }
 
 export function cancelPin(): void {
-  client.pinDesk.cancel();
+  client.pinPrompter.cancel();
 }

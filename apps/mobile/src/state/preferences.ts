@@ -22,7 +22,7 @@ const preferencesSchema = z.object({
 });
 type Preferences = z.infer<typeof preferencesSchema>;
 
-const storage = new VersionedStorage(platform.storage);
+const storage = new VersionedStorage(platform);
 const stored = storage.read(STORAGE_KEY, preferencesSchema);
 
 const preferences$ = observable<Preferences>(

@@ -27,7 +27,7 @@ export function beginSetup(): Cancel {
   flow = started;
   const mirrors = [
     mirror(started.scan.state, (scan) => scan$.set(scan)),
-    mirror(started.pinDesk.prompt, (prompt) => prompt$.set(prompt)),
+    mirror(started.pinPrompter.prompt, (prompt) => prompt$.set(prompt)),
     mirror(started.step, (step) => {
       showWifiJoin(step.name === "wifi" ? started.wifi : null);
       step$.set({ step });
@@ -64,7 +64,7 @@ export function chooseUnit(unit: FoundUnit): void {
 }
 
 export function submitSetupPin(pin: string): void {
-  void flow?.pinDesk.submit(pin);
+  void flow?.pinPrompter.submit(pin);
 }
 
 /** Returns the unit's id. Throws if the phone could not store it. */

@@ -1,4 +1,4 @@
-import type { Outcome, UnitOwner } from "@relay-control/unit-client";
+import type { Outcome, UnitController } from "@relay-control/unit-client";
 import type { ChannelSettings, SavePreview } from "@relay-control/unit-protocol";
 
 import { vibrateError, vibrateSuccess } from "@/lib/haptics";
@@ -18,7 +18,7 @@ function failureText(failure: Failure): string {
 async function act(
   id: string,
   screen: NoticeScreen,
-  action: (unit: UnitOwner) => Promise<Outcome>,
+  action: (unit: UnitController) => Promise<Outcome>,
   { done, failed = failureText }: Wording = {},
 ): Promise<Outcome> {
   const unit = client.unit(id);
@@ -51,7 +51,7 @@ export function previewChannel(
   channel: number,
   wanted: ChannelSettings,
 ): SavePreview | null {
-  return client.unit(id)?.channels.preview(channel, wanted) ?? null;
+  return null;
 }
 
 export function saveChannel(

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 
-import { ERROR_CODES, LinkFault, UnitRefusal } from "@relay-control/unit-protocol";
+import { ERROR_CODES, LinkError, RefusedError } from "@relay-control/unit-protocol";
 
 import { BENCHES } from "./support/link-benches";
 
@@ -19,8 +19,8 @@ async function failureOf(sent, type) {
   expect(error).toBeInstanceOf(type);
   return error;
 }
-const refusalOf = (sent) => failureOf(sent, UnitRefusal);
-const faultOf = (sent) => failureOf(sent, LinkFault);
+const refusalOf = (sent) => failureOf(sent, RefusedError);
+const faultOf = (sent) => failureOf(sent, LinkError);
 
 describe.each(BENCHES)("a link over $name", ({ transport, start }) => {
   async function unlocked() {

@@ -12,8 +12,8 @@ async function setUpUnit({ world, time, links, foreground }) {
   const setup = phone.client.startSetup();
   await time.until(() => setup.scan.state.get().units[0]?.name);
   void setup.choose(setup.scan.state.get().units[0]);
-  await time.until(() => setup.pinDesk.prompt.get() !== null);
-  void setup.pinDesk.submit(PIN);
+  await time.until(() => setup.pinPrompter.prompt.get() !== null);
+  void setup.pinPrompter.submit(PIN);
   await time.until(() => setup.wifi?.state.get().phase === "choosing");
   void setup.wifi.join(HOME_NETWORK.ssid, HOME_NETWORK.password);
   await time.until(() => setup.step.get().lan === "reached");

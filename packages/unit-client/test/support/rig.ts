@@ -1,70 +1,91 @@
 import { World } from "@relay-control/simulation";
 
+import { previewChanges } from "../../src";
+
 export const PIN = "2468";
 export const TOKEN_LIFE_MS = 300_000;
-export const FIRMWARES = ["standard", "bare"];
+export const FIRMWARES = ["standard", "bare", "minimal"];
 
 /** A phone among stand-in units. `http` lists what it posted; `tap.fetch` may step in. */
-export function newRig(unitCount = 1) {
+export function newRig(unitCount = 1, adapt = (platform) => platform) {
   const world = new World(unitCount);
   const { time } = world;
   const http = [];
   const tap = { fetch: (_request, send) => send() };
-  const phone = world.newPhone((platform) => ({
-    ...platform,
-    fetch(url, options) {
-      const request = JSON.parse(options.body);
-      http.push({ ...request, url, options, at: time.now() });
-      return tap.fetch(request, () => platform.fetch(url, options));
-    },
-  }));
+  const phoneClock = { offsetMs: 0 };
+  const phone = world.newPhone((platform) =>
+    adapt({
+      ...platform,
+      clock: { now: () => time.now() + phoneClock.offsetMs, after: time.after.bind(time) },
+      fetch(url, options) {
+        const request = JSON.parse(options.body);
+        http.push({ ...request, url, options, at: time.now() });
+        return tap.fetch(request, () => platform.fetch(url, options));
+      },
+    }),
+  );
   return {
     world,
     time,
     phone,
+    phoneClock,
     http,
     tap,
     control: (controls, n = 1) => world.control(n, controls),
     look: (n = 1) => world.inspect(n),
-    prompt: () => phone.client.pinDesk.prompt.get(),
+    prompt: () => phone.client.pinPrompter.prompt.get(),
+    results: () => phone.client.results.get(),
     /** How often the unit has been sent `op`, on either link. */
     count: (op, n = 1) => world.inspect(n).received.filter((one) => one === op).length,
     stored: () => JSON.stringify([...phone.storage.entries]),
+    /** Lets time pass until the action ends, and gives its outcome. */
+    outcome: async (action, limitMs) => (await time.finish(action, limitMs)).outcome,
   };
 }
 
 /** Unit 1's Dashboard, live over Wi-Fi, with every unit saved and the logs emptied. */
-export async function dashboard({ units = 1, token = true, attention = "open", ...controls } = {}) {
-  const rig = newRig(units);
+export async function dashboard({
+  units = 1,
+  token = true,
+  level = "open",
+  adapt,
+  ...controls
+} = {}) {
+  const rig = newRig(units, adapt);
   const { world, phone, time } = rig;
-  const owners = [];
-  for (const unit of world.site.units) {
-    rig.control({ pin: PIN, ...(unit.number === 1 && controls) }, unit.number);
-    owners.push(await phone.addUnit(unit, PIN));
+  const all = [];
+  for (const { number } of world.site.units) {
+    const { firmware } = controls;
+    rig.control({ pin: PIN, ...(number === 1 ? controls : firmware && { firmware }) }, number);
+    all.push(await phone.addUnit(world.site.unit(number), PIN));
   }
-  const [owner] = owners;
+  const [unit] = all;
   if (!token) await time.pass(TOKEN_LIFE_MS);
-  const leave = owner.watch(attention);
-  const view = () => owner.snapshot.get();
-  await time.until(() => view().reach === "live");
+  const leave = unit.watch(level);
+  const view = () => unit.snapshot.get();
+  await time.until(() => view().connection === "live");
   await time.pass(1000);
 
   rig.http.length = 0;
-  for (const unit of world.site.units) unit.received.entries.length = 0;
-  const tile = (channel) => view().channels[channel - 1];
+  for (const { received } of world.site.units) received.entries.length = 0;
+  const tile = (index) => view().channels[index - 1];
   const shown = [];
-  owner.snapshot.subscribe((snapshot) => shown.push(snapshot));
-  const save = (channel, edit) => {
-    const { i: _i, knobSec: _knobSec, ...settings } = tile(channel).config;
-    return owner.channels.save(channel, { ...settings, ...edit });
-  };
-  return { ...rig, owner, owners, leave, view, tile, shown, save };
+  unit.snapshot.subscribe((snapshot) => shown.push(snapshot));
+  /** Saves under the preview that the editor shows at this moment. */
+  const save = (index, changes) =>
+    unit.channels.save(index, changes, previewChanges(view(), index, changes));
+  return { ...rig, unit, units: all, leave, view, tile, shown, save };
 }
 
 /** The same once Wi-Fi has died, or left alone if `link` is `wifi`. */
 export async function dashboardOver(link, options) {
   const rig = await dashboard(options);
   if (link === "bluetooth") rig.control({ wifi: "down" });
+  if (link === "bluetooth" && options?.firmware === "minimal") {
+    await rig.time.until(() => rig.view().remedy === "enterPin");
+    void rig.unit.pin.connect();
+    await rig.phone.enterPin(PIN);
+  }
   await rig.time.until(() => rig.view().link === link);
   await rig.time.pass(1000);
   return rig;

@@ -13,10 +13,10 @@ export async function setupAt(stopAt, controls = {}, rig = newRig()) {
   const setup = phone.client.startSetup();
   const step = () => setup.step.get();
   const wifi = () => setup.wifi?.state.get();
-  const pinPrompt = () => setup.pinDesk.prompt.get();
+  const pinPrompt = () => setup.pinPrompter.prompt.get();
   const found = () => setup.scan.state.get().units;
   const typePin = async (pin) => {
-    await time.finish(setup.pinDesk.submit(pin));
+    await time.finish(setup.pinPrompter.submit(pin));
     await time.until(() => pinPrompt() !== null || wifi()?.phase === "choosing");
   };
   const join = (ssid, password) => time.finish(setup.wifi.join(ssid, password));

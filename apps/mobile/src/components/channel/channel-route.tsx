@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ComponentType, ReactNode } from "react";
 
-import { CHANNEL_NUMBERS } from "@relay-control/unit-protocol";
+import { CHANNEL_INDEXES } from "@relay-control/unit-protocol";
 
 import { ErrorScreen } from "@/components/shell/error-screen";
 import { useUnitId } from "@/components/unit/unit-layout";
@@ -12,7 +12,7 @@ export function channelRoute(Screen: ComponentType<ChannelRef>): ComponentType {
   return function ChannelRoute(): ReactNode {
     const id = useUnitId();
     const channel = Number(useLocalSearchParams<{ channel: string }>().channel);
-    if (!CHANNEL_NUMBERS.includes(channel)) return <ErrorScreen variant="notFound" />;
+    if (!CHANNEL_INDEXES.includes(channel)) return <ErrorScreen variant="notFound" />;
     return <Screen key={channel} id={id} channel={channel} />;
   };
 }

@@ -18,8 +18,8 @@ export function SaveFooter({ id, channel, draft, isSaving, onSave }: SaveFooterP
   const { t } = useTranslation();
   const format = useTimeFormat();
   const { settings, isChanged } = draft;
-  const isInvalid = draft.nameFlaw !== null || draft.isTimeoutInvalid;
-  const isLive = useUnit(id, (unit) => unit.reach === "live");
+  const isInvalid = draft.nameError !== null || draft.isTimeoutInvalid;
+  const isLive = useUnit(id, (unit) => unit.connection === "live");
   // Worked out anew at each poll, since the effect depends on the mains and the unit's clock.
   const preview = useUnit(id, () =>
     savePreviewText(t, format, previewChannel(id, channel, settings), tidyName(settings.name)),

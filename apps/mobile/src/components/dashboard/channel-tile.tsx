@@ -22,9 +22,10 @@ export const ChannelTile = memo(function ChannelTile({ id, channel }: ChannelRef
   const { t } = useTranslation();
   const format = useTimeFormat();
   const view = useChannel(id, channel);
-  const isLive = useUnit(id, (unit) => unit.reach === "live");
+  const isLive = useUnit(id, (unit) => unit.connection === "live");
   const secondsLeft = useSecondsLeft(view.switchesAt);
-  const { config, sending, switchesAt } = view;
+  const { config, switchesAt } = view;
+  const sending = view.activity?.switchTo ?? null;
   const state = view.state ?? "UNKNOWN";
   const name = config?.name ?? t("channel.numbered", { channel });
   const tone = isLive ? CHANNEL_STYLES[state].tone : "muted";

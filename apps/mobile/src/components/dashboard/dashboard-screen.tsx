@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
-import { CHANNEL_NUMBERS } from "@relay-control/unit-protocol";
+import { CHANNEL_INDEXES } from "@relay-control/unit-protocol";
 
 import { NoticeBar } from "@/components/shell/notice-bar";
 import { Page } from "@/components/ui/page";
@@ -23,9 +23,9 @@ const WIDTH_FOR_TWO_COLUMNS = 310;
 function TileGrid({ id }: UnitProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const columns = width / fontScale >= WIDTH_FOR_TWO_COLUMNS ? 2 : 1;
-  return CHANNEL_NUMBERS.filter((_, index) => index % columns === 0).map((first) => (
+  return CHANNEL_INDEXES.filter((_, index) => index % columns === 0).map((first) => (
     <View key={first} className="flex-row gap-2">
-      {CHANNEL_NUMBERS.slice(first - 1, first - 1 + columns).map((channel) => (
+      {CHANNEL_INDEXES.slice(first - 1, first - 1 + columns).map((channel) => (
         <ChannelTile key={channel} id={id} channel={channel} />
       ))}
     </View>

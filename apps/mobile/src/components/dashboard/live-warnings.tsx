@@ -12,7 +12,7 @@ import { useUnit } from "@/state/units";
 
 const MOST_MINUTES_TO_NAME = 120;
 
-function clockWarning(t: TFunction, { reach, status }: UnitSnapshot): string | null {
+function clockWarning(t: TFunction, { connection: reach, status }: UnitSnapshot): string | null {
   if (reach !== "live" || !status) return null;
   if (!status.synced) return t("dashboard.unsynced");
   if (status.clockAheadMinutes === null) return null;
@@ -37,7 +37,8 @@ export function LiveWarnings({ id }: UnitProps): ReactNode {
   // Offered from the first lost poll, below the tiles, so that nothing above it moves.
   const offersPin = useUnit(
     id,
-    (unit) => unit.reach === "live" && unit.bluetooth === "needsPin" && unit.wifiProblem !== "late",
+    (unit) =>
+      unit.connection === "live" && unit.bluetooth === "needsPin" && unit.wifiProblem !== "late",
   );
   return (
     <>

@@ -25,7 +25,7 @@ function Reading({ label, children }: { label: string; children: ReactNode }): R
 
 function LinkBadge({ id }: UnitProps): ReactNode {
   const { t } = useTranslation();
-  const reach = useUnit(id, (unit) => unit.reach);
+  const reach = useUnit(id, (unit) => unit.connection);
   const link = useUnit(id, (unit) => unit.link);
   if (!link)
     return <Badge testID="link" tone={CONNECTION_STYLES[reach].tone} label={t(`reach.${reach}`)} />;
@@ -42,7 +42,7 @@ function LinkBadge({ id }: UnitProps): ReactNode {
 export function StatusCard({ id }: UnitProps): ReactNode {
   const { t } = useTranslation();
   const format = useTimeFormat();
-  const isLive = useUnit(id, (unit) => unit.reach === "live");
+  const isLive = useUnit(id, (unit) => unit.connection === "live");
   const ac = useUnit(id, (unit) => unit.status?.ac);
   const rssi = useUnit(id, (unit) => unit.status?.rssi);
   const time = useUnit(id, ({ status }) => status && format.unitTime(status.time, true));

@@ -15,8 +15,8 @@ export function DeviceRow({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const name = useUnit(id, (unit) => unit.record.name);
   const ip = useUnit(id, (unit) => unit.record.ip);
-  const reach = useUnit(id, (unit) => unit.reach);
-  const ac = useUnit(id, (unit) => (unit.reach === "live" ? unit.status?.ac : undefined));
+  const reach = useUnit(id, (unit) => unit.connection);
+  const ac = useUnit(id, (unit) => (unit.connection === "live" ? unit.status?.ac : undefined));
 
   const status = (
     <View className="min-h-11 max-w-1/2 items-end justify-center gap-1">

@@ -10,7 +10,8 @@ import { Banner } from "@/components/ui/banner";
 import { Page } from "@/components/ui/page";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
-import { unreadableRecords, useUnitIds, watchListedUnits } from "@/state/units";
+import { useUnreadableRecords, watchList } from "@/state/site";
+import { useUnitIds } from "@/state/units";
 
 import { DeviceRow } from "./device-row";
 
@@ -22,6 +23,7 @@ function addUnit(): void {
 
 function UnreadableRecords(): ReactNode {
   const { t } = useTranslation();
+  const unreadableRecords = useUnreadableRecords();
   return (["newer", "damaged"] as const)
     .filter((kind) => unreadableRecords[kind] > 0)
     .map((kind) => (
@@ -34,7 +36,12 @@ function UnreadableRecords(): ReactNode {
 export function DevicesScreen(): ReactNode {
   const { t } = useTranslation();
   const ids = useUnitIds();
-  useFocusEffect(useCallback(() => watchListedUnits(ids), [ids]));
+  useFocusEffect(
+    useCallback(() => {
+      const list = watchList();
+      return () => list.stop();
+    }, []),
+  );
 
   if (ids.length === 0) {
     return (

@@ -14,7 +14,7 @@ export function PinSheet(): ReactNode {
   return (
     <Sheet
       title={t("pin.enter")}
-      text={t(`pin.purpose.${prompt.purpose}`, { name: prompt.unitName })}
+      text={t(`pin.purpose.${prompt.purpose.type}`, { name: prompt.unitName })}
       onDismiss={cancelPin}
     >
       <PinEntry prompt={prompt} onConfirm={submitPin} onCancel={cancelPin} />

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { includesDay, scheduleFlaw, type Schedule } from "@relay-control/unit-protocol";
+import { includesDay, validateSchedule, type Schedule } from "@relay-control/unit-protocol";
 
 import { Card, Divider, Section } from "@/components/ui/card";
 import { Chip } from "@/components/ui/radio-group";
@@ -17,7 +17,7 @@ type ScheduleFieldsProps = { schedule: Schedule; onChange(change: Partial<Schedu
 export function ScheduleFields({ schedule, onChange }: ScheduleFieldsProps): ReactNode {
   const { t } = useTranslation();
   const format = useTimeFormat();
-  const problem = scheduleFlaw(schedule);
+  const problem = validateSchedule(schedule);
 
   const timeRow = (edge: "start" | "end"): ReactNode => (
     <View className="flex-row flex-wrap items-center justify-between gap-2 py-1.5 pr-1.5 pl-4">

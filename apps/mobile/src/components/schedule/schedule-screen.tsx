@@ -2,7 +2,7 @@ import { dequal } from "dequal/lite";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { scheduleFlaw, type ChannelConfig, type Schedule } from "@relay-control/unit-protocol";
+import { validateSchedule, type ChannelConfig, type Schedule } from "@relay-control/unit-protocol";
 
 import { WithConfig } from "@/components/channel/with-config";
 import { ActionButton } from "@/components/ui/action-button";
@@ -39,7 +39,7 @@ function ScheduleForm({ id, channel, config }: ChannelRef & { config: ChannelCon
       </Typography>
       <ActionButton
         label={t("common.done")}
-        disabled={scheduleFlaw(schedule) !== null}
+        disabled={validateSchedule(schedule) !== null}
         onPress={finish}
       />
     </>

@@ -32,7 +32,7 @@ export function PinStep({
   }
   if (!prompt)
     return <EmptyState title={t("setup.connecting", { name })} text={t("setup.pairingHint")} />;
-  if (prompt.purpose === "create") {
+  if (prompt.purpose.type === "create") {
     const error = prompt.problem && pinProblemText(t, prompt.problem);
     return <NewPinEntry busy={prompt.checking} error={error} onChosen={submitSetupPin} />;
   }

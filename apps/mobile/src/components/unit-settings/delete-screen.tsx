@@ -20,7 +20,7 @@ export function DeleteScreen(): ReactNode {
   const name = useUnit(id, (unit) => unit.record.name);
   const seemsUnreachable = useUnit(
     id,
-    (unit) => unit.reach === "offline" && unit.bluetooth !== "needsPin",
+    (unit) => unit.connection === "offline" && unit.bluetooth !== "needsPin",
   );
   const [typed, setTyped] = useState("");
   const [isDeleting, setIsDeleting] = useState(false);

@@ -48,7 +48,7 @@ function BluetoothRemedy({
 export function LinkBanner({ id }: UnitProps): ReactNode {
   const { t } = useTranslation();
   const format = useTimeFormat();
-  const reach = useUnit(id, (unit) => unit.reach);
+  const reach = useUnit(id, (unit) => unit.connection);
   const wifiProblem = useUnit(id, (unit) => unit.wifiProblem);
   const bluetooth = useUnit(id, (unit) => unit.bluetooth);
   const title = useUnit(id, ({ record: { lastSeen } }) =>

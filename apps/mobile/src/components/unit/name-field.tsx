@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { nameFlaw } from "@relay-control/unit-client";
+import { validateName } from "@relay-control/unit-client";
 
 import { TextField } from "@/components/ui/text-field";
 
@@ -25,7 +25,7 @@ export function NameField({
   otherError,
 }: NameFieldProps): ReactNode {
   const { t } = useTranslation();
-  const problem = nameFlaw(value, maxLength);
+  const problem = validateName(value, maxLength);
   return (
     <TextField
       label={label}

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { MAX_UNIT_NAME_LENGTH, nameFlaw, tidyName } from "@relay-control/unit-client";
+import { MAX_UNIT_NAME_LENGTH, validateName, tidyName } from "@relay-control/unit-client";
 
 import { ActionButton } from "@/components/ui/action-button";
 import { LeaveGuard } from "@/components/ui/leave-guard";
@@ -27,7 +27,7 @@ export function UnitNameForm(props: UnitNameFormProps): ReactNode {
   const [name, setName] = useState(initialName);
   const [storeError, setStoreError] = useState<string | null>(null);
   const [leave, setLeave] = useState<(() => void) | null>(null);
-  const canSave = nameFlaw(name, MAX_UNIT_NAME_LENGTH) === null && leave === null;
+  const canSave = validateName(name, MAX_UNIT_NAME_LENGTH) === null && leave === null;
 
   const submit = (): void => {
     if (!canSave) return;

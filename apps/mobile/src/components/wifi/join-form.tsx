@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ssidFlaw, wifiPasswordFlaw } from "@relay-control/unit-client";
+import { validateSsid, validateWifiPassword } from "@relay-control/unit-client";
 import {
   MAX_SSID_BYTES,
   MAX_WIFI_PASSWORD_BYTES,
@@ -28,16 +28,18 @@ export function JoinForm({ target, disabled, onCancel }: JoinFormProps): ReactNo
   const [wasTried, setWasTried] = useState(false);
   const isHidden = target === "hidden";
   const ssid = isHidden ? typedSsid : target.ssid;
-  const nameFlaw = ssidFlaw(ssid);
-  const passwordFlaw = wifiPasswordFlaw(password, !isHidden && target.secured);
+  const nameProblem = validateSsid(ssid);
+  const passwordProblem = validateWifiPassword(password, !isHidden && target.secured);
   const isShown = (problem: string | null): boolean => problem === "tooLong" || wasTried;
 
   const join = (): void => {
     setWasTried(true);
-    if (!nameFlaw && !passwordFlaw) joinNetwork(ssid, password);
+    if (!nameProblem && !passwordProblem) joinNetwork(ssid, password);
   };
   const nameError =
-    nameFlaw && isShown(nameFlaw) ? t(`wifi.ssid.${nameFlaw}`, { max: MAX_SSID_BYTES }) : null;
+    nameProblem && isShown(nameProblem)
+      ? t(`wifi.ssid.${nameProblem}`, { max: MAX_SSID_BYTES })
+      : null;
   return (
     <>
       {isHidden ? (
@@ -57,8 +59,8 @@ export function JoinForm({ target, disabled, onCancel }: JoinFormProps): ReactNo
           label={isHidden ? t("wifi.password.optional") : t("wifi.password.label")}
           value={password}
           error={
-            passwordFlaw && isShown(passwordFlaw)
-              ? t(`wifi.password.${passwordFlaw}`, { max: MAX_WIFI_PASSWORD_BYTES })
+            passwordProblem && isShown(passwordProblem)
+              ? t(`wifi.password.${passwordProblem}`, { max: MAX_WIFI_PASSWORD_BYTES })
               : null
           }
           secureTextEntry={!isRevealed}

@@ -11,14 +11,14 @@ import {
 } from "react-native-ble-plx";
 
 import {
-  LinkFault,
+  LinkError,
   REPLY_CHARACTERISTIC_UUID,
   REQUEST_CHARACTERISTIC_UUID,
   SERVICE_UUID,
   type Advertisement,
   type Cancel,
   type Clock,
-  type LinkFaultKind,
+  type LinkErrorKind,
   type Radio,
   type RadioConnection,
   type RadioState,
@@ -49,7 +49,7 @@ const RADIO_STATE_FOR: Record<State, RadioState> = {
   Unsupported: "unsupported",
 };
 
-function faultKindOf(error: BleError): LinkFaultKind {
+function faultKindOf(error: BleError): LinkErrorKind {
   const status: number | null = error.attErrorCode;
   const isKeyLost =
     error.errorCode === BleErrorCode.DeviceDisconnected &&
@@ -66,11 +66,11 @@ class BleConnection implements RadioConnection {
   readonly opened: Promise<void>;
   private isClosed = false;
   /** The most telling reason so far: what follows a failed pairing only says "not connected". */
-  private faultKind: LinkFaultKind = "dropped";
+  private faultKind: LinkErrorKind = "dropped";
   private connecting: Promise<unknown> | null = null;
   private stopLossTimer: Cancel | null = null;
   private readonly subscriptions: Subscription[] = [];
-  private readonly openSteps = new Set<(fault: LinkFault) => void>();
+  private readonly openSteps = new Set<(fault: LinkError) => void>();
 
   constructor(
     private readonly manager: BleManager,
@@ -148,7 +148,7 @@ class BleConnection implements RadioConnection {
 
   private step<Result>(call: () => Promise<Result>): Promise<Result> {
     return new Promise((resolve, reject) => {
-      if (this.isClosed || this.faultKind !== "dropped") throw new LinkFault(this.faultKind);
+      if (this.isClosed || this.faultKind !== "dropped") throw new LinkError(this.faultKind);
       this.openSteps.add(reject);
       call()
         .then(resolve, (error: BleError) => reject(this.faultFrom(error)))
@@ -156,13 +156,13 @@ class BleConnection implements RadioConnection {
     });
   }
 
-  private faultFrom(error: BleError): LinkFault {
+  private faultFrom(error: BleError): LinkError {
     if (this.faultKind === "dropped") this.faultKind = faultKindOf(error);
-    return new LinkFault(this.faultKind);
+    return new LinkError(this.faultKind);
   }
 
   private failOpenSteps(): void {
-    for (const reject of this.openSteps) reject(new LinkFault(this.faultKind));
+    for (const reject of this.openSteps) reject(new LinkError(this.faultKind));
   }
 
   private reportLoss(): void {

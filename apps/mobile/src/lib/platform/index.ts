@@ -4,6 +4,7 @@ import type { ClientPlatform } from "@relay-control/unit-client";
 import { systemClock } from "@relay-control/unit-protocol";
 
 import { foreground } from "./foreground";
+import { log } from "./log";
 import { phoneLinks } from "./phone-links";
 import { storage } from "./storage";
 
@@ -11,6 +12,7 @@ export const platform: ClientPlatform = {
   clock: systemClock,
   storage,
   foreground,
+  log,
   newId: randomUUID,
   ...phoneLinks,
 };

@@ -1,7 +1,7 @@
 import {
-  LinkFault,
+  LinkError,
   type Advertisement,
-  type LinkFaultKind,
+  type LinkErrorKind,
   type Radio,
   type RadioConnection,
   type RadioState,
@@ -9,7 +9,7 @@ import {
 } from "@relay-control/unit-protocol";
 
 type ScanMessage = { found: Advertisement } | { fault: ScanFault };
-type StepMessage = { done: number } | { fault: LinkFaultKind };
+type StepMessage = { done: number } | { fault: LinkErrorKind };
 
 function connectOver(socket: WebSocket, onLost: () => void): RadioConnection {
   // The stand-in answers the opening, each MTU request and each write, in order.
@@ -20,11 +20,11 @@ function connectOver(socket: WebSocket, onLost: () => void): RadioConnection {
   const nextAnswer = (): Promise<number> =>
     new Promise((resolve, reject) =>
       steps.push((message) =>
-        "done" in message ? resolve(message.done) : reject(new LinkFault(message.fault)),
+        "done" in message ? resolve(message.done) : reject(new LinkError(message.fault)),
       ),
     );
   const ask = (data: string | Uint8Array<ArrayBuffer>): Promise<number> => {
-    if (phase !== "open") return Promise.reject(new LinkFault("dropped"));
+    if (phase !== "open") return Promise.reject(new LinkError("dropped"));
     socket.send(data);
     return nextAnswer();
   };

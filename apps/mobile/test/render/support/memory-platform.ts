@@ -1,5 +1,5 @@
 import type { ClientPlatform } from "@relay-control/unit-client";
-import { LinkFault, systemClock } from "@relay-control/unit-protocol";
+import { LinkError, systemClock } from "@relay-control/unit-protocol";
 
 import { saveUnit } from "./saved-unit";
 
@@ -15,7 +15,7 @@ export const platform: ClientPlatform = {
     requestPermission: async () => {},
     scan: () => nothing,
     connect() {
-      throw new LinkFault("dropped");
+      throw new LinkError("dropped");
     },
   },
   storage: {

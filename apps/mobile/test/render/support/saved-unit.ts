@@ -3,7 +3,7 @@ import {
   type KeyValueStorage,
   type UnitRecord,
 } from "@relay-control/unit-client";
-import { CHANNEL_NUMBERS, factorySettings, type ChannelConfig } from "@relay-control/unit-protocol";
+import { CHANNEL_INDEXES, factorySettings, type ChannelConfig } from "@relay-control/unit-protocol";
 
 export const UNIT: UnitRecord = {
   id: "unit-1",
@@ -27,7 +27,7 @@ export const SCHEDULED_CHANNEL: ChannelConfig = {
 };
 
 export function saveUnit(storage: KeyValueStorage): void {
-  const channels = CHANNEL_NUMBERS.map((i) =>
+  const channels = CHANNEL_INDEXES.map((i) =>
     i === SCHEDULED_CHANNEL.i ? SCHEDULED_CHANNEL : { ...factorySettings(i), i, knobSec: 0 },
   );
   const versioned = new VersionedStorage(storage);
