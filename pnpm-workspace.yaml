@@ -3,6 +3,8 @@ packages:
   - packages/*
   - simulation
 
+# Hoisting also links the workspace's packages for e2e/ and the tests. The root package.json must
+# not list them: npm reads it in an install from git, and stops at `workspace:*`.
 nodeLinker: hoisted
 
 allowBuilds:

@@ -2,10 +2,10 @@ import { defineConfig } from "tsdown";
 
 export default defineConfig({
   // `dist` must stay one level deep, like `src`: package-files.ts finds its folders from there.
-  entry: "src/cli.ts",
+  entry: { cli: "src/cli.ts", "check-unit": "../unit-check/src/cli.ts" },
   platform: "node",
   target: "node20.19",
   dts: false,
-  // The protocol package is not published, so it is inlined along with what only it needs.
-  deps: { alwaysBundle: ["@relay-control/unit-protocol"], onlyBundle: ["dequal"] },
+  // Everything is inlined, since an install from git gets none of this package's dependencies.
+  deps: { alwaysBundle: [/./], onlyBundle: false },
 });
