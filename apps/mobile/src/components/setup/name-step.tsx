@@ -33,7 +33,7 @@ export function NameStep({
       save={saveAndOpen}
     >
       <Card>
-        <ValueRow label={t("unitSettings.ip")} value={address.ip} />
+        <ValueRow label={t("unitSettings.ip")} value={address?.ip ?? ""} />
         <Divider />
         <ValueRow label={t("link.wifi")} value={t(`setup.lan.${lanState}`)} />
       </Card>

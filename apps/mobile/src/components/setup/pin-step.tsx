@@ -23,7 +23,7 @@ export function PinStep({
       <EmptyState
         icon="bluetoothOff"
         title={t("setup.notConnected", { name })}
-        text={t(`bluetooth.${problem}`)}
+        text={t(`bluetooth.${problem.kind === "unreachable" ? problem.bluetooth : "away"}`)}
       >
         <ActionButton label={t("common.tryAgain")} onPress={() => chooseUnit(unit)} />
         <ActionButton variant="secondary" label={t("setup.chooseAnother")} onPress={scanAgain} />

@@ -31,7 +31,7 @@ function NetworkRow({
         icon={network.secured ? "locked" : "wifi"}
         title={visibleSsid(network.ssid)}
         detail={network.secured ? t("wifi.secured") : t("wifi.open")}
-        trailing={<SignalBars rssi={network.rssi} />}
+        trailing={network.rssi === null ? undefined : <SignalBars rssi={network.rssi} />}
         onPress={() => onPick(network)}
       />
     </Card>

@@ -22,17 +22,17 @@ import { JoinProgress } from "./join-progress";
 import { NetworkList } from "./network-list";
 
 function failureText(t: TFunction, failure: WifiFailure, ssid = ""): string {
-  switch (failure) {
+  switch (failure.kind) {
     case "WRONG_PASSWORD":
     case "NOT_FOUND":
     case "TIMEOUT":
     case "unconfirmed":
-      return t(`wifi.failure.${failure}`, { ssid: visibleSsid(ssid) });
+      return t(`wifi.failure.${failure.kind}`, { ssid: visibleSsid(ssid) });
     case "busy":
     case "refused":
-      return t(`outcome.${failure}`);
+      return t(`outcome.${failure.kind}`);
     default:
-      return t(`bluetooth.${failure}`);
+      return t(`bluetooth.${failure.kind === "unreachable" ? failure.bluetooth : "away"}`);
   }
 }
 
