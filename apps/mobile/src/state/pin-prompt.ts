@@ -21,3 +21,7 @@ export function submitPin(pin: string): void {
 export function cancelPin(): void {
   client.pinPrompter.cancel();
 }
+
+export function skipPin(): void {
+  client.pinPrompter.skip();
+}

@@ -3,13 +3,11 @@ import { useSelector } from "@legendapp/state/react";
 import { getCalendars, getLocales } from "expo-localization";
 import * as z from "zod/mini";
 
-import { VersionedStorage } from "@relay-control/unit-client";
+import { tryToStore, VersionedStorage } from "@relay-control/unit-client";
 
 import { i18n, LANGUAGES } from "@/lib/i18n";
 import { platform } from "@/lib/platform";
 import type { ClockStyle } from "@/lib/time-format";
-
-import { showNotice } from "./notice";
 
 const STORAGE_KEY = "settings";
 
@@ -43,14 +41,11 @@ applyPreferences();
 // The phone's own settings can only have changed while the app was away.
 platform.foreground.onChange(applyPreferences);
 
-export function setPreference(change: Partial<Preferences>): void {
+/** False if the phone could not store it, so that it lasts only until the app closes. */
+export function setPreference(change: Partial<Preferences>): boolean {
   preferences$.assign(change);
   applyPreferences();
-  try {
-    storage.write(STORAGE_KEY, preferences$.peek());
-  } catch {
-    showNotice({ screen: "appSettings", tone: "danger", text: i18n.t("common.notStored") });
-  }
+  return tryToStore(() => storage.write(STORAGE_KEY, preferences$.peek()));
 }
 
 export function useLanguageChoice(): LanguageChoice {

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { NoticeBar } from "@/components/shell/notice-bar";
+import { Banner } from "@/components/ui/banner";
 import { Card, Section } from "@/components/ui/card";
 import { RadioGroup } from "@/components/ui/radio-group";
 import { ListRow } from "@/components/ui/list-row";
@@ -20,15 +20,16 @@ export function AppSettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguageChoice();
   const clock = useClockStyle();
+  const [isStored, setIsStored] = useState(true);
   return (
-    <Page title={t("appSettings.title")} notice={<NoticeBar screen="appSettings" />}>
+    <Page title={t("appSettings.title")}>
       <Section label={t("appSettings.language")}>
         <RadioGroup
           label={t("appSettings.language")}
           options={LANGUAGE_CHOICES}
           value={language}
           getLabel={(option) => t(`appSettings.languages.${option}`)}
-          onChange={(option) => setPreference({ language: option })}
+          onChange={(option) => setIsStored(setPreference({ language: option }))}
         />
       </Section>
       <Section label={t("appSettings.clock")}>
@@ -37,9 +38,10 @@ export function AppSettingsScreen(): ReactNode {
           options={CLOCK_STYLES}
           value={clock}
           getLabel={(option) => t(`appSettings.clocks.${option}`)}
-          onChange={(option) => setPreference({ clock: option })}
+          onChange={(option) => setIsStored(setPreference({ clock: option }))}
         />
       </Section>
+      {!isStored && <Banner tone="danger" text={t("common.notStored")} />}
       <Card>
         <ListRow
           icon="info"

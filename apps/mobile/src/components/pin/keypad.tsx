@@ -71,6 +71,7 @@ type KeypadProps = {
   locked?: boolean;
   onConfirm(pin: string): void;
   onCancel?: () => void;
+  onSkip?: () => void;
 };
 
 /** Hands over a PIN only on Confirm, so that no try is spent on half of one. */
@@ -80,6 +81,7 @@ export function Keypad({
   locked = false,
   onConfirm,
   onCancel,
+  onSkip,
 }: KeypadProps): ReactNode {
   const { t } = useTranslation();
   const [pin, setPin] = useState("");
@@ -119,7 +121,13 @@ export function Keypad({
         </View>
       ))}
       <View className="flex-row gap-2">
-        <View className="flex-1" />
+        {onSkip ? (
+          <Key label={t("pin.skip")} disabled={busy} onPress={onSkip}>
+            <Typography variant="strong">{t("pin.skip")}</Typography>
+          </Key>
+        ) : (
+          <View className="flex-1" />
+        )}
         {digitKey("0")}
         <Key label={t("pin.erase")} disabled={pin === ""} onPress={onErase}>
           <SvgIcon name="erase" size={24} />
@@ -140,7 +148,7 @@ export function Keypad({
 
 export function KeypadError({ children }: { children: string }): ReactNode {
   return (
-    <Announcement variant="small" tone="danger" className="text-center">
+    <Announcement selectable variant="small" tone="danger" className="text-center">
       {children}
     </Announcement>
   );

@@ -1,37 +1,22 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-
-import { vibrateError } from "@/lib/haptics";
 
 import { Keypad, KeypadError } from "./keypad";
 import { KeypadPanel } from "./keypad-panel";
+import { useRepeatedPin } from "./use-repeated-pin";
 
 type NewPinEntryProps = { busy: boolean; error?: string | null; onChosen(pin: string): void };
 
-/** Takes a new PIN twice. */
-export function NewPinEntry({ busy, error, onChosen }: NewPinEntryProps): ReactNode {
+/** A page's worth of keypad, which takes a unit's first PIN twice. */
+export function NewPinEntry({ busy, error: refusal, onChosen }: NewPinEntryProps): ReactNode {
   const { t } = useTranslation();
-  const [first, setFirst] = useState<string | null>(null);
-  const [didDiffer, setDidDiffer] = useState(false);
-
-  const take = (pin: string): void => {
-    const differs = first !== null && pin !== first;
-    setFirst(first === null ? pin : null);
-    setDidDiffer(differs);
-    if (differs) vibrateError();
-    else if (first !== null) onChosen(pin);
-  };
-  const message = didDiffer ? t("pin.mismatch") : first === null && error;
+  const { isRepeating, error, take } = useRepeatedPin(onChosen, refusal);
   return (
     <KeypadPanel
-      title={first === null && !busy ? t("pin.create") : t("pin.repeat")}
+      title={isRepeating || busy ? t("pin.repeat") : t("pin.create")}
       text={t("pin.purpose.create")}
     >
-      <Keypad
-        message={message ? <KeypadError>{message}</KeypadError> : null}
-        busy={busy}
-        onConfirm={take}
-      />
+      <Keypad message={error && <KeypadError>{error}</KeypadError>} busy={busy} onConfirm={take} />
     </KeypadPanel>
   );
 }

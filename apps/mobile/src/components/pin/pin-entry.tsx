@@ -6,26 +6,38 @@ import type { PinProblem, PinPrompt } from "@relay-control/unit-client";
 
 import { Typography } from "@/components/ui/typography";
 import { useSecondsLeft } from "@/hooks/use-seconds-left";
+import { failureText } from "@/lib/failure-text";
 import { vibrateError } from "@/lib/haptics";
 import { minutesAndSeconds } from "@/lib/time-format";
 
 import { Keypad, KeypadError } from "./keypad";
 
 export function pinProblemText(t: TFunction, problem: PinProblem): string {
-  if (problem.kind === "wrong") {
-    return problem.triesLeft === undefined
-      ? t("pin.wrong")
-      : t("pin.wrongWithTries", { count: problem.triesLeft });
+  switch (problem.kind) {
+    case "wrong":
+      return problem.triesLeft === undefined
+        ? t("pin.wrong")
+        : t("pin.wrongWithTries", { count: problem.triesLeft });
+    case "malformed":
+    case "samePin":
+      return t(`pin.${problem.kind}`);
+    case "noAnswer":
+    case "refused":
+      return `${failureText(t, problem)} ${t("pin.enterAgain")}`;
+    default:
+      return failureText(t, problem);
   }
-  return problem.kind === "unreachable"
-    ? `${t("pin.notSent")} ${t(`bluetooth.${problem.bluetooth}`)}`
-    : t(`pin.${problem.kind}`);
 }
 
-type PinEntryProps = { prompt: PinPrompt; onConfirm(pin: string): void; onCancel?: () => void };
+type PinEntryProps = {
+  prompt: PinPrompt;
+  onConfirm(pin: string): void;
+  onCancel?: () => void;
+  onSkip?: () => void;
+};
 
 /** A keypad for a PIN that the unit checks, with its verdict. */
-export function PinEntry({ prompt, onConfirm, onCancel }: PinEntryProps): ReactNode {
+export function PinEntry({ prompt, ...actions }: PinEntryProps): ReactNode {
   const { t } = useTranslation();
   const { checking, problem, lockedUntil } = prompt;
   const lockSeconds = useSecondsLeft(lockedUntil);
@@ -35,6 +47,11 @@ export function PinEntry({ prompt, onConfirm, onCancel }: PinEntryProps): ReactN
     if (hasFailed) vibrateError();
   }, [hasFailed]);
 
+  const renewalHint = prompt.isRenewal && (
+    <Typography variant="small" tone="muted" className="text-center">
+      {t("pin.renewal")}
+    </Typography>
+  );
   const message =
     lockSeconds > 0 ? (
       <>
@@ -48,11 +65,11 @@ export function PinEntry({ prompt, onConfirm, onCancel }: PinEntryProps): ReactN
     );
   return (
     <Keypad
-      message={message}
+      key={prompt.id}
+      message={message || renewalHint}
       busy={checking}
       locked={lockSeconds > 0}
-      onConfirm={onConfirm}
-      onCancel={onCancel}
+      {...actions}
     />
   );
 }

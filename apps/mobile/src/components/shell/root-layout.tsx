@@ -7,7 +7,10 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { PinSheet } from "@/components/pin/pin-sheet";
+import { ResultBar } from "@/components/results/result-bar";
+import { ResultFeedback } from "@/components/results/result-feedback";
 import { DoubleTapGuardProvider } from "@/components/ui/double-tap-guard";
+import { PageNoticeContext } from "@/components/ui/page";
 import { SheetProvider } from "@/components/ui/sheet";
 import { FONT_FILES } from "@/constants/fonts";
 import { useColor } from "@/hooks/use-color";
@@ -34,7 +37,10 @@ export function RootLayout(): ReactNode {
           <StatusBar style="light" />
           <DoubleTapGuardProvider>
             <SheetProvider>
-              <ScreenStack />
+              <PageNoticeContext value={<ResultBar />}>
+                <ScreenStack />
+              </PageNoticeContext>
+              <ResultFeedback />
               <PinSheet />
             </SheetProvider>
             <PortalHost />

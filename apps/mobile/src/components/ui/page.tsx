@@ -1,5 +1,5 @@
 import { cx } from "class-variance-authority";
-import { useState, type ReactNode } from "react";
+import { createContext, use, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
@@ -11,6 +11,9 @@ import { Typography } from "./typography";
 
 /** Room under the caret for the rest of its field, and for the field's error. */
 const CARET_MARGIN = 56;
+
+/** What every page shows above its footer. */
+export const PageNoticeContext = createContext<ReactNode>(null);
 
 type HeaderProps = {
   title: string;
@@ -63,6 +66,7 @@ type PageProps = HeaderProps & {
 
 export function Page(props: PageProps): ReactNode {
   const { footer, notice, layout = "form", readOnly = false, children, ...header } = props;
+  const sharedNotice = use(PageNoticeContext);
   const insets = useSafeAreaInsets();
   const bottomInset = header.onBack ? insets.bottom : 0;
   const [footerHeight, setFooterHeight] = useState(0);
@@ -87,19 +91,22 @@ export function Page(props: PageProps): ReactNode {
             </View>
           </KeyboardAwareScrollView>
         )}
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <View
-            testID="page-footer"
-            className="bg-ground"
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          >
+      </ReadOnly>
+      <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <View
+          testID="page-footer"
+          className="bg-ground"
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          {sharedNotice}
+          <ReadOnly when={readOnly}>
             {notice}
             {footer && (
               <View className="gap-2 border-t border-hairline px-gutter py-3">{footer}</View>
             )}
-          </View>
-        </KeyboardStickyView>
-      </ReadOnly>
+          </ReadOnly>
+        </View>
+      </KeyboardStickyView>
     </View>
   );
 }
