@@ -21,8 +21,9 @@ const TEXT_ON: Record<string, string> = {
   "unit/[id]/channel/[channel]/index": en.timeout.VIRTUAL.name,
   "unit/[id]/channel/[channel]/schedule": en.schedule.overnight,
   "unit/[id]/settings/index": UNIT.mac,
+  "unit/[id]/settings/copy/index": en.copy.noSources,
+  "unit/[id]/settings/copy/[source]": en.copy.notLive,
   "unit/[id]/settings/delete": en.delete.warning,
-  "unit/[id]/settings/pin": en.pin.create,
   "unit/[id]/settings/rename": en.unitSettings.renameHint,
   // It opens by asking for the PIN.
   "unit/[id]/settings/wifi": en.pin.purpose.wifi.replace("{{name}}", UNIT.name),
@@ -37,7 +38,7 @@ function addressOf(route: string): string {
   return `/${route}`
     .replace(/\(\w+\)\/|index$/g, "")
     .replace("+not-found", "no/such/screen")
-    .replace("[id]", UNIT.id)
+    .replace(/\[id]|\[source]/g, UNIT.id)
     .replace("[channel]", String(SCHEDULED_CHANNEL.i));
 }
 

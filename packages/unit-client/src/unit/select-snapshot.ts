@@ -131,6 +131,7 @@ export function selectSnapshot(state: UnitState, shown?: UnitSnapshot): UnitSnap
     link: live?.link ?? null,
     isOverdue: live !== null && (isLinkInDoubt || state.liveness.misses > 0),
     isNearby,
+    isReachable: live !== null || (isNearby && state.hasPin && connection !== "notUnderstood"),
     isBluetoothOnly,
     isFault: connection === "offline" && !isBluetoothOnly,
     wifiProblem,

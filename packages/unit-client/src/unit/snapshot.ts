@@ -90,6 +90,8 @@ export type UnitSnapshot = {
   isOverdue: boolean;
   /** Not live, and seen over Bluetooth. */
   isNearby: boolean;
+  /** An action can begin: it is live, or nearby with a PIN that would connect it. */
+  isReachable: boolean;
   /** It is on no Wi-Fi network, which is no fault. */
   isBluetoothOnly: boolean;
   /** Offline when it should not be. */

@@ -8,6 +8,7 @@ import Circle from "lucide-react-native/icons/circle";
 import CircleDot from "lucide-react-native/icons/circle-dot";
 import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
 import Clock from "lucide-react-native/icons/clock";
+import Copy from "lucide-react-native/icons/copy";
 import Delete from "lucide-react-native/icons/delete";
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
@@ -48,6 +49,7 @@ const ICONS = {
   check: Check,
   clock: Clock,
   close: X,
+  copy: Copy,
   erase: Delete,
   forward: ChevronRight,
   hide: EyeOff,

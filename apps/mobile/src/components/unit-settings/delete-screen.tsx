@@ -1,53 +1,98 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { isSameName } from "@relay-control/unit-client";
+import { isSameName, type ActionResult } from "@relay-control/unit-client";
 
 import { ActionButton } from "@/components/ui/action-button";
 import { Banner } from "@/components/ui/banner";
+import { Card } from "@/components/ui/card";
+import { LeaveGuard } from "@/components/ui/leave-guard";
 import { Page } from "@/components/ui/page";
 import { NO_CORRECTIONS, TextField } from "@/components/ui/text-field";
+import { Toggle } from "@/components/ui/toggle";
 import { Typography } from "@/components/ui/typography";
 import { useUnitId } from "@/components/unit/unit-layout";
 import { toAsciiDigits } from "@/lib/digits";
-import { goBackTo, goToDevices } from "@/lib/navigation";
-import { deleteUnit } from "@/state/unit-actions";
+import { goBackTo } from "@/lib/navigation";
+import { dismissResult } from "@/state/results";
+import { deleteUnit, removeUnit } from "@/state/unit-settings";
 import { useUnit } from "@/state/units";
 
+import { useHeldNames } from "./use-held-names";
+
+/** It never navigates: the unit's layout closes its screens once the unit is gone. */
 export function DeleteScreen(): ReactNode {
   const id = useUnitId();
   const { t } = useTranslation();
   const name = useUnit(id, (unit) => unit.record.name);
-  const seemsUnreachable = useUnit(
-    id,
-    (unit) => unit.connection === "offline" && unit.bluetooth !== "needsPin",
-  );
+  const wouldKeepPin = useUnit(id, (unit) => unit.wouldKeepPin);
+  const held = useHeldNames(id);
   const [typed, setTyped] = useState("");
+  const [keepsPin, setKeepsPin] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
+  const [lastTry, setLastTry] = useState<ActionResult | null>(null);
+  const isConfirmed = isSameName(toAsciiDigits(typed), toAsciiDigits(name));
+  const wasTurnedDown = lastTry?.outcome === "busy" || lastTry?.outcome === "refused";
 
-  const remove = async (): Promise<void> => {
+  const tryToDelete = async (): Promise<void> => {
+    if (lastTry) dismissResult(lastTry.id);
     setIsDeleting(true);
-    if (await deleteUnit(id, name)) goToDevices();
-    else setIsDeleting(false);
+    const result = await deleteUnit(id, keepsPin);
+    if (result?.outcome !== "cancelled") setLastTry(result);
+    setIsDeleting(false);
   };
-  const button = (
-    <ActionButton
-      variant="destructive"
-      label={t("delete.title")}
-      busy={isDeleting}
-      disabled={!isSameName(toAsciiDigits(typed), toAsciiDigits(name))}
-      onPress={() => void remove()}
-    />
+  const removeAnyway = (): void => {
+    if (lastTry) dismissResult(lastTry.id);
+    removeUnit(id);
+  };
+  const footer = (
+    <>
+      <ActionButton
+        variant="destructive"
+        label={t(wasTurnedDown ? "common.tryAgain" : "delete.title")}
+        busy={isDeleting}
+        disabled={!isConfirmed}
+        onPress={() => void tryToDelete()}
+      />
+      {wasTurnedDown && (
+        <>
+          <ActionButton
+            variant="secondary"
+            label={t("delete.removeAnyway")}
+            disabled={!isConfirmed || isDeleting}
+            onPress={removeAnyway}
+          />
+          <Typography variant="caption" tone="muted" className="text-center">
+            {t("delete.removeAnywayHint")}
+          </Typography>
+        </>
+      )}
+    </>
   );
   return (
     <Page
       title={t("delete.title")}
       subtitle={name}
       onBack={() => goBackTo(`/unit/${id}/settings`)}
-      footer={button}
+      footer={footer}
       readOnly={isDeleting}
     >
-      <Banner tone="danger" text={t("delete.warning")} />
+      {held.length > 0 && (
+        <Banner
+          tone="warning"
+          text={t("delete.losesHolds", { count: held.length, names: held.join(", ") })}
+        />
+      )}
+      <Card>
+        <Toggle asRow label={t("delete.keepPin")} on={keepsPin} onChange={setKeepsPin} />
+      </Card>
+      {keepsPin ? (
+        <Banner tone="muted" icon="info" text={t("delete.changesNothing")} />
+      ) : wouldKeepPin ? (
+        <Banner tone="warning" icon="wifiOff" text={t("delete.unreachable")} />
+      ) : (
+        <Banner tone="danger" text={t("delete.warning")} />
+      )}
       <Typography variant="small" tone="muted">
         {t("delete.explanation")}
       </Typography>
@@ -57,7 +102,7 @@ export function DeleteScreen(): ReactNode {
         value={typed}
         onChangeText={setTyped}
       />
-      {seemsUnreachable && <Banner tone="warning" icon="wifiOff" text={t("delete.unreachable")} />}
+      {isDeleting && <LeaveGuard enabled variant="deleting" />}
     </Page>
   );
 }

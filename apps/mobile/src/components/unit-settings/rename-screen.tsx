@@ -5,7 +5,7 @@ import { Typography } from "@/components/ui/typography";
 import { UnitNameForm } from "@/components/unit/unit-name-form";
 import { useUnitId } from "@/components/unit/unit-layout";
 import { goBackTo } from "@/lib/navigation";
-import { renameUnit } from "@/state/unit-actions";
+import { renameUnit } from "@/state/unit-settings";
 import { useUnit } from "@/state/units";
 
 export function RenameScreen(): ReactNode {

@@ -2,80 +2,80 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { NoticeBar } from "@/components/shell/notice-bar";
 import { Card, Divider, Section } from "@/components/ui/card";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { ValueRow, ListRow } from "@/components/ui/list-row";
 import { Page } from "@/components/ui/page";
-import { Spinner } from "@/components/ui/spinner";
+import { LinkBanner } from "@/components/unit/link-banner";
 import { useUnitId, type UnitProps } from "@/components/unit/unit-layout";
 import { goBackTo } from "@/lib/navigation";
-import { resetChannels } from "@/state/unit-actions";
+import { visibleSsid } from "@/lib/visible-ssid";
+import { changePin } from "@/state/unit-settings";
 import { useUnit } from "@/state/units";
 
-function ResetRow({ id }: UnitProps): ReactNode {
+import { ResetRow } from "./reset-row";
+import { UnitActionRow } from "./unit-action-row";
+
+function ChangePinRow({ id }: UnitProps): ReactNode {
   const { t } = useTranslation();
-  const [phase, setPhase] = useState<"idle" | "asking" | "resetting">("idle");
-  const reset = async (): Promise<void> => {
-    setPhase("resetting");
-    await resetChannels(id);
-    setPhase("idle");
+  const [isChanging, setIsChanging] = useState(false);
+  const change = async (): Promise<void> => {
+    setIsChanging(true);
+    await changePin(id);
+    setIsChanging(false);
   };
   return (
-    <>
-      <ListRow
-        icon="reset"
-        tone="danger"
-        title={t("reset.title")}
-        detail={t("reset.detail")}
-        disabled={phase === "resetting"}
-        trailing={phase === "resetting" ? <Spinner /> : undefined}
-        onPress={() => setPhase("asking")}
-      />
-      {phase === "asking" && (
-        <ConfirmSheet
-          title={t("reset.question")}
-          text={t("reset.warning")}
-          confirmLabel={t("reset.confirm")}
-          cancelLabel={t("common.cancel")}
-          onConfirm={() => void reset()}
-          onCancel={() => setPhase("idle")}
-        />
-      )}
-    </>
+    <UnitActionRow
+      id={id}
+      icon="keypad"
+      title={t("changePin.title")}
+      isRunning={isChanging}
+      onPress={() => void change()}
+    />
+  );
+}
+
+function UnitFacts({ id }: UnitProps): ReactNode {
+  const { t } = useTranslation();
+  const { ip, mac, firmware } = useUnit(id, (unit) => unit.record);
+  const network = useUnit(id, ({ ssid, isBluetoothOnly }) => {
+    if (ssid !== null) return visibleSsid(ssid);
+    return t(isBluetoothOnly ? "unitSettings.none" : "unitSettings.unknown");
+  });
+  return (
+    <Card>
+      <ValueRow label={t("unitSettings.network")} value={network} />
+      <Divider />
+      <ValueRow label={t("unitSettings.ip")} value={ip ?? t("unitSettings.none")} />
+      <Divider />
+      <ValueRow label={t("unitSettings.mac")} value={mac} />
+      <Divider />
+      <ValueRow label={t("unitSettings.firmware")} value={firmware || t("unitSettings.unknown")} />
+    </Card>
   );
 }
 
 export function UnitSettingsScreen(): ReactNode {
   const id = useUnitId();
   const { t } = useTranslation();
-  const { name, ip, mac, firmware } = useUnit(id, (unit) => unit.record);
-  const opens = (screen: "rename" | "wifi" | "pin" | "delete") => (): void =>
+  const name = useUnit(id, (unit) => unit.record.name);
+  const opens = (screen: "rename" | "wifi" | "copy" | "delete") => (): void =>
     router.navigate(`/unit/${id}/settings/${screen}`);
   return (
-    <Page
-      title={t("unitSettings.title")}
-      subtitle={name}
-      onBack={() => goBackTo(`/unit/${id}`)}
-      notice={<NoticeBar screen="unitSettings" />}
-    >
+    <Page title={t("unitSettings.title")} subtitle={name} onBack={() => goBackTo(`/unit/${id}`)}>
+      <LinkBanner id={id} />
       <Section label={t("unitSettings.general")}>
         <Card>
           <ListRow icon="rename" title={t("unitSettings.rename")} onPress={opens("rename")} />
           <Divider />
           <ListRow icon="wifi" title={t("unitSettings.changeWifi")} onPress={opens("wifi")} />
           <Divider />
-          <ListRow icon="keypad" title={t("changePin.title")} onPress={opens("pin")} />
+          <ChangePinRow id={id} />
+          <Divider />
+          <ListRow icon="copy" title={t("copy.from")} onPress={opens("copy")} />
         </Card>
       </Section>
       <Section label={t("unitSettings.hardware")}>
-        <Card>
-          <ValueRow label={t("unitSettings.ip")} value={ip ?? t("devices.noAddress")} />
-          <Divider />
-          <ValueRow label={t("unitSettings.mac")} value={mac} />
-          <Divider />
-          <ValueRow label={t("unitSettings.firmware")} value={firmware} />
-        </Card>
+        <UnitFacts id={id} />
       </Section>
       <Section label={t("unitSettings.startOver")}>
         <Card>

@@ -31,6 +31,12 @@ export const common = {
       confirm: "Discard",
       cancel: "Keep editing",
     },
+    deleting: {
+      title: "Still deleting",
+      text: "It goes on if you leave, and its result shows wherever you are.",
+      confirm: "Leave anyway",
+      cancel: "Wait",
+    },
     saving: {
       title: "Still saving",
       text: "The change may still go through, and you won't see how it ends.",

@@ -1,6 +1,7 @@
 import { appSettings } from "./app-settings";
 import { channel } from "./channel";
 import { common } from "./common";
+import { copy } from "./copy";
 import { dashboard } from "./dashboard";
 import { devices } from "./devices";
 import { link } from "./link";
@@ -15,6 +16,7 @@ export const en = {
   ...appSettings,
   ...channel,
   ...common,
+  ...copy,
   ...dashboard,
   ...devices,
   ...link,

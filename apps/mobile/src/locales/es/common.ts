@@ -33,6 +33,12 @@ export const common: typeof english = {
       confirm: "Descartar",
       cancel: "Seguir editando",
     },
+    deleting: {
+      title: "Aún se está eliminando",
+      text: "Sigue adelante aunque salgas, y el resultado aparece donde estés.",
+      confirm: "Salir de todos modos",
+      cancel: "Esperar",
+    },
     saving: {
       title: "Aún se está guardando",
       text: "El cambio aún puede aplicarse y no verás el resultado.",

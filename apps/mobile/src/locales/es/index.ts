@@ -2,6 +2,7 @@ import type { en } from "../en";
 import { appSettings } from "./app-settings";
 import { channel } from "./channel";
 import { common } from "./common";
+import { copy } from "./copy";
 import { dashboard } from "./dashboard";
 import { devices } from "./devices";
 import { link } from "./link";
@@ -16,6 +17,7 @@ export const es: typeof en = {
   ...appSettings,
   ...channel,
   ...common,
+  ...copy,
   ...dashboard,
   ...devices,
   ...link,

@@ -9,15 +9,16 @@ export const unitSettings: typeof english = {
     rename: "Cambiar nombre",
     renameHint: "El nombre solo se guarda en este teléfono.",
     changeWifi: "Cambiar Wi-Fi",
+    needsConnection: "Hace falta conexión con la unidad",
+    network: "Red Wi-Fi",
+    none: "Ninguna",
+    unknown: "Sin datos",
     ip: "Dirección IP",
     mac: "MAC",
     firmware: "Firmware",
   },
   changePin: {
     title: "Cambiar PIN",
-    done: "El PIN se ha cambiado.",
-    refused: "El PIN no se cambió. Sigue valiendo el anterior.",
-    unconfirmed: "Sin confirmar. Puede que el PIN haya cambiado; prueba primero el nuevo.",
   },
   reset: {
     title: "Restablecer canales",
@@ -25,20 +26,27 @@ export const unitSettings: typeof english = {
     question: "¿Restablecer los seis canales?",
     warning:
       "Esto enciende las seis cargas a la vez si hay corriente. Cada canal vuelve a CON CA, sin retardo, sin horario y con su nombre de fábrica.",
+    endsHolds_one: "Eso incluye {{names}}, que este teléfono tiene retenido. Deja de estarlo.",
+    endsHolds_other: "Eso incluye {{names}}, que este teléfono tiene retenidos. Dejan de estarlo.",
     confirm: "Restablecer los seis",
-    done: "Los seis canales se han restablecido.",
   },
   delete: {
     title: "Eliminar unidad",
-    detail: "Quitarla y borrar su PIN",
+    detail: "Quitarla de este teléfono",
     warning:
       "La unidad olvida su PIN para todos los teléfonos. Después, cualquiera que esté cerca puede configurarla.",
     explanation:
       "Sus canales siguen funcionando igual. Si no se puede contactar con la unidad, conserva su PIN y solo se quita de este teléfono.",
+    keepPin: "Conservar su PIN para otros teléfonos",
+    changesNothing:
+      "En la unidad no cambia nada. Conserva su PIN y los demás teléfonos siguen funcionando.",
+    losesHolds_one:
+      "{{names}} está retenido. Al eliminar la unidad se queda como está, en Manual, y se pierde «Volver a lo normal». Úsalo antes.",
+    losesHolds_other:
+      "{{names}} están retenidos. Al eliminar la unidad se quedan como están, en Manual, y se pierde «Volver a lo normal». Úsalo antes.",
+    removeAnyway: "Quitarla de todos modos",
+    removeAnywayHint: "Se quita de este teléfono y conserva su PIN.",
     typeName: "Escribe «{{name}}» para confirmar",
     unreachable: "Ahora no se puede contactar con la unidad, así que conservará su PIN.",
-    forgotten: "{{name}} se ha eliminado y ha olvidado su PIN.",
-    kept: "{{name}} se ha quitado de este teléfono, pero la unidad conserva su PIN.",
-    maybeKept: "{{name}} se ha quitado de este teléfono. Puede que la unidad conserve su PIN.",
   },
 };

@@ -1,0 +1,1 @@
+export { CopySourcesScreen as default } from "@/components/copy/copy-sources-screen";

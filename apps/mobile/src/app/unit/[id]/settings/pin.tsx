@@ -1,1 +1,0 @@
-export { ChangePinScreen as default } from "@/components/unit-settings/change-pin-screen";

@@ -1,0 +1,108 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type {
+  ActionResult,
+  ChannelView,
+  Outcome,
+  PreviewedChanges,
+} from "@relay-control/unit-client";
+import { applyChanges, effectiveTimeoutSec } from "@relay-control/unit-protocol";
+
+import { Badge } from "@/components/ui/badge";
+import { Toggle } from "@/components/ui/toggle";
+import { Typography } from "@/components/ui/typography";
+import { useTimeFormat } from "@/hooks/use-time-format";
+import { savePreviewText, scheduleSummary } from "@/lib/channel-text";
+import { hasArrived } from "@/state/copy";
+
+/** Any other outcome means that the channel is not copied. */
+const VERDICTS = {
+  done: "good",
+  nameNotKept: "warning",
+  partial: "warning",
+  unconfirmed: "warning",
+} as const;
+
+function Verdict({ outcome }: { outcome: Outcome }): ReactNode {
+  const { t } = useTranslation();
+  const verdict = outcome in VERDICTS ? (outcome as keyof typeof VERDICTS) : null;
+  return (
+    <View className="flex-row pt-1">
+      <Badge
+        icon={verdict === "done" ? "check" : "warning"}
+        tone={verdict ? VERDICTS[verdict] : "danger"}
+        label={t(`copy.verdict.${verdict ?? "failed"}`)}
+      />
+    </View>
+  );
+}
+
+type CopyRowProps = {
+  target: ChannelView;
+  /** Null if the source's settings for this channel are not known. */
+  plan: PreviewedChanges | null;
+  isSourceHeld: boolean;
+  isChosen: boolean;
+  result: ActionResult | undefined;
+  onChoose(isChosen: boolean): void;
+};
+
+export function CopyRow(props: CopyRowProps): ReactNode {
+  const { target, plan, isSourceHeld, isChosen, result, onChoose } = props;
+  const { t } = useTranslation();
+  const format = useTimeFormat();
+  const { index, config, hold } = target;
+  const testID = `copy-${index}`;
+  if (!plan || !config) {
+    return (
+      <Typography testID={testID} variant="small" tone="muted" className="px-4 py-3">
+        {`${t("channel.numbered", { channel: index })} · ${t("channel.noConfig")}`}
+      </Typography>
+    );
+  }
+
+  const copied = applyChanges(config, plan.changes);
+  const { name, mode, timeoutSource, schedule } = copied;
+  const settings = [
+    t(`mode.${mode}.name`),
+    t(`copy.timeout.${timeoutSource}`, { seconds: effectiveTimeoutSec(copied) }),
+    scheduleSummary(t, format, schedule),
+  ];
+  const isCopied = hasArrived(result);
+  const notes = isChosen
+    ? [
+        name !== config.name && t("copy.replaces", { name: config.name }),
+        isSourceHeld && t("copy.sourceHeld"),
+        hold && t("copy.endsHold"),
+      ]
+    : [t("copy.leftOut", { name: config.name })];
+  const note = isCopied ? "" : notes.filter(Boolean).join(" ");
+  return (
+    <View testID={testID} className="flex-row items-center gap-1 py-3 pr-2 pl-4">
+      <View className="flex-1 gap-0.5">
+        <Typography variant="strong" tone={isChosen ? "ink" : "muted"}>
+          {`${index} · ${name}`}
+        </Typography>
+        <Typography variant="smallValue" tone="muted">
+          {settings.join(" · ")}
+        </Typography>
+        {isChosen && !isCopied && (
+          <Typography variant="small" tone={plan.shown?.kind === "switches" ? "warning" : "ink"}>
+            {savePreviewText(t, format, plan.shown, name)}
+          </Typography>
+        )}
+        {note !== "" && (
+          <Typography variant="caption" tone="muted">
+            {note}
+          </Typography>
+        )}
+        {result && <Verdict outcome={result.outcome} />}
+      </View>
+      {!isCopied && (
+        <Toggle label={t("copy.include", { channel: index })} on={isChosen} onChange={onChoose} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+export const copy = {
+  copy: {
+    title: "Copy channels",
+    from: "Copy channels from…",
+    onto: "To {{name}}",
+    source: "From {{name}}",
+    settingsAsOf: "Settings as of {{time}}",
+    undated: "Settings of unknown date",
+    noSources: "No other unit",
+    noSourcesHint:
+      "Channels are copied from another unit saved on this phone, even an offline one.",
+    timeout: {
+      VIRTUAL: "{{seconds}} s",
+      KNOB: "This unit's knob, {{seconds}} s",
+    },
+    include: "Include channel {{channel}}",
+    replaces: "Replaces “{{name}}”.",
+    sourceHeld: "The original is held. These are its normal settings.",
+    endsHold: "Copying ends this channel's hold.",
+    leftOut: "Left out: “{{name}}” stays as it is.",
+    notLive: "Copying needs a connection to the unit.",
+    start_one: "Copy {{count}} channel",
+    start_other: "Copy {{count}} channels",
+    rest_one: "Copy the other {{count}}",
+    rest_other: "Copy the other {{count}}",
+    verdict: {
+      done: "Copied",
+      nameNotKept: "Copied, but not its name",
+      partial: "Partly saved",
+      unconfirmed: "Not confirmed",
+      failed: "Not copied",
+    },
+  },
+};

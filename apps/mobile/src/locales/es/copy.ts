@@ -1,0 +1,36 @@
+import type { copy as english } from "../en/copy";
+
+export const copy: typeof english = {
+  copy: {
+    title: "Copiar canales",
+    from: "Copiar canales de…",
+    onto: "A {{name}}",
+    source: "De {{name}}",
+    settingsAsOf: "Ajustes del {{time}}",
+    undated: "Ajustes de fecha desconocida",
+    noSources: "No hay otra unidad",
+    noSourcesHint:
+      "Los canales se copian de otra unidad guardada en este teléfono, aunque esté sin conexión.",
+    timeout: {
+      VIRTUAL: "{{seconds}} s",
+      KNOB: "Mando de esta unidad, {{seconds}} s",
+    },
+    include: "Incluir el canal {{channel}}",
+    replaces: "Sustituye a «{{name}}».",
+    sourceHeld: "El original está retenido. Estos son sus ajustes normales.",
+    endsHold: "Al copiar, este canal deja de estar retenido.",
+    leftOut: "Excluido: «{{name}}» se queda como está.",
+    notLive: "Para copiar hace falta conexión con la unidad.",
+    start_one: "Copiar {{count}} canal",
+    start_other: "Copiar {{count}} canales",
+    rest_one: "Copiar {{count}} canal restante",
+    rest_other: "Copiar los {{count}} restantes",
+    verdict: {
+      done: "Copiado",
+      nameNotKept: "Copiado, salvo el nombre",
+      partial: "Guardado en parte",
+      unconfirmed: "Sin confirmar",
+      failed: "No copiado",
+    },
+  },
+};

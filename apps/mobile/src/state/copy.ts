@@ -1,0 +1,46 @@
+import { useEffect, useState } from "react";
+
+import type { ActionResult, PreviewedChanges } from "@relay-control/unit-client";
+
+import { client } from "./client";
+
+export type CopyProgress = {
+  /** By channel, how its latest copy stands. */
+  results: Partial<Record<number, ActionResult>>;
+  /** `copied` means that the last try brought every channel that it was given. */
+  phase: "choosing" | "copying" | "copied";
+  copy(sourceName: string, channels: PreviewedChanges[]): Promise<void>;
+};
+
+export function hasArrived(result: ActionResult | undefined): boolean {
+  return result?.outcome === "done" || result?.outcome === "nameNotKept";
+}
+
+/** A copy onto one unit and its retries, for as long as their screen is open. */
+export function useCopyProgress(targetId: string): CopyProgress {
+  const [ended, setEnded] = useState<ActionResult[]>([]);
+  const [phase, setPhase] = useState<CopyProgress["phase"]>("choosing");
+
+  // A later read may settle a result, and the client's list drops one that has been seen.
+  useEffect(
+    () =>
+      client.results.subscribe((listed) =>
+        setEnded((all) => all.map((own) => listed.find(({ id }) => id === own.id) ?? own)),
+      ),
+    [],
+  );
+
+  const results = Object.fromEntries(ended.map((one) => [one.action.channel!.index, one]));
+  const copy: CopyProgress["copy"] = async (sourceName, channels) => {
+    setPhase("copying");
+    const latest = (await client.unit(targetId)?.channels.copy(sourceName, channels)) ?? [];
+    const tried = latest.filter(({ outcome }) => outcome !== "cancelled");
+    for (const { action } of tried) {
+      const former = results[action.channel!.index];
+      if (former) client.results.dismiss(former.id);
+    }
+    setEnded((all) => [...all, ...tried]);
+    setPhase(tried.filter(hasArrived).length === channels.length ? "copied" : "choosing");
+  };
+  return { results, phase, copy };
+}
