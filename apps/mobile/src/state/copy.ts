@@ -35,10 +35,8 @@ export function useCopyProgress(targetId: string): CopyProgress {
     setPhase("copying");
     const latest = (await client.unit(targetId)?.channels.copy(sourceName, channels)) ?? [];
     const tried = latest.filter(({ outcome }) => outcome !== "cancelled");
-    for (const { action } of tried) {
-      const former = results[action.channel!.index];
-      if (former) client.results.dismiss(former.id);
-    }
+    // The retry's own results take their place.
+    if (tried.length > 0) for (const { id } of ended) client.results.dismiss(id);
     setEnded((all) => [...all, ...tried]);
     setPhase(tried.filter(hasArrived).length === channels.length ? "copied" : "choosing");
   };

@@ -2,38 +2,27 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import type {
-  ActionResult,
-  ChannelView,
-  Outcome,
-  PreviewedChanges,
-} from "@relay-control/unit-client";
+import type { ActionResult, ChannelView, PreviewedChanges } from "@relay-control/unit-client";
 import { applyChanges, effectiveTimeoutSec } from "@relay-control/unit-protocol";
 
 import { Badge } from "@/components/ui/badge";
 import { Toggle } from "@/components/ui/toggle";
 import { Typography } from "@/components/ui/typography";
 import { useTimeFormat } from "@/hooks/use-time-format";
+import { channelName } from "@/lib/channel-name";
 import { savePreviewText, scheduleSummary } from "@/lib/channel-text";
+import { resultMark, resultTone } from "@/lib/result-text";
 import { hasArrived } from "@/state/copy";
 
-/** Any other outcome means that the channel is not copied. */
-const VERDICTS = {
-  done: "good",
-  nameNotKept: "warning",
-  partial: "warning",
-  unconfirmed: "warning",
-} as const;
-
-function Verdict({ outcome }: { outcome: Outcome }): ReactNode {
+function ResultBadge({ result }: { result: ActionResult }): ReactNode {
   const { t } = useTranslation();
-  const verdict = outcome in VERDICTS ? (outcome as keyof typeof VERDICTS) : null;
+  const tone = resultTone(result);
   return (
     <View className="flex-row pt-1">
       <Badge
-        icon={verdict === "done" ? "check" : "warning"}
-        tone={verdict ? VERDICTS[verdict] : "danger"}
-        label={t(`copy.verdict.${verdict ?? "failed"}`)}
+        icon={tone === "good" ? "check" : "warning"}
+        tone={tone}
+        label={resultMark(t, result)}
       />
     </View>
   );
@@ -58,26 +47,29 @@ export function CopyRow(props: CopyRowProps): ReactNode {
   if (!plan || !config) {
     return (
       <Typography testID={testID} variant="small" tone="muted" className="px-4 py-3">
-        {`${t("channel.numbered", { channel: index })} · ${t("channel.noConfig")}`}
+        {`${channelName(t, index)} · ${t("channel.noConfig")}`}
       </Typography>
     );
   }
 
   const copied = applyChanges(config, plan.changes);
-  const { name, mode, timeoutSource, schedule } = copied;
+  const { mode, timeoutSource, schedule } = copied;
+  const name = channelName(t, index, copied.name);
+  const formerName = channelName(t, index, config.name);
   const settings = [
     t(`mode.${mode}.name`),
     t(`copy.timeout.${timeoutSource}`, { seconds: effectiveTimeoutSec(copied) }),
     scheduleSummary(t, format, schedule),
   ];
+  const isUnnamed = formerName === channelName(t, index);
   const isCopied = hasArrived(result);
   const notes = isChosen
     ? [
-        name !== config.name && t("copy.replaces", { name: config.name }),
+        name !== formerName && !isUnnamed && t("copy.replaces", { name: formerName }),
         isSourceHeld && t("copy.sourceHeld"),
         hold && t("copy.endsHold"),
       ]
-    : [t("copy.leftOut", { name: config.name })];
+    : [t("copy.leftOut", { name: formerName })];
   const note = isCopied ? "" : notes.filter(Boolean).join(" ");
   return (
     <View testID={testID} className="flex-row items-center gap-1 py-3 pr-2 pl-4">
@@ -98,7 +90,7 @@ export function CopyRow(props: CopyRowProps): ReactNode {
             {note}
           </Typography>
         )}
-        {result && <Verdict outcome={result.outcome} />}
+        {result && <ResultBadge result={result} />}
       </View>
       {!isCopied && (
         <Toggle label={t("copy.include", { channel: index })} on={isChosen} onChange={onChoose} />

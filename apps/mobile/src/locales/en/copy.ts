@@ -23,12 +23,5 @@ export const copy = {
     start_other: "Copy {{count}} channels",
     rest_one: "Copy the other {{count}}",
     rest_other: "Copy the other {{count}}",
-    verdict: {
-      done: "Copied",
-      nameNotKept: "Copied, but not its name",
-      partial: "Partly saved",
-      unconfirmed: "Not confirmed",
-      failed: "Not copied",
-    },
   },
 };

@@ -25,12 +25,5 @@ export const copy: typeof english = {
     start_other: "Copiar {{count}} canales",
     rest_one: "Copiar {{count}} canal restante",
     rest_other: "Copiar los {{count}} restantes",
-    verdict: {
-      done: "Copiado",
-      nameNotKept: "Copiado, salvo el nombre",
-      partial: "Guardado en parte",
-      unconfirmed: "Sin confirmar",
-      failed: "No copiado",
-    },
   },
 };
