@@ -61,7 +61,7 @@ export class App {
     await this.press("Confirm");
   }
   async edit(channel: number) {
-    await this.tile(channel).getByRole("button").click();
+    await this.tile(channel).getByRole("button").first().click();
     await expect(this.field("Channel name")).toBeVisible();
   }
 

@@ -1,7 +1,7 @@
-import type { ConnectionStatus } from "@relay-control/unit-client";
-import type { AcState, ChannelState } from "@relay-control/unit-protocol";
+import type { AcState } from "@relay-control/unit-protocol";
 
 import type { SvgIconName } from "@/components/ui/svg-icon";
+import type { ConnectionLabel } from "@/lib/connection-label";
 
 import type { Tone } from "./tones";
 
@@ -13,17 +13,14 @@ export const AC_STYLES: Record<AcState, StateStyle> = {
   UNKNOWN: { tone: "muted", icon: "unknown" },
 };
 
-export const CHANNEL_STYLES: Record<ChannelState | "UNKNOWN", StateStyle> = {
-  ON: { tone: "good", icon: "channelOn" },
-  OFF: { tone: "ink", icon: "channelOff" },
-  PENDING: { tone: "warning", icon: "pending" },
-  UNKNOWN: { tone: "muted", icon: "unknown" },
-};
-
-export const CONNECTION_STYLES: Record<ConnectionStatus, { tone: Tone; dot: string }> = {
+export const CONNECTION_STYLES: Record<ConnectionLabel, { tone: Tone; dot: string }> = {
   live: { tone: "good", dot: "bg-good" },
+  bluetooth: { tone: "bluetooth", dot: "bg-bluetooth" },
+  nearby: { tone: "bluetooth", dot: "border border-bluetooth" },
   offline: { tone: "danger", dot: "bg-danger" },
   needsSetup: { tone: "warning", dot: "bg-warning" },
   notUnderstood: { tone: "warning", dot: "bg-warning" },
+  busy: { tone: "warning", dot: "bg-warning" },
+  notConnected: { tone: "muted", dot: "border border-muted" },
   checking: { tone: "muted", dot: "bg-muted" },
 };

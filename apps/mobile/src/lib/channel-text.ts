@@ -1,6 +1,5 @@
 import type { TFunction } from "i18next";
 
-import type { ChannelView } from "@relay-control/unit-client";
 import {
   EVERY_DAY,
   includesDay,
@@ -15,39 +14,6 @@ const WORKING_DAYS = 0b001_1111;
 
 function onOrOff(on: boolean): "on" | "off" {
   return on ? "on" : "off";
-}
-
-/** A tile's one line. Null when there is nothing that is sure to be true. */
-export function stateReasonText(
-  t: TFunction,
-  format: TimeFormat,
-  { reason: outlook, config }: ChannelView,
-  secondsLeft: number,
-): string | null {
-  switch (outlook?.kind) {
-    case undefined:
-      return null;
-    case "steady":
-      return t(`outlook.steady.${onOrOff(outlook.on)}`, {
-        cause: t(`outlook.cause.${outlook.cause}`),
-      });
-    case "switching": {
-      // At zero only the unit can say that it has switched.
-      if (secondsLeft === 0) return t("outlook.due");
-      const cause = config?.mode === "MANUAL" ? "timeout" : outlook.cause;
-      return t(`outlook.switching.${onOrOff(outlook.on)}`, {
-        seconds: secondsLeft,
-        cause: t(`outlook.cause.${cause}`),
-      });
-    }
-    case "onUntil":
-      // A window is shorter than a day, so its end needs no weekday.
-      return t("outlook.onUntil", { time: format.unitTime(outlook.until, false) });
-    case "outsideSchedule":
-      return outlook.until === null
-        ? t("outlook.outsideSchedule")
-        : t("outlook.outsideScheduleUntil", { time: format.unitTime(outlook.until, true) });
-  }
 }
 
 export function savePreviewText(

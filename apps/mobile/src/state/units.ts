@@ -37,3 +37,11 @@ export function watchOpenUnit(id: string): Cancel | undefined {
 export function useChannel(id: string, channel: number): ChannelView {
   return useUnit(id, (unit) => unit.channels[channel - 1]!);
 }
+
+export function retryConnection(id: string): void {
+  void client.unit(id)?.retry();
+}
+
+export function connectByBluetooth(id: string): void {
+  void client.unit(id)?.pin.connect();
+}

@@ -41,7 +41,7 @@ export function DashboardScreen(): ReactNode {
   return (
     <Page
       title={name}
-      subtitle={ip ?? t("devices.noAddress")}
+      subtitle={ip ?? t("devices.bluetoothOnly")}
       onBack={goBack}
       corner={<IconButton icon="settings" label={t("unitSettings.title")} onPress={openSettings} />}
       notice={<NoticeBar screen="dashboard" />}
@@ -49,8 +49,8 @@ export function DashboardScreen(): ReactNode {
     >
       <LinkBanner id={id} />
       <StatusCard id={id} />
-      <TileGrid id={id} />
       <LiveWarnings id={id} />
+      <TileGrid id={id} />
     </Page>
   );
 }

@@ -1,16 +1,65 @@
+import { cx } from "class-variance-authority";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
 import { Card, Divider } from "@/components/ui/card";
-import { SvgIcon } from "@/components/ui/svg-icon";
 import { SignalBars } from "@/components/ui/signal-bars";
+import { SvgIcon } from "@/components/ui/svg-icon";
+import { Touchable } from "@/components/ui/touchable";
 import { Typography } from "@/components/ui/typography";
 import type { UnitProps } from "@/components/unit/unit-layout";
 import { AC_STYLES, CONNECTION_STYLES } from "@/constants/state-styles";
+import { useSecondsSince } from "@/hooks/use-seconds-since";
 import { useTimeFormat } from "@/hooks/use-time-format";
-import { useUnit } from "@/state/units";
+import { connectionLabel } from "@/lib/connection-label";
+import { connectByBluetooth, useUnit } from "@/state/units";
+
+function LinkBadge({ id }: UnitProps): ReactNode {
+  const { t } = useTranslation();
+  const label = useUnit(id, connectionLabel);
+  const link = useUnit(id, (unit) => unit.link);
+  return (
+    <Badge
+      testID="link"
+      icon={link ?? undefined}
+      tone={CONNECTION_STYLES[label].tone}
+      label={link ? t(`link.${link}`) : t(`connection.${label}`)}
+    />
+  );
+}
+
+function Age({ fetchedAt }: { fetchedAt: number }): ReactNode {
+  const { t } = useTranslation();
+  return t("dashboard.age", { seconds: useSecondsSince(fetchedAt) });
+}
+
+function Mains({ id }: UnitProps): ReactNode {
+  const { t } = useTranslation();
+  const isLive = useUnit(id, (unit) => unit.connection === "live");
+  const ac = useUnit(id, (unit) => unit.status?.ac ?? unit.record.lastAc ?? "UNKNOWN");
+  const overdueSince = useUnit(id, (unit) => (unit.isOverdue ? unit.status?.fetchedAt : undefined));
+  const tone = isLive && overdueSince === undefined ? AC_STYLES[ac].tone : "muted";
+  return (
+    <View accessible className="flex-1 flex-row items-center gap-2">
+      <SvgIcon name={AC_STYLES[ac].icon} tone={tone} size={20} />
+      <Typography variant="strong" tone={tone} className="shrink">
+        {t(`ac.${ac}`)}
+      </Typography>
+      {/* It takes only the room that is left, so the card keeps its height. */}
+      <Typography
+        variant="caption"
+        tone={isLive ? "warning" : "muted"}
+        numberOfLines={1}
+        className="min-w-14 flex-1"
+      >
+        {overdueSince !== undefined && <Age fetchedAt={overdueSince} />}
+        {!isLive && ac !== "UNKNOWN" && t("dashboard.lastKnown")}
+      </Typography>
+    </View>
+  );
+}
 
 function Reading({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (
@@ -23,64 +72,66 @@ function Reading({ label, children }: { label: string; children: ReactNode }): R
   );
 }
 
-function LinkBadge({ id }: UnitProps): ReactNode {
+function Readings({ id }: UnitProps): ReactNode {
   const { t } = useTranslation();
-  const reach = useUnit(id, (unit) => unit.connection);
-  const link = useUnit(id, (unit) => unit.link);
-  if (!link)
-    return <Badge testID="link" tone={CONNECTION_STYLES[reach].tone} label={t(`reach.${reach}`)} />;
+  const format = useTimeFormat();
+  const isLive = useUnit(id, (unit) => unit.connection === "live");
+  const rssi = useUnit(id, (unit) => unit.status?.rssi ?? null);
+  const isOffNetwork = useUnit(id, (unit) => unit.status?.isOnNetwork === false);
+  const time = useUnit(id, ({ status }) =>
+    typeof status?.time === "number" ? format.unitTime(status.time, true) : null,
+  );
+  const tone = isLive ? "ink" : "muted";
   return (
-    <Badge
-      testID="link"
-      icon={link}
-      tone={link === "wifi" ? "good" : "bluetooth"}
-      label={t(`link.${link}`)}
-    />
+    <>
+      <Reading label={t("dashboard.signal")}>
+        {rssi === null ? (
+          <Typography variant="value" tone={tone}>
+            {isOffNetwork ? t("dashboard.noNetwork") : t("state.UNKNOWN")}
+          </Typography>
+        ) : (
+          <SignalBars rssi={rssi} dimmed={!isLive} />
+        )}
+      </Reading>
+      <Reading label={t("dashboard.unitTime")}>
+        <Typography variant="value" tone={tone}>
+          {time ?? t("state.UNKNOWN")}
+        </Typography>
+      </Reading>
+    </>
   );
 }
 
 export function StatusCard({ id }: UnitProps): ReactNode {
   const { t } = useTranslation();
-  const format = useTimeFormat();
-  const isLive = useUnit(id, (unit) => unit.connection === "live");
-  const ac = useUnit(id, (unit) => unit.status?.ac);
-  const rssi = useUnit(id, (unit) => unit.status?.rssi);
-  const time = useUnit(id, ({ status }) => status && format.unitTime(status.time, true));
-  const { icon, tone } = AC_STYLES[ac ?? "UNKNOWN"];
-  const valueTone = isLive ? "ink" : "muted";
-
+  // The tiles still take taps then, so the offer covers the readings and moves nothing.
+  const offersPin = useUnit(id, (unit) => unit.connection === "live" && unit.remedy === "enterPin");
   return (
     <Card testID="status">
-      <View className="flex-row flex-wrap items-center gap-2 px-4 py-3">
-        <SvgIcon name={icon} tone={isLive ? tone : "muted"} size={20} />
-        <View accessible className="grow flex-row flex-wrap items-baseline gap-x-2">
-          <Typography variant="strong" tone={isLive ? tone : "muted"}>
-            {t(`ac.${ac ?? "UNKNOWN"}`)}
-          </Typography>
-          {!isLive && ac && (
-            <Typography variant="caption" tone="muted">
-              {t("dashboard.lastKnown")}
-            </Typography>
-          )}
-        </View>
+      <View className="flex-row items-center gap-2 px-4 py-2.5">
+        <Mains id={id} />
         <LinkBadge id={id} />
       </View>
       <Divider />
-      <View className="flex-row flex-wrap gap-2 px-4 py-2.5">
-        <Reading label={t("dashboard.signal")}>
-          {typeof rssi === "number" ? (
-            <SignalBars rssi={rssi} dimmed={!isLive} />
-          ) : (
-            <Typography variant="value" tone={valueTone}>
-              {rssi === null ? t("dashboard.noNetwork") : t("state.UNKNOWN")}
+      <View>
+        <View
+          aria-hidden={offersPin}
+          className={cx("flex-row flex-wrap gap-2 px-4 py-2", offersPin && "opacity-0")}
+        >
+          <Readings id={id} />
+        </View>
+        {offersPin && (
+          <Touchable
+            role="button"
+            onPress={() => connectByBluetooth(id)}
+            className="absolute inset-0 flex-row items-center gap-2 bg-selected px-4 active:bg-pressed"
+          >
+            <SvgIcon name="bluetooth" tone="bluetooth" size={20} />
+            <Typography variant="smallStrong" className="flex-1">
+              {t("link.enterPin")}
             </Typography>
-          )}
-        </Reading>
-        <Reading label={t("dashboard.unitTime")}>
-          <Typography variant="value" tone={valueTone}>
-            {time ?? t("state.UNKNOWN")}
-          </Typography>
-        </Reading>
+          </Touchable>
+        )}
       </View>
     </Card>
   );

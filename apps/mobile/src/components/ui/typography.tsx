@@ -11,6 +11,7 @@ const typographyStyle = cva("", {
       title: "font-strong text-lg",
       strong: "font-strong text-base",
       body: "font-regular text-base",
+      smallStrong: "font-strong text-sm",
       small: "font-regular text-sm",
       caption: "font-regular text-xs",
       bigValue: "font-value text-2xl",

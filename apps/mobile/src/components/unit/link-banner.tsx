@@ -1,84 +1,76 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import type { BluetoothStanding } from "@relay-control/unit-client";
+import type { UnitSnapshot } from "@relay-control/unit-client";
 
-import { ActionButton } from "@/components/ui/action-button";
 import { Banner } from "@/components/ui/banner";
 import { Typography } from "@/components/ui/typography";
-import { useTimeFormat } from "@/hooks/use-time-format";
-import { connectByBluetooth, retryBluetooth } from "@/state/unit-actions";
+import { useLastSeen } from "@/hooks/use-last-seen";
 import { useUnit } from "@/state/units";
 
-import { SystemSettingsButton } from "./system-settings-button";
+import { RemedyButton } from "./remedy-button";
 import type { UnitProps } from "./unit-layout";
+import { UnreadableReply } from "./unreadable-reply";
 
-function BluetoothRemedy({
-  id,
-  status,
-}: UnitProps & { status: BluetoothStanding | null }): ReactNode {
+function Explanation({ children }: { children: string }): ReactNode {
+  return (
+    <Typography variant="small" tone="muted">
+      {children}
+    </Typography>
+  );
+}
+
+function NotLiveBanner({ unit }: { unit: UnitSnapshot }): ReactNode {
   const { t } = useTranslation();
-  switch (status) {
-    case "needsPin":
-      return (
-        <ActionButton
-          icon="bluetooth"
-          label={t("link.enterPin")}
-          onPress={() => connectByBluetooth(id)}
-        />
-      );
-    case "denied":
-      return <SystemSettingsButton />;
-    case "pairingRefused":
-    case "pairingStale":
-      return (
-        <ActionButton
-          variant="secondary"
-          label={t("common.tryAgain")}
-          onPress={() => retryBluetooth(id)}
-        />
-      );
-    default:
-      return null;
+  const { record, connection, remedy, unreadable, wifiProblem, bluetooth, isFault } = unit;
+  const lastSeen = useLastSeen(record.id);
+  const remedyButton = remedy && <RemedyButton id={record.id} remedy={remedy} />;
+
+  if (connection === "needsSetup") {
+    return (
+      <Banner tone="warning" text={t("connection.needsSetup")}>
+        <Explanation>{t("link.needsSetup")}</Explanation>
+        {remedyButton}
+      </Banner>
+    );
   }
+  if (unreadable) {
+    return (
+      <Banner tone="warning" text={t("link.notUnderstood")}>
+        <Explanation>{t("link.tellMaker")}</Explanation>
+        <UnreadableReply {...unreadable} />
+        {remedyButton}
+      </Banner>
+    );
+  }
+  const reasons = [
+    wifiProblem && t(`wifiProblem.${wifiProblem}`),
+    bluetooth && t(`bluetooth.${bluetooth}`),
+  ].filter(Boolean);
+  return (
+    <Banner
+      tone={isFault ? "danger" : "muted"}
+      icon={isFault ? "wifiOff" : "bluetooth"}
+      text={lastSeen ? t("link.lastSeen", { time: lastSeen }) : t("link.neverSeen")}
+    >
+      {reasons.length > 0 && <Explanation>{reasons.join(" ")}</Explanation>}
+      {remedyButton}
+    </Banner>
+  );
 }
 
 /** Why the unit is not live, and what the user can do about it. Nothing while it is. */
 export function LinkBanner({ id }: UnitProps): ReactNode {
-  const { t } = useTranslation();
-  const format = useTimeFormat();
-  const reach = useUnit(id, (unit) => unit.connection);
-  const wifiProblem = useUnit(id, (unit) => unit.wifiProblem);
-  const bluetooth = useUnit(id, (unit) => unit.bluetooth);
-  const title = useUnit(id, ({ record: { lastSeen } }) =>
-    lastSeen
-      ? t("link.lastSeen", { time: format.phoneTime(Date.parse(lastSeen), Date.now()) })
-      : t("link.neverSeen"),
-  );
-
-  if (reach === "needsSetup") {
-    return (
-      <Banner tone="warning" text={t("reach.needsSetup")}>
-        <Typography variant="small" tone="muted">
-          {t("link.needsSetup")}
-        </Typography>
-        <ActionButton label={t("link.setUpAgain")} onPress={() => router.push("/setup")} />
-      </Banner>
-    );
-  }
-  // Someone standing beside the unit need not wait for Wi-Fi to time out.
-  if (reach === "live" || (reach === "checking" && bluetooth !== "needsPin")) return null;
-  const reasons = [
-    wifiProblem && t(`wifiProblem.${wifiProblem}`),
-    bluetooth && t(`bluetooth.${bluetooth}`),
-  ];
+  const unit = useUnit(id, (snapshot) => {
+    const { connection, remedy } = snapshot;
+    return connection === "live" || (connection === "checking" && !remedy) ? null : snapshot;
+  });
   return (
-    <Banner tone="danger" icon="wifiOff" text={title}>
-      <Typography variant="small" tone="muted">
-        {reasons.filter(Boolean).join(" ")}
-      </Typography>
-      <BluetoothRemedy id={id} status={bluetooth} />
-    </Banner>
+    unit && (
+      <View testID="link-banner">
+        <NotLiveBanner unit={unit} />
+      </View>
+    )
   );
 }

@@ -1,5 +1,10 @@
 export const link = {
-  reach: {
+  connection: {
+    bluetooth: "Bluetooth",
+    nearby: "Nearby",
+    busy: "Busy",
+    notConnected: "Not connected",
+    notUnderstood: "Not understood",
     live: "Online",
     offline: "Offline",
     checking: "Checking",
@@ -13,6 +18,11 @@ export const link = {
     enterPin: "Enter PIN to connect by Bluetooth",
     needsSetup: "This unit has no PIN any more, so anyone nearby can set it up.",
     setUpAgain: "Set up again",
+    allowBluetooth: "Allow Bluetooth",
+    notUnderstood: "The app doesn't understand this firmware",
+    tellMaker: "The unit answers, and keeps running as it is set. Pass this on to its maker:",
+    unreadable: "Operation: {{operation}}\nField: {{field}}",
+    wholeReply: "the whole reply",
     lanBlocked:
       "The unit says it is on Wi-Fi, but this phone can't reach it. Check the router, use the same network (not a guest one), and on iPhone allow Local Network.",
   },
@@ -20,6 +30,8 @@ export const link = {
     late: "Wi-Fi is slow to answer.",
     noAnswer: "No answer over Wi-Fi.",
     badReply: "The unit's reply over Wi-Fi could not be read.",
+    notUnderstood: "The app doesn't understand this firmware's reply.",
+    busy: "The unit is busy.",
     phoneOffWifi: "This phone is not on Wi-Fi.",
     noAddress: "The unit has no Wi-Fi address.",
     notLocal: "The unit's address is not a local one, so only Bluetooth is used.",
@@ -29,6 +41,10 @@ export const link = {
     searching: "Looking for it over Bluetooth…",
     connected: "Connected by Bluetooth, waiting for its state.",
     needsPin: "The unit is nearby.",
+    nearby: "The unit is nearby. Connecting…",
+    busy: "The unit is nearby, but busy.",
+    locationOff: "Turn on Location, which this phone needs to find it over Bluetooth.",
+    noFreeConnection: "This phone's Bluetooth connections are all in use. Try again in a moment.",
     away: "It is out of Bluetooth range or busy with another phone. Move closer.",
     off: "Turn on Bluetooth to reach it nearby.",
     denied: "Allow Bluetooth for this app in Settings to reach it nearby.",

@@ -1,0 +1,11 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ActionResult } from "@relay-control/unit-client";
+
+import { IconCaption } from "@/components/ui/icon-caption";
+
+export function UnseenResultMark({ result }: { result: ActionResult }): ReactNode {
+  const { t } = useTranslation();
+  return <IconCaption icon="warning" tone="danger" text={t("tile.unseen", { id: result.id })} />;
+}
