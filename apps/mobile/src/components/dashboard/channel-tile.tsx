@@ -9,6 +9,9 @@ import type { ChannelView } from "@relay-control/unit-client";
 import { SvgIcon } from "@/components/ui/svg-icon";
 import { Touchable } from "@/components/ui/touchable";
 import { Typography } from "@/components/ui/typography";
+import { TONE_BORDER } from "@/constants/tones";
+import { channelName } from "@/lib/channel-name";
+import { resultTone } from "@/lib/result-text";
 import type { ChannelRef } from "@/state/channel-edits";
 import { useUnseenResult } from "@/state/results";
 import { useChannel, useUnit } from "@/state/units";
@@ -51,14 +54,15 @@ export const ChannelTile = memo(function ChannelTile({ id, channel }: ChannelRef
   const view = useChannel(id, channel);
   const isUnitLive = useUnit(id, (unit) => unit.connection === "live");
   const unseen = useUnseenResult(id, channel);
-  const name = view.config?.name ?? t("channel.numbered", { channel });
-  const needsNotice = view.hold !== null || view.switchesAt !== null;
+  const name = channelName(t, channel, view.config?.name);
+  const isUnsettled = view.hold !== null || view.switchesAt !== null;
+  const edge = unseen ? resultTone(unseen) : isUnsettled && "warning";
   return (
     <View
       testID={`tile-${channel}`}
       className={cx(
         "flex-1 overflow-hidden rounded-card border bg-card",
-        unseen ? "border-danger" : needsNotice ? "border-warning" : "border-hairline",
+        edge ? TONE_BORDER[edge] : "border-hairline",
       )}
     >
       <Touchable

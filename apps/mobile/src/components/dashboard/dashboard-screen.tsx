@@ -5,7 +5,6 @@ import { useWindowDimensions, View } from "react-native";
 
 import { CHANNEL_INDEXES } from "@relay-control/unit-protocol";
 
-import { NoticeBar } from "@/components/shell/notice-bar";
 import { Page } from "@/components/ui/page";
 import { IconButton } from "@/components/ui/icon-button";
 import { LinkBanner } from "@/components/unit/link-banner";
@@ -44,7 +43,6 @@ export function DashboardScreen(): ReactNode {
       subtitle={ip ?? t("devices.bluetoothOnly")}
       onBack={goBack}
       corner={<IconButton icon="settings" label={t("unitSettings.title")} onPress={openSettings} />}
-      notice={<NoticeBar screen="dashboard" />}
       layout="dense"
     >
       <LinkBanner id={id} />

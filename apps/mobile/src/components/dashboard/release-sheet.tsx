@@ -6,6 +6,7 @@ import { previewRelease } from "@relay-control/unit-client";
 
 import { Typography } from "@/components/ui/typography";
 import { useTimeFormat } from "@/hooks/use-time-format";
+import { channelName } from "@/lib/channel-name";
 import { savePreviewText, scheduleSummary } from "@/lib/channel-text";
 import type { ChannelRef } from "@/state/channel-edits";
 import { releaseChannel } from "@/state/tile-actions";
@@ -26,7 +27,7 @@ export function ReleaseSheet(props: ChannelRef & { onClose(): void }): ReactNode
   if (!normal) return null;
 
   const preview = previewRelease(unit, channel);
-  const name = normal.name;
+  const name = channelName(t, channel, normal.name);
   const mode = t(`mode.${normal.mode}.name`);
   const schedule = scheduleSummary(t, format, normal.schedule);
   return (

@@ -1,43 +1,80 @@
+import { cx } from "class-variance-authority";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { cx } from "class-variance-authority";
 
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
+import { IconCaption } from "@/components/ui/icon-caption";
 import { ListRow } from "@/components/ui/list-row";
 import { Typography } from "@/components/ui/typography";
+import type { UnitProps } from "@/components/unit/unit-layout";
+import { UnseenResultMark } from "@/components/unit/unseen-result-mark";
 import { AC_STYLES, CONNECTION_STYLES } from "@/constants/state-styles";
+import { useLastSeen } from "@/hooks/use-last-seen";
+import { channelName } from "@/lib/channel-name";
 import { connectionLabel } from "@/lib/connection-label";
+import { useUnseenResult } from "@/state/results";
 import { useUnit } from "@/state/units";
 
-export function DeviceRow({ id }: { id: string }): ReactNode {
+function MainsBadge({ id }: UnitProps): ReactNode {
+  const { t } = useTranslation();
+  const isLive = useUnit(id, (unit) => unit.connection === "live");
+  const ac = useUnit(id, (unit) => unit.record.lastAc);
+  const time = useLastSeen(id);
+  if (!ac || ac === "UNKNOWN") return null;
+  const state = t(`ac.${ac}`);
+  if (isLive) return <Badge {...AC_STYLES[ac]} label={state} />;
+  return (
+    time && <Badge icon={AC_STYLES[ac].icon} label={t("devices.lastKnown", { state, time })} />
+  );
+}
+
+function HeldChannels({ id, on }: UnitProps & { on: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const names = useUnit(id, ({ channels }) =>
+    channels
+      .filter(({ hold }) => hold?.on === on)
+      .map(({ index, config }) => channelName(t, index, config?.name))
+      .join(", "),
+  );
+  if (!names) return null;
+  const held = t(`hold.held.${on ? "on" : "off"}`);
+  return <IconCaption icon="locked" tone="warning" text={t("devices.held", { held, names })} />;
+}
+
+export function DeviceRow({ id }: UnitProps): ReactNode {
   const { t } = useTranslation();
   const name = useUnit(id, (unit) => unit.record.name);
   const ip = useUnit(id, (unit) => unit.record.ip);
-  const reach = useUnit(id, connectionLabel);
-  const ac = useUnit(id, (unit) => (unit.connection === "live" ? unit.status?.ac : undefined));
+  const label = useUnit(id, connectionLabel);
+  const unseen = useUnseenResult(id);
+  const { tone, dot } = CONNECTION_STYLES[label];
 
   const status = (
-    <View className="min-h-11 max-w-1/2 items-end justify-center gap-1">
+    <View className="min-h-12 max-w-3/5 items-end justify-center gap-1">
       <View className="flex-row items-center gap-1.5">
-        <View className={cx("size-2 rounded-full", CONNECTION_STYLES[reach].dot)} />
-        <Typography variant="small" tone={CONNECTION_STYLES[reach].tone} className="shrink">
-          {t(`connection.${reach}`)}
+        <View className={cx("size-2 rounded-full", dot)} />
+        <Typography variant="small" tone={tone} className="shrink">
+          {t(`connection.${label}`)}
         </Typography>
       </View>
-      {ac && ac !== "UNKNOWN" && <Badge {...AC_STYLES[ac]} label={t(`ac.${ac}`)} />}
+      <MainsBadge id={id} />
     </View>
   );
   return (
-    <Card className="mb-2">
+    <Card testID="unit-row" className="mb-2">
       <ListRow
         title={name}
-        value={ip ?? t("devices.noAddress")}
+        value={ip ?? t("devices.bluetoothOnly")}
         trailing={status}
         onPress={() => router.navigate(`/unit/${id}`)}
-      />
+      >
+        <HeldChannels id={id} on={false} />
+        <HeldChannels id={id} on />
+        {unseen && <UnseenResultMark result={unseen} />}
+      </ListRow>
     </Card>
   );
 }

@@ -1,51 +1,54 @@
 import { LegendList } from "@legendapp/list/react-native";
 import { router, useFocusEffect } from "expo-router";
-import { useCallback, type ReactNode } from "react";
+import { useCallback, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { NoticeBar } from "@/components/shell/notice-bar";
+import type { ListWatcher } from "@relay-control/unit-client";
+
 import { ActionButton } from "@/components/ui/action-button";
-import { Banner } from "@/components/ui/banner";
-import { Page } from "@/components/ui/page";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
-import { useUnreadableRecords, watchList } from "@/state/site";
+import { Page } from "@/components/ui/page";
+import { useSite, watchList } from "@/state/site";
 import { useUnitIds } from "@/state/units";
 
 import { DeviceRow } from "./device-row";
+import { hasNearbyOffer, NearbyFooter } from "./nearby-footer";
+import { UnreadableRecords } from "./unreadable-records";
 
-const ROW_HEIGHT = 78;
+const ROW_HEIGHT = 82;
+const ANY_PART_IN_VIEW = { itemVisiblePercentThreshold: 1 };
 
 function addUnit(): void {
   router.navigate("/setup");
 }
 
-function UnreadableRecords(): ReactNode {
-  const { t } = useTranslation();
-  const unreadableRecords = useUnreadableRecords();
-  return (["newer", "damaged"] as const)
-    .filter((kind) => unreadableRecords[kind] > 0)
-    .map((kind) => (
-      <View key={kind} className="pb-2">
-        <Banner tone="warning" text={t(`devices.${kind}`, { count: unreadableRecords[kind] })} />
-      </View>
-    ));
+/** Watches the units while this screen is in front. Returns the way to say which are in view. */
+function useListWatcher(): (visibleIds: string[]) => void {
+  const watcher = useRef<ListWatcher>(null);
+  const visible = useRef<string[]>(null);
+  useFocusEffect(
+    useCallback(() => {
+      const list = (watcher.current = watchList());
+      if (visible.current) list.setVisible(visible.current);
+      return () => list.stop();
+    }, []),
+  );
+  return (visibleIds) => {
+    visible.current = visibleIds;
+    watcher.current?.setVisible(visibleIds);
+  };
 }
 
 export function DevicesScreen(): ReactNode {
   const { t } = useTranslation();
   const ids = useUnitIds();
-  useFocusEffect(
-    useCallback(() => {
-      const list = watchList();
-      return () => list.stop();
-    }, []),
-  );
+  const hasFooter = useSite(hasNearbyOffer);
+  const setVisible = useListWatcher();
 
   if (ids.length === 0) {
     return (
-      <Page title={t("devices.title")} notice={<NoticeBar screen="devices" />} layout="dense">
+      <Page title={t("devices.title")} layout="dense">
         <UnreadableRecords />
         <EmptyState icon="units" title={t("devices.empty")} text={t("devices.emptyHint")}>
           <ActionButton icon="add" label={t("devices.add")} onPress={addUnit} />
@@ -58,7 +61,7 @@ export function DevicesScreen(): ReactNode {
       title={t("devices.title")}
       subtitle={t("devices.count", { count: ids.length })}
       corner={<IconButton icon="add" label={t("devices.add")} onPress={addUnit} />}
-      notice={<NoticeBar screen="devices" />}
+      footer={hasFooter && <NearbyFooter />}
       layout="list"
     >
       <UnreadableRecords />
@@ -68,6 +71,10 @@ export function DevicesScreen(): ReactNode {
         renderItem={({ item }) => <DeviceRow key={item} id={item} />}
         estimatedItemSize={ROW_HEIGHT}
         recycleItems={false}
+        viewabilityConfig={ANY_PART_IN_VIEW}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setVisible(viewableItems.map(({ key }) => key))
+        }
         style={{ flex: 1 }}
       />
     </Page>

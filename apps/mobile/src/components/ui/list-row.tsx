@@ -19,6 +19,8 @@ type ListRowProps = {
   /** In place of the chevron. */
   trailing?: ReactNode;
   disabled?: boolean;
+  /** Further lines under the detail. */
+  children?: ReactNode;
 };
 
 export function ListRow(props: ListRowProps): ReactNode {
@@ -43,6 +45,7 @@ export function ListRow(props: ListRowProps): ReactNode {
             {detail ?? value}
           </Typography>
         )}
+        {props.children}
       </View>
       {trailing ?? <SvgIcon name="forward" tone="muted" />}
     </Touchable>

@@ -1,7 +1,6 @@
 import type { PhoneLinks } from "./links";
+import { socketNetwork } from "./socket-network";
 import { socketRadio } from "./socket-radio";
-
-const NETWORK_EVENTS = ["online", "offline"];
 
 // The stand-in writes its address into the page that it serves.
 export const standInUrl =
@@ -14,13 +13,5 @@ export const phoneLinks: PhoneLinks = {
   fetch: (url, options) => fetch(url, options),
   radio: socketRadio(standInUrl),
   allowLoopback: true,
-  network: {
-    // Loopback works on a computer with no network, where `navigator.onLine` is false.
-    ensureWifi: async () => true,
-    reportFailure: () => {},
-    onChange(listener) {
-      for (const event of NETWORK_EVENTS) addEventListener(event, listener);
-      return () => NETWORK_EVENTS.forEach((event) => removeEventListener(event, listener));
-    },
-  },
+  network: socketNetwork(standInUrl),
 };

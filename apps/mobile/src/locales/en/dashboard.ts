@@ -32,7 +32,6 @@ export const dashboard = {
     switchesIn: { on: "Turns on in", off: "Turns off in", unknown: "Timeout ends in" },
     due: "Asking the unit…",
     sending: "Sending…",
-    unseen: "Needs attention",
     switch: "Switch {{name}}",
     switchLabel: "Switch",
     notLive: "Not live",

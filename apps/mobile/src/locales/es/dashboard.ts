@@ -36,7 +36,6 @@ export const dashboard: typeof english = {
     switchesIn: { on: "Se enciende en", off: "Se apaga en", unknown: "Fin del retardo en" },
     due: "Consultando…",
     sending: "Enviando…",
-    unseen: "Requiere atención",
     switch: "Conmutar {{name}}",
     switchLabel: "Interruptor",
     notLive: "Sin datos en vivo",
