@@ -44,7 +44,7 @@ test.each(["203.0.113.5", "relay.example.com", "127.0.0.1"])(
   },
 );
 
-test("every request is a JSON POST to /rpc that follows no redirect", async () => {
+test("every request is a JSON POST to /rpc that is not cached and follows no redirect", async () => {
   const { time, http, save, outcome } = await dashboard();
   await outcome(save(1, { mode: "ALWAYS" }));
   expect(http.length).toBeGreaterThan(1);
@@ -52,7 +52,7 @@ test("every request is a JSON POST to /rpc that follows no redirect", async () =
     expect(new URL(url).href).toBe("http://192.168.1.11/rpc");
     expect(options).toMatchObject({
       method: "POST",
-      headers: { "Content-Type": "application/json" },
+      headers: { "Content-Type": "application/json", "Cache-Control": "no-store" },
       redirect: "error",
       credentials: "omit",
     });

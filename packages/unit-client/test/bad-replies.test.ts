@@ -2,7 +2,7 @@ import { describe, expect, test } from "vitest";
 
 import { dashboard, dashboardOver, distinct } from "./support/rig";
 
-const FLAWS = ["cutReply", "invalidReply", "oversizedReply", "endlessReply"];
+const FLAWS = ["cutReply", "oversizedReply", "endlessReply"];
 
 test.each(FLAWS)("a %s over Wi-Fi is an error at once, and the next poll works", async (kind) => {
   const { control, time, view } = await dashboard();

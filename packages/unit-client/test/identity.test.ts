@@ -20,13 +20,13 @@ describe.each(FIRMWARES)("on %s firmware", (firmware) => {
     expect(view()).toMatchObject({ connection: "live", link: "wifi", record: look().address });
   });
 
-  test("a stranger that looks just like ours is found out within five polls", async () => {
+  test("a stranger that looks just like ours is found out at the next poll", async () => {
     const { control, time, view, phone, units, outcome } = await neighbours();
     control({ ac: "PRESENT", wifi: "down", bluetooth: "away" }, 2);
     await outcome(phone.client.deleteUnit(units[1].record.id));
     control({ wifi: "up" }, 2);
     control({ swapAddressWith: 2, bluetooth: "away" });
-    await time.until(() => view().wifiProblem === "otherUnit", 15_000);
+    await time.until(() => view().wifiProblem === "otherUnit", 3200);
     await time.until(() => view().connection === "offline", 10_000);
   });
 
@@ -50,12 +50,17 @@ describe.each(FIRMWARES)("on %s firmware", (firmware) => {
   });
 
   test("a change finds out that the unit has lost its PIN", async () => {
-    const { control, time, view, unit, phone, outcome } = await neighbours();
+    const { control, view, unit, phone, outcome } = await neighbours();
     control({ pin: null });
     const switching = unit.channels.switchManual(1, true);
-    await phone.enterPin(PIN);
+    // Without `hasPin` in the config, only the answer to a PIN tells.
+    if (firmware === "minimal") await phone.enterPin(PIN);
     expect([await outcome(switching), view().connection]).toEqual(["needsSetup", "needsSetup"]);
   });
+});
+
+describe.each(["standard", "bare"])("with `hasPin` in the %s config", (firmware) => {
+  const neighbours = () => dashboard({ units: 2, firmware, ...MANUAL_OFF });
 
   test("a unit made factory-fresh since the last look needs setup", async () => {
     const { control, time, view, unit, prompt, count, phone, outcome } = await neighbours();

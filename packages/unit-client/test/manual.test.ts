@@ -8,10 +8,12 @@ describe("the tile's switch", () => {
   test("shows that it is sending, and leaves the state to the unit", async () => {
     const { unit, tile, time, outcome } = await dashboard(manual());
     const switching = unit.channels.switchManual(1, true);
-    expect(tile(1)).toMatchObject({ sending: true, state: "OFF", config: { manualOn: false } });
+    await time.pass(0);
+    expect(tile(1)).toMatchObject({ state: "OFF", config: { manualOn: false } });
+    expect(tile(1).activity).toEqual({ switchTo: true, isSending: true });
     expect(await outcome(switching)).toBe("done");
     await time.pass(200);
-    expect(tile(1)).toMatchObject({ sending: null, state: "ON", config: { manualOn: true } });
+    expect(tile(1)).toMatchObject({ activity: null, state: "ON", config: { manualOn: true } });
   });
 
   test.each([0, 20, 50, 100, 130, 400])(
@@ -26,7 +28,7 @@ describe("the tile's switch", () => {
         await time.pass(1000);
         const isOn = taps === 5;
         expect(look().relays[0]).toBe(isOn);
-        expect(tile(1)).toMatchObject({ sending: null, state: isOn ? "ON" : "OFF" });
+        expect(tile(1)).toMatchObject({ activity: null, state: isOn ? "ON" : "OFF" });
       }
     },
   );
@@ -49,8 +51,8 @@ describe("the tile's switch", () => {
   });
 });
 
-const OPEN = { enabled: false, days: 127, start: "08:00", end: "18:00" };
 const SHUT = { enabled: true, days: 127, start: "22:00", end: "23:00" };
+const SHUT_FIELDS = { scheduleEnabled: true, start: SHUT.start, end: SHUT.end };
 const setChannelFirst = ["setChannel", "setManual"];
 const setManualFirst = ["setManual", "setChannel"];
 
@@ -66,13 +68,13 @@ describe.each([
   [
     "Manual off to on, behind a new schedule",
     { mode: "MANUAL" },
-    { manualOn: true, schedule: SHUT },
+    { manualOn: true, ...SHUT_FIELDS },
     setChannelFirst,
   ],
   [
     "Manual on to off, lifting its schedule",
     { mode: "MANUAL", manualOn: true, schedule: SHUT },
-    { manualOn: false, schedule: OPEN },
+    { manualOn: false, scheduleEnabled: false },
     setManualFirst,
   ],
   [
@@ -84,7 +86,7 @@ describe.each([
 ])("saving %s", (_, before, edit, order) => {
   test.each([
     ["nothing", "done", order],
-    ["the second write", "unconfirmed", order.slice(0, 1)],
+    ["the second write", "partial", order.slice(0, 1)],
     ["the first write", "unconfirmed", []],
   ])("moves no contact when %s is lost", async (_, expected, arriving) => {
     const { save, time, control, look, outcome } = await dashboard({
@@ -93,7 +95,7 @@ describe.each([
     });
     const { relayMoves } = look();
     const lost = order[arriving.length];
-    if (lost) control({ mishapNext: { op: lost, kind: "lostRequest" } });
+    if (lost) control({ mishapNext: { op: lost, kind: "lostRequest" }, bluetooth: "away" });
     expect(await outcome(save(1, edit))).toBe(expected);
     await time.pass(30_000);
     expect(look().received.filter((op) => op.startsWith("set"))).toEqual(arriving);

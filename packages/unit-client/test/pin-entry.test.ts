@@ -2,7 +2,7 @@ import { describe, expect, test } from "vitest";
 
 import { dashboard, PIN, TOKEN_LIFE_MS } from "./support/rig";
 
-const EDIT = { mode: "AC_OFF" };
+const EDIT = { name: "Pump" };
 
 describe.each([
   ["Wi-Fi", "up"],
@@ -93,7 +93,7 @@ test("Cancel while the PIN is being checked sends no change", async () => {
   await time.until(() => count("auth") === 1);
   phone.client.pinPrompter.cancel();
   await time.pass(30_000);
-  expect([await saving, count("setChannel")]).toEqual(["cancelled", 0]);
+  expect([(await saving).outcome, count("setChannel")]).toEqual(["cancelled", 0]);
 });
 
 test("a double tap on confirm spends one try", async () => {

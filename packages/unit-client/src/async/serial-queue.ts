@@ -15,6 +15,10 @@ export class SerialQueue {
 
   constructor(private readonly clock: Clock) {}
 
+  get isUserWaiting(): boolean {
+    return this.next !== undefined && this.next.priority !== "routine";
+  }
+
   /** A job whose scope ends before its turn never runs. One that has started keeps the queue. */
   async run<Result>(
     priority: Priority,

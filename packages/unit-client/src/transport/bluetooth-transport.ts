@@ -126,7 +126,13 @@ export class BluetoothTransport implements Transport, PoolMember {
         if (isRead(request)) options.scope.throwIfCancelled();
         return exchanged;
       };
-      return job({ link: "bluetooth", hasReadConfig: connection.hasReadConfig, send });
+      const isUserWaiting = (): boolean => this.queue.isUserWaiting;
+      return job({
+        link: "bluetooth",
+        hasReadConfig: connection.hasReadConfig,
+        isUserWaiting,
+        send,
+      });
     });
   }
 

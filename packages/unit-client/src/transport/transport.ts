@@ -39,6 +39,7 @@ export type Turn = {
   link: LinkKind;
   /** A config has named our unit on this link since the link last failed or opened. */
   hasReadConfig: boolean;
+  isUserWaiting(): boolean;
   send<Op extends Operation>(request: RequestOf<Op>, onSend?: OnSend): Promise<Exchange<Op>>;
 };
 

@@ -78,12 +78,12 @@ export class WifiTransport implements Transport {
     return scope.race(
       queue.run(priority, scope, async () => {
         if (!(await network.ensureWifi())) throw this.fail("phoneOffWifi", address);
-        return job(this.turnAt({ ...options, address }));
+        return job(this.turnAt({ ...options, address }, queue));
       }),
     );
   }
 
-  private turnAt(target: Target): Turn {
+  private turnAt(target: Target, queue: SerialQueue): Turn {
     let isProven = false;
     const send: Turn["send"] = async <Op extends Operation>(
       request: RequestOf<Op>,
@@ -103,7 +103,8 @@ export class WifiTransport implements Transport {
         throw error;
       });
     };
-    return { link: "wifi", hasReadConfig: dequal(this.configReadAt, target.address), send };
+    const hasReadConfig = dequal(this.configReadAt, target.address);
+    return { link: "wifi", hasReadConfig, isUserWaiting: () => queue.isUserWaiting, send };
   }
 
   private async prove(target: Target): Promise<void> {

@@ -114,8 +114,9 @@ export class BluetoothMonitor {
     this.setScanning(false);
     if (!transport.isAdmitted) this.show(this.unconnectedStatus);
     try {
-      await this.read(transport, scope);
+      const isThrough = await this.read(transport, scope);
       this.learn("nearby");
+      if (!isThrough) return 0;
       // Neither is worth keeping the unit from other phones.
       if (!store.state.hasPin || store.state.watchLevel === "offScreen") return this.waitForScan();
       this.show("connected");
@@ -130,7 +131,7 @@ export class BluetoothMonitor {
     return nextPollAt(store.state, "bluetooth", startedAt) - this.now;
   }
 
-  private read(transport: BluetoothTransport, scope: CancelScope): Promise<void> {
+  private read(transport: BluetoothTransport, scope: CancelScope): Promise<boolean> {
     const { store } = this.options;
     const { status, wifiProblem, saved } = store.state;
     const mayHaveMoved = status?.reply.isOnNetwork && wifiProblem !== "phoneOffWifi";

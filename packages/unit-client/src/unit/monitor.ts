@@ -124,7 +124,8 @@ export class UnitMonitor {
     const startedAt = context.clock.now();
     const options = { priority: "routine", scope, mac: store.state.saved.record.mac } as const;
     try {
-      await retryOnceIfBusy(scope, () => wifi.run(options, (turn) => pollUnit(turn, store)));
+      const poll = (): Promise<boolean> => wifi.run(options, (turn) => pollUnit(turn, store));
+      if (!(await retryOnceIfBusy(scope, poll))) return 0;
       this.goodPollsInARow += 1;
       this.steerBluetooth();
     } catch (error) {

@@ -53,30 +53,36 @@ export async function readStatusAndConfig(
   return config;
 }
 
-/** One poll: the status, and the config whenever there is reason to read it. */
+/**
+ * One poll: the status, and the config whenever there is reason to read it. False if it gave way
+ * to a user before it was through, and should be run again.
+ */
 export async function pollUnit(
   turn: Turn,
   store: UnitStore,
   configEveryMs = CONFIG_CHECK_MS,
-): Promise<void> {
+): Promise<boolean> {
   const status = await readStatus(turn, store);
   const { state } = store;
   const isOurs = status.reply.mac !== null || turn.link === "bluetooth";
-  if (!isOurs || state.unreadable || !isRevisionCurrent(state, status.reply)) {
-    const config = await read(turn, store, "getConfig");
-    return store.dispatch({ type: "read", status, config });
-  }
-  store.dispatch({ type: "read", status });
-  const isOld = status.sentAt - (state.config?.sentAt ?? -Infinity) >= configEveryMs;
-  if (isOld || !turn.hasReadConfig || state.isReloadDue || !state.hasPin) {
+  if (isOurs && !state.unreadable[turn.link] && isRevisionCurrent(state, status.reply)) {
+    store.dispatch({ type: "read", status });
+    const isOld = status.sentAt - (state.config?.sentAt ?? -Infinity) >= configEveryMs;
+    if (!isOld && turn.hasReadConfig && !state.isReloadDue && state.hasPin) return true;
+    if (turn.isUserWaiting()) return false;
     await readConfig(turn, store);
+  } else {
+    if (turn.isUserWaiting()) return false;
+    store.dispatch({ type: "read", status, config: await read(turn, store, "getConfig") });
   }
+  return true;
 }
 
 /** When to poll next on a link, after a poll that began at `startedAt`. */
 export function nextPollAt(state: UnitState, link: LinkKind, startedAt: number): number {
-  if (state.unreadable?.link === link) {
-    const backoffMs = POLL_INTERVAL_MS * 2 ** (state.unreadable.timesInARow - 1);
+  const unreadable = state.unreadable[link];
+  if (unreadable) {
+    const backoffMs = POLL_INTERVAL_MS * 2 ** (unreadable.timesInARow - 1);
     return startedAt + Math.min(backoffMs, LONGEST_BACKOFF_MS);
   }
   const due = startedAt + POLL_INTERVAL_MS;

@@ -11,7 +11,7 @@ import {
 import { keepIfEqual } from "../async/store";
 import type { SavedUnit, UnitRecord } from "../storage/unit-records";
 import type { WifiProblem } from "../errors";
-import type { Exchange, LinkKind } from "../transport/transport";
+import type { Exchange } from "../transport/transport";
 import { trackCountdown } from "./countdown";
 import { holdsAfterConfig, settleHold } from "./holds";
 import { afterAnswer, afterExpiry, afterMiss, afterWaking, NOT_YET_HEARD } from "./liveness";
@@ -27,6 +27,8 @@ import {
   type UnitState,
 } from "./unit-state";
 
+const ALL_READABLE = { wifi: null, bluetooth: null };
+
 export function initialState(saved: SavedUnit): UnitState {
   return {
     saved,
@@ -41,7 +43,7 @@ export function initialState(saved: SavedUnit): UnitState {
     wifiProblem: null,
     hasWifiWorked: false,
     bluetooth: null,
-    unreadable: null,
+    unreadable: ALL_READABLE,
     activities: {},
   };
 }
@@ -72,8 +74,11 @@ export function reduce(state: UnitState, event: UnitEvent, time: EventTime): Uni
       return withBluetooth(state, event.status, time);
     case "replyUnreadable": {
       const { operation, field, link } = event;
-      const timesInARow = (state.unreadable?.timesInARow ?? 0) + 1;
-      return { ...state, unreadable: { operation, field, link, timesInARow } };
+      const timesInARow = (state.unreadable[link]?.timesInARow ?? 0) + 1;
+      return {
+        ...state,
+        unreadable: { ...state.unreadable, [link]: { operation, field, timesInARow } },
+      };
     }
     case "pinLearnt":
       return { ...state, hasPin: event.hasPin };
@@ -118,10 +123,6 @@ function withRecord(state: UnitState, fields: Partial<UnitRecord>): UnitState {
   return withSaved(state, { record: { ...state.saved.record, ...fields } });
 }
 
-function unreadableUnlessOn(link: LinkKind, { unreadable }: UnitState): UnitState["unreadable"] {
-  return unreadable?.link === link ? null : unreadable;
-}
-
 function withStatus(state: UnitState, { status }: UnitRead, time: EventTime): UnitState {
   if (!status || status.order < (state.status?.order ?? 0)) return state;
   const { reply, link } = status;
@@ -144,7 +145,7 @@ function withStatus(state: UnitState, { status }: UnitRead, time: EventTime): Un
     },
     liveness: afterAnswer(state.liveness, status.sentAt, time.now),
     outdatedChannels: status.order > (state.config?.order ?? 0) ? [] : state.outdatedChannels,
-    unreadable: link === "wifi" ? null : unreadableUnlessOn(link, state),
+    unreadable: link === "wifi" ? ALL_READABLE : { ...state.unreadable, bluetooth: null },
   };
 }
 
@@ -192,7 +193,8 @@ function withWifiProblem(state: UnitState, problem: WifiProblem, { now }: EventT
     ...state,
     wifiProblem: problem,
     liveness: isCovered ? liveness : afterMiss(liveness, now),
-    unreadable: problem === "notUnderstood" ? state.unreadable : unreadableUnlessOn("wifi", state),
+    unreadable:
+      problem === "notUnderstood" ? state.unreadable : { ...state.unreadable, wifi: null },
   };
 }
 
@@ -207,5 +209,5 @@ function withBluetooth(
   // With no Wi-Fi to fail, there is no further poll to wait for.
   const offline = { ...state.liveness, verdict: "offline", missedAt: now } as const;
   const liveness = addressOf(state) ? state.liveness : offline;
-  return { ...state, bluetooth, liveness, unreadable: unreadableUnlessOn("bluetooth", state) };
+  return { ...state, bluetooth, liveness, unreadable: { ...state.unreadable, bluetooth: null } };
 }

@@ -9,7 +9,9 @@ import {
 } from "@relay-control/unit-protocol";
 
 import { keepIfEqual } from "../async/store";
+import type { UnreadableField } from "../errors";
 import { isHeld } from "./holds";
+import type { Liveness } from "./liveness";
 import type {
   BluetoothStatus,
   ChannelView,
@@ -40,12 +42,22 @@ export function readingOf(state: UnitState, index: number): ChannelReading | nul
   return { state: report.state, remainingSec: report.remainingSec, ac, time, synced };
 }
 
+function verdictOf({ watchLevel, liveness }: UnitState): Liveness["verdict"] {
+  return watchLevel === "none" ? "checking" : liveness.verdict;
+}
+
+/** While the unit is live, only the link in use counts. */
+function unreadableOf(state: UnitState): UnreadableField | null {
+  const { unreadable, status } = state;
+  const isLive = status && verdictOf(state) === "live";
+  const found = isLive ? unreadable[status.link] : (unreadable.bluetooth ?? unreadable.wifi);
+  return found && { operation: found.operation, field: found.field };
+}
+
 function connectionOf(state: UnitState): ConnectionStatus {
-  const { watchLevel, liveness, unreadable, status, hasPin } = state;
-  const verdict = watchLevel === "none" ? "checking" : liveness.verdict;
-  const isLiveOnOtherLink = verdict === "live" && status?.link !== unreadable?.link;
-  if (unreadable && !isLiveOnOtherLink) return "notUnderstood";
-  return hasPin || verdict === "offline" ? verdict : "needsSetup";
+  if (unreadableOf(state)) return "notUnderstood";
+  const verdict = verdictOf(state);
+  return state.hasPin || verdict === "offline" ? verdict : "needsSetup";
 }
 
 function remedyOf(
@@ -119,7 +131,7 @@ function channelOf(state: UnitState, index: number, isUnitLive: boolean): Channe
 }
 
 export function selectSnapshot(state: UnitState, shown?: UnitSnapshot): UnitSnapshot {
-  const { status, wifiProblem, bluetooth, unreadable } = state;
+  const { status, wifiProblem, bluetooth } = state;
   const connection = connectionOf(state);
   const live = connection === "live" ? status : null;
   const isBluetoothOnly = addressOf(state) === null;
@@ -136,10 +148,7 @@ export function selectSnapshot(state: UnitState, shown?: UnitSnapshot): UnitSnap
     isFault: connection === "offline" && !isBluetoothOnly,
     wifiProblem,
     bluetooth,
-    unreadable:
-      unreadable && connection === "notUnderstood"
-        ? { operation: unreadable.operation, field: unreadable.field }
-        : null,
+    unreadable: unreadableOf(state),
     remedy: remedyOf(state, connection),
     wifiHint: live && wifiHintOf(state),
     clockWarning: live && clockWarningOf(live, isBluetoothOnly),

@@ -139,6 +139,8 @@ export class UnitController {
       config: { ...config, reply: { ...config.reply, address: null } },
     });
     store.dispatch({ type: "pinLearnt", hasPin: true });
+    // Takes over setup's connection until a screen watches: its admission may be the only way in.
+    if (!addressOf(store.state)) monitor.watch("listed")();
     monitor.retryBluetooth();
     monitor.restartWifi();
   }

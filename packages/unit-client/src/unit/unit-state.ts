@@ -37,7 +37,8 @@ export type UnitState = {
   wifiProblem: WifiProblem | null;
   hasWifiWorked: boolean;
   bluetooth: BluetoothStatus | null;
-  unreadable: (UnreadableField & { link: LinkKind; timesInARow: number }) | null;
+  /** For each link, the reply that it last failed on, if that was one that made no sense. */
+  unreadable: Record<LinkKind, (UnreadableField & { timesInARow: number }) | null>;
   /** By channel. */
   activities: Record<number, ChannelActivity | null>;
 };

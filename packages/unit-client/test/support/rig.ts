@@ -1,4 +1,4 @@
-import { World } from "@relay-control/simulation";
+import { Suspension, World } from "@relay-control/simulation";
 
 import { previewChanges } from "../../src";
 
@@ -7,16 +7,19 @@ export const TOKEN_LIFE_MS = 300_000;
 export const FIRMWARES = ["standard", "bare", "minimal"];
 
 /** A phone among stand-in units. `http` lists what it posted; `tap.fetch` may step in. */
-export function newRig(unitCount = 1, adapt = (platform) => platform) {
+export function newRig(unitCount = 1) {
   const world = new World(unitCount);
   const { time } = world;
   const http = [];
   const tap = { fetch: (_request, send) => send() };
   const phoneClock = { offsetMs: 0 };
+  const suspension = new Suspension({
+    now: () => time.now() + phoneClock.offsetMs,
+    after: (ms, run) => time.after(ms, run),
+  });
   const phone = world.newPhone((platform) =>
-    adapt({
+    suspension.adapt({
       ...platform,
-      clock: { now: () => time.now() + phoneClock.offsetMs, after: time.after.bind(time) },
       fetch(url, options) {
         const request = JSON.parse(options.body);
         http.push({ ...request, url, options, at: time.now() });
@@ -38,20 +41,23 @@ export function newRig(unitCount = 1, adapt = (platform) => platform) {
     /** How often the unit has been sent `op`, on either link. */
     count: (op, n = 1) => world.inspect(n).received.filter((one) => one === op).length,
     stored: () => JSON.stringify([...phone.storage.entries]),
+    /** Freezes the app in the background, as a phone does. */
+    async suspendFor(ms, meanwhile = () => {}) {
+      phone.foreground.set(false);
+      suspension.suspend();
+      await time.pass(ms);
+      meanwhile();
+      suspension.resume();
+      phone.foreground.set(true);
+    },
     /** Lets time pass until the action ends, and gives its outcome. */
     outcome: async (action, limitMs) => (await time.finish(action, limitMs)).outcome,
   };
 }
 
 /** Unit 1's Dashboard, live over Wi-Fi, with every unit saved and the logs emptied. */
-export async function dashboard({
-  units = 1,
-  token = true,
-  level = "open",
-  adapt,
-  ...controls
-} = {}) {
-  const rig = newRig(units, adapt);
+export async function dashboard({ units = 1, token = true, level = "open", ...controls } = {}) {
+  const rig = newRig(units);
   const { world, phone, time } = rig;
   const all = [];
   for (const { number } of world.site.units) {
@@ -92,3 +98,14 @@ export async function dashboardOver(link, options) {
 }
 
 export const distinct = (values) => [...new Set(values)];
+
+export const manual = (manualOn, fields) => ({ mode: "MANUAL", manualOn, ...fields });
+
+/** The moves of the unit's contacts from now on, as `"1 on"`. */
+export function recordMoves(look, n = 1) {
+  const before = look(n).relayMoves.length;
+  return () =>
+    look(n)
+      .relayMoves.slice(before)
+      .map(({ ch, closed }) => `${ch} ${closed ? "on" : "off"}`);
+}

@@ -35,9 +35,13 @@ export function findingsOf({ issues }: z.core.$ZodError): ReplyFinding[] {
   });
 }
 
+function isCutShort(text: string): boolean {
+  return text.split("{").length > text.split("}").length;
+}
+
 /**
  * Throws a `RefusedError` for an error reply, a `LinkError` for one that did not arrive whole, and
- * an `UnreadableReplyError` for JSON that the operation's schema does not take.
+ * an `UnreadableReplyError` for a whole one that the operation's schema does not take.
  */
 export function readReply<Op extends Operation>({ op }: RequestOf<Op>, text: string): ReplyTo<Op> {
   const body = parseJson(text);
@@ -46,9 +50,10 @@ export function readReply<Op extends Operation>({ op }: RequestOf<Op>, text: str
     const code = ERROR_CODES.find((known) => known === refusal.err) ?? "UNKNOWN";
     throw new RefusedError(code, refusal.left ?? undefined, refusal.retrySec ?? undefined);
   }
+  if (body === undefined && isCutShort(text)) throw new LinkError("badReply");
   const reply = replySchemas[op as Op].safeParse(body);
-  // An acknowledgement need not be JSON, but the start of an object may be that of an error.
-  if (body === undefined && (!reply.success || text.includes("{"))) throw new LinkError("badReply");
+  // No body at all was lost on the way, and a web page comes from some other device.
+  if (!reply.success && /^\s*(<|$)/.test(text)) throw new LinkError("badReply");
   if (!reply.success) throw new UnreadableReplyError(op, findingsOf(reply.error));
   return reply.data as ReplyTo<Op>;
 }

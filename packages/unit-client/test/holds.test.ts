@@ -1,0 +1,174 @@
+import { describe, expect, test } from "vitest";
+
+import { previewHold, previewRelease } from "../src";
+import { dashboard, dashboardOver, FIRMWARES, manual, PIN, recordMoves } from "./support/rig";
+
+const NIGHTS = { enabled: true, days: 31, start: "22:00", end: "23:00" };
+const NOON = "2026-03-02T12:00:00";
+const PUMP = { time: NOON, channels: { 1: { timeoutSec: 120 } }, advanceSec: 120 };
+
+const release = (unit) => unit.channels.release(1, previewRelease(unit.snapshot.get(), 1));
+
+async function relaunch({ phone, time, unit }) {
+  phone.relaunch();
+  const relaunched = phone.client.unit(unit.record.id);
+  const heldAtLaunch = relaunched.snapshot.get().channels[0].hold;
+  relaunched.watch("open");
+  await time.pass(1000);
+  return { relaunched, heldAtLaunch };
+}
+
+describe.each(
+  FIRMWARES.flatMap((firmware) => ["wifi", "bluetooth"].map((link) => [firmware, link])),
+)("on %s firmware over %s", (firmware, link) => {
+  test.each([
+    ["a running pump", { timeoutSec: 120 }, false],
+    ["a pump on its knob", { timeoutSource: "KNOB", knobSec: 90, timeoutSec: 7 }, false],
+    ["a pump outside its schedule", { timeoutSec: 120, schedule: NIGHTS }, true],
+    ["an emergency light", { mode: "AC_OFF", timeoutSec: 10 }, true],
+    ["a Manual load outside its schedule", manual(true, { schedule: NIGHTS }), true],
+  ])("%s moves once, at once, and gets back exactly what it had", async (_, settings, on) => {
+    const rig = await dashboardOver(link, {
+      firmware,
+      time: NOON,
+      channels: { 1: settings },
+      advanceSec: 120,
+    });
+    const { time, unit, look, tile, outcome, phone, results } = rig;
+    const [before] = look().channels;
+    const moves = recordMoves(look);
+    expect(tile(1).shortcut).toBe(on ? "run" : "stop");
+    expect(await outcome(unit.channels.hold(1, on), 2500)).toBe("done");
+    expect(tile(1)).toMatchObject({ isLive: true, isOn: on, hold: { on } });
+    await time.pass(130_000);
+    expect(moves()).toEqual([on ? "1 on" : "1 off"]);
+    const schedule = { ...before.schedule, enabled: false };
+    expect(look().channels[0]).toEqual({ ...before, ...manual(on), schedule });
+
+    expect(await outcome(release(unit))).toBe("done");
+    expect([look().channels[0], tile(1).hold]).toEqual([before, null]);
+    expect(phone.storage.keys().filter((key) => key.startsWith("holds/"))).toEqual([]);
+    expect(results().map((result) => result.outcome)).toEqual(["done", "done"]);
+  });
+});
+
+test("a hold lasts through a relaunch, and the load returns through its own timeout", async () => {
+  const rig = await dashboard(PUMP);
+  await rig.outcome(rig.unit.channels.hold(1, false));
+  const { relaunched, heldAtLaunch } = await relaunch(rig);
+  expect(heldAtLaunch).toMatchObject({ on: false, normal: { mode: "AC_ON", timeoutSec: 120 } });
+  expect(previewRelease(relaunched.snapshot.get(), 1)).toMatchObject({ on: true, inSec: 120 });
+  const releasing = release(relaunched);
+  await rig.phone.enterPin(PIN);
+  expect(await rig.outcome(releasing)).toBe("done");
+  expect(await rig.time.until(() => rig.look().relays[0], 130_000)).toBeGreaterThan(119_000);
+});
+
+test("a Manual channel that only skips its timeout has no hold", async () => {
+  const { unit, tile, outcome, look, view, stored } = await dashboard({
+    channels: { 1: manual(true, { timeoutSec: 120 }) },
+    advanceSec: 120,
+  });
+  expect(tile(1).shortcut).toBeNull();
+  await outcome(unit.channels.switchManual(1, false));
+  expect(tile(1)).toMatchObject({ shortcut: "stop", isOn: true, state: "PENDING" });
+  expect(previewHold(view(), 1, false)).toMatchObject({
+    skipsTimeoutSec: 120,
+    needsRelease: false,
+  });
+  expect(await outcome(unit.channels.hold(1, false))).toBe("done");
+  expect(tile(1)).toMatchObject({ shortcut: null, isOn: false, hold: null });
+  expect([look().channels[0].timeoutSec, stored().includes("holds/")]).toEqual([120, false]);
+});
+
+test.each([1, 2, 3])(
+  "a run that loses write %i can be undone in full, after a relaunch",
+  async (lost) => {
+    const rig = await dashboard({
+      time: NOON,
+      channels: { 1: { timeoutSec: 120, schedule: NIGHTS } },
+    });
+    const { control, tap, unit, look, outcome } = rig;
+    const [before] = look().channels;
+    const moves = recordMoves(look);
+    let writes = 0;
+    control({ bluetooth: "away" });
+    tap.fetch = ({ op }, send) =>
+      op.startsWith("set") && (writes += 1) === lost ? new Promise(() => {}) : send();
+    expect(await outcome(unit.channels.hold(1, true))).toBe(lost === 1 ? "unconfirmed" : "partial");
+    expect(moves()).toEqual(lost === 3 ? ["1 on"] : []);
+
+    const { relaunched, heldAtLaunch } = await relaunch(rig);
+    expect(heldAtLaunch !== null).toBe(lost === 3);
+    const releasing = release(relaunched);
+    await rig.phone.enterPin(PIN);
+    await outcome(releasing);
+    expect({ ...look().channels[0], manualOn: false }).toEqual(before);
+  },
+);
+
+test("nothing is sent if what must be restored can't be stored", async () => {
+  const { unit, phone, outcome, count } = await dashboard(PUMP);
+  phone.storage.write = () => {
+    throw new Error("No space left");
+  };
+  expect([await outcome(unit.channels.hold(1, false)), count("setChannel")]).toEqual([
+    "notStored",
+    0,
+  ]);
+});
+
+test("another phone's new mode ends the hold, is told of, and is never restored over", async () => {
+  const { control, unit, tile, outcome, look, results } = await dashboard(PUMP);
+  await outcome(unit.channels.hold(1, false));
+  control({ channels: { 1: { mode: "AC_OFF" } } });
+  await outcome(release(unit));
+  expect([look().channels[0].mode, tile(1).hold]).toEqual(["AC_OFF", null]);
+  expect(results().map((result) => result.outcome)).toEqual(["done", "holdEnded"]);
+});
+
+test("a timeout that is edited during a hold stays when it ends", async () => {
+  const { control, time, unit, outcome, look } = await dashboard(PUMP);
+  await outcome(unit.channels.hold(1, false));
+  control({ channels: { 1: { timeoutSec: 30 } } });
+  await time.pass(3500);
+  await outcome(release(unit));
+  expect(look().channels[0]).toMatchObject({ mode: "AC_ON", timeoutSec: 30 });
+});
+
+test("a held load can be held the other way, and still goes back to what it was", async () => {
+  const { unit, outcome, look, tile } = await dashboard(PUMP);
+  const [before] = look().channels;
+  await outcome(unit.channels.hold(1, false));
+  await outcome(unit.channels.hold(1, true));
+  expect(tile(1)).toMatchObject({ isOn: true, hold: { on: true } });
+  await outcome(release(unit));
+  expect(look().channels[0]).toEqual(before);
+});
+
+test("a reset ends a hold with no notice, and a delete leaves none stored", async () => {
+  const { unit, phone, outcome, tile, results } = await dashboard(PUMP);
+  await outcome(unit.channels.hold(1, false));
+  const resetting = unit.channels.resetAll();
+  await phone.enterPin(PIN);
+  await outcome(resetting);
+  expect([tile(1).hold, results().map((result) => result.outcome)]).toEqual([
+    null,
+    ["done", "done"],
+  ]);
+  await outcome(unit.channels.hold(2, false));
+  phone.client.removeUnit(unit.record.id);
+  expect(phone.storage.keys()).toEqual([]);
+});
+
+test("the preview names what is skipped, and a power cut that a stopped light would miss", async () => {
+  const { view } = await dashboard({
+    channels: { 1: { mode: "AC_OFF", timeoutSec: 10, schedule: NIGHTS } },
+  });
+  expect(previewHold(view(), 1, false)).toEqual({
+    skipsTimeoutSec: 10,
+    skipsSchedule: true,
+    needsRelease: true,
+    missesPowerCut: true,
+  });
+});

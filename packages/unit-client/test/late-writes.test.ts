@@ -1,0 +1,152 @@
+import { expect, test } from "vitest";
+
+import { dashboard, manual, recordMoves } from "./support/rig";
+
+const late = (op, delayMs = 10_000) => ({ mishapNext: { op, kind: "lateRequest", delayMs } });
+const summary = (results) => results().map(({ action, outcome }) => `${action.type} ${outcome}`);
+
+/** A Manual pump that is off, with no Bluetooth to send a write again. */
+function pump(fields) {
+  return dashboard({ channels: { 1: manual(false, { name: "Pump" }) }, ...fields }).then((rig) => {
+    rig.control({ bluetooth: "away" });
+    return rig;
+  });
+}
+
+test.each([
+  ["with no Bluetooth", "away", 500],
+  ["with no Bluetooth, after Not confirmed", "away", 9000],
+  ["with Bluetooth", "up", 500],
+  ["after Bluetooth has carried the On", "up", 6000],
+])("an On that lands after the Off is switched off again, %s", async (_, bluetooth, gapMs) => {
+  const { control, time, unit, look, results, outcome, leave, count } = await pump();
+  control({ bluetooth, ...late("setManual", 14_000) });
+  void unit.channels.switchManual(1, true);
+  await time.pass(gapMs);
+  expect(await outcome(unit.channels.switchManual(1, false))).toBe("done");
+  expect(results().at(-1).mayBeUndone).toBe(true);
+  leave();
+  await time.until(() => look().relays[0]);
+  const writes = count("setManual");
+
+  await time.until(() => !look().relays[0], 3500);
+  await time.pass(70_000);
+  expect([look().relays[0], count("setManual") - writes]).toEqual([false, 1]);
+  expect(summary(results).slice(-2)).toEqual(["switch done", "repeatOff done"]);
+  expect([results().some(({ mayBeUndone }) => mayBeUndone), time.pendingTimers]).toEqual([
+    false,
+    0,
+  ]);
+});
+
+test("an Off that lands after the On is only told of", async () => {
+  const { control, time, unit, look, results, outcome } = await pump({
+    channels: { 1: manual(true) },
+  });
+  control(late("setManual"));
+  void unit.channels.switchManual(1, false);
+  await time.pass(500);
+  expect(await outcome(unit.channels.switchManual(1, true))).toBe("done");
+  await time.pass(70_000);
+  expect([look().relays[0], summary(results)]).toEqual([
+    false,
+    ["switch done", "lateWrite overwritten"],
+  ]);
+});
+
+test("a late On stays on if the user has only renamed the channel since", async () => {
+  const { control, time, unit, look, results, save, outcome } = await pump();
+  control(late("setManual", 12_000));
+  expect(await outcome(unit.channels.switchManual(1, true))).toBe("unconfirmed");
+  await outcome(save(1, { name: "Well" }));
+  await time.pass(10_000);
+  expect([look().relays[0], summary(results)]).toEqual([true, ["switch done", "save done"]]);
+});
+
+test("another phone's On is left alone once ours has been seen to land", async () => {
+  const { control, time, unit, look, outcome } = await pump();
+  control({ mishapNext: { op: "setManual", kind: "lostReply" } });
+  await outcome(unit.channels.switchManual(1, true));
+  await outcome(unit.channels.switchManual(1, false));
+  control({ channels: { 1: { manualOn: true } } });
+  await time.pass(20_000);
+  expect(look().relays[0]).toBe(true);
+});
+
+test("a late save that undoes another phone's is told of", async () => {
+  const { control, time, save, outcome, results } = await pump();
+  control(late("setChannel", 15_000));
+  await outcome(save(1, { name: "Well" }));
+  control({ channels: { 1: { timeoutSec: 20 } } });
+  await time.pass(15_000);
+  expect(summary(results)).toEqual(["save done", "lateWrite overwritten"]);
+});
+
+test("a late save that restarts a stopped load is stopped again", async () => {
+  const { control, time, save, unit, outcome, look, results } = await pump({ channels: {} });
+  control(late("setChannel", 15_000));
+  await outcome(save(1, { mode: "ALWAYS" }));
+  await outcome(unit.channels.hold(1, false));
+  const moves = recordMoves(look);
+  await time.pass(20_000);
+  expect([moves(), summary(results).at(-1)]).toEqual([["1 on", "1 off"], "repeatOff done"]);
+});
+
+test.each([100, 9000])(
+  "an Off that can't go out %i ms after an unanswered On is unconfirmed",
+  async (gapMs) => {
+    const { world, control, time, unit, outcome, look, results } = await pump();
+    control({ mishapNext: { op: "setManual", kind: "lostReply" } });
+    world.site.unit(1).onExchange = ({ op }) => op === "setManual" && control({ wifi: "silent" });
+    void unit.channels.switchManual(1, true);
+    await time.pass(gapMs);
+    expect([await outcome(unit.channels.switchManual(1, false)), look().relays[0]]).toEqual([
+      "unconfirmed",
+      true,
+    ]);
+
+    world.site.unit(1).onExchange = null;
+    control({ wifi: "up" });
+    await time.pass(7000);
+    expect([look().relays[0], summary(results).slice(-2)]).toEqual([
+      false,
+      ["switch done", "repeatOff done"],
+    ]);
+  },
+);
+
+test("an unconfirmed save ends as saved when it lands, on any screen, also if dismissed", async () => {
+  const { control, time, save, results, leave, phone } = await pump();
+  control(late("setChannel"));
+  const result = await time.finish(save(1, { timeoutSec: 5 }));
+  expect(result.outcome).toBe("unconfirmed");
+  leave();
+  phone.client.results.dismiss(result.id);
+  await time.pass(6000);
+  expect(results()).toEqual([{ ...result, outcome: "done" }]);
+});
+
+test("a write that never lands is watched for a minute, and then called missing", async () => {
+  const { control, time, save, outcome, results, leave, http } = await pump();
+  control({ mishapNext: { op: "setChannel", kind: "lostRequest" } });
+  await outcome(save(1, { timeoutSec: 5 }));
+  leave();
+  await time.pass(50_000);
+  expect([summary(results), time.now() - http.at(-1).at < 3100]).toEqual([
+    ["save unconfirmed"],
+    true,
+  ]);
+  await time.pass(20_000);
+  expect([summary(results), time.pendingTimers]).toEqual([["save missing"], 0]);
+});
+
+test("a change seen long after is told of, and not undone", async () => {
+  const { control, time, unit, look, results, outcome, suspendFor } = await pump();
+  control(late("setManual"));
+  void unit.channels.switchManual(1, true);
+  await time.pass(500);
+  await outcome(unit.channels.switchManual(1, false));
+  await suspendFor(600_000);
+  await time.pass(5000);
+  expect([look().relays[0], summary(results).at(-1)]).toEqual([true, "lateWrite overwritten"]);
+});

@@ -1,0 +1,269 @@
+import { describe, expect, test } from "vitest";
+
+import { HOME_NETWORK } from "@relay-control/unit-stand-in";
+
+import { dashboard, distinct, manual, newRig, PIN, TOKEN_LIFE_MS } from "./support/rig";
+
+/** Devices, with every unit saved and live over Wi-Fi. */
+async function devices(units, options) {
+  const rig = await dashboard({ units, ...options });
+  const { phone, time, world } = rig;
+  phone.radio.limitScans = true;
+  await time.pass(30_000);
+  const list = phone.client.site.watchList();
+  rig.leave();
+  await time.pass(2000);
+  const rows = () => phone.client.unitIds.get().map((id) => phone.client.unit(id).snapshot.get());
+  const status = () => phone.client.site.status.get();
+  const killRouter = () => world.site.lan.set({ router: false });
+  return { ...rig, list, rows, status, killRouter };
+}
+
+async function outage(units, options) {
+  const rig = await devices(units, { token: false, ...options });
+  rig.killRouter();
+  await rig.time.until(() => rig.status().needPinIds.length === units, 15_000);
+  return rig;
+}
+
+const triesUsed = ({ world }) =>
+  world.site.units.map(({ number }) => 5 - world.inspect(number).triesLeft);
+
+test("without a token, rows are marked nearby by a scan alone, for as long as they are", async () => {
+  const { time, phone, rows, control, prompt, killRouter } = await devices(3, { token: false });
+  const before = phone.radio.report();
+  const { permissionRequests } = phone.radio;
+  control({ bluetooth: "away" }, 3);
+  killRouter();
+  await time.pass(12_000);
+  expect(rows().map(({ isNearby }) => isNearby)).toEqual([true, true, false]);
+  control({ bluetooth: "away" }, 1);
+  await time.until(() => !rows()[0].isNearby, 12_000);
+  await time.pass(600_000);
+  expect(rows().map(({ bluetooth }) => bluetooth)).toEqual(["away", "needsPin", "away"]);
+  expect([phone.radio.report().connectsStarted, phone.radio.permissionRequests, prompt()]).toEqual([
+    before.connectsStarted,
+    permissionRequests,
+    null,
+  ]);
+});
+
+test.each(["off", "denied", "locationOff"])(
+  "a radio that is %s is named once, until it is mended",
+  async (state) => {
+    const { time, phone, status, killRouter } = await devices(2, { token: false });
+    phone.radio.setState(state);
+    killRouter();
+    await time.pass(10_000);
+    expect(status()).toMatchObject({ radioObstacle: state, needPinIds: [] });
+    phone.radio.setState("ready");
+    await time.until(() => status().needPinIds.length === 2, 3000);
+    expect(status().radioObstacle).toBeNull();
+  },
+);
+
+test("with tokens six rows stay live on four connections, opened one at a time", async () => {
+  const { time, phone, rows, killRouter, list, units } = await devices(6);
+  killRouter();
+  await time.until(() => rows().every(({ link }) => link === "bluetooth"), 10_000);
+  const links = [];
+  for (const { snapshot } of units) snapshot.subscribe(({ link }) => links.push(link));
+  await time.pass(120_000);
+  expect(distinct(links)).toEqual(["bluetooth"]);
+  expect(phone.radio.report()).toMatchObject({ mostConnections: 4, mostOpening: 1 });
+
+  await time.pass(TOKEN_LIFE_MS);
+  expect(rows().filter(({ link }) => link)).toHaveLength(4);
+  expect(rows().filter(({ isNearby }) => isNearby)).toHaveLength(2);
+  list.stop();
+  await time.pass(2000);
+  expect([phone.radio.connectionCount, time.pendingTimers]).toEqual([0, 0]);
+});
+
+test("a row keeps the last mains state and its time, through a relaunch", async () => {
+  const { time, phone, rows, control } = await devices(1);
+  control({ ac: "LOST" });
+  await time.pass(3500);
+  const seenAt = time.now();
+  phone.relaunch();
+  expect(rows()[0].record.lastAc).toBe("LOST");
+  expect(seenAt - Date.parse(rows()[0].record.lastSeen)).toBeLessThan(63_000);
+});
+
+describe("checking nearby units", () => {
+  test.each(["standard", "minimal"])(
+    "one PIN reads six %s units, with one auth each",
+    async (firmware) => {
+      const { time, phone, rows, control, prompt, count, units, stored } = await outage(6, {
+        firmware,
+      });
+      for (const number of [2, 5]) control({ ac: "LOST" }, number);
+      const checking = phone.client.site.checkNearby();
+      await time.pass(3000);
+      expect(prompt().purpose.unitNames).toEqual(units.map(({ record }) => record.name));
+      await phone.enterPin(PIN);
+      await time.finish(checking);
+      await time.pass(500);
+      expect(
+        rows()
+          .map(({ record }) => record.lastAc[0])
+          .join(""),
+      ).toBe("PLPPLP");
+      expect([1, 2, 3, 4, 5, 6].map((number) => count("auth", number))).toEqual(Array(6).fill(1));
+      expect(phone.radio.report()).toMatchObject({ mostConnections: 4, mostOpening: 1 });
+      expect([prompt(), stored().includes(`"${PIN}"`)]).toEqual([null, false]);
+    },
+  );
+
+  test("a mistyped PIN costs one try in all, and the right one goes on to the rest", async () => {
+    const rig = await outage(3);
+    const checking = rig.phone.client.site.checkNearby();
+    await rig.phone.enterPin("0000");
+    await rig.time.pass(5000);
+    expect(rig.prompt()).toMatchObject({ canSkip: true, problem: { kind: "wrong", triesLeft: 4 } });
+    expect(triesUsed(rig)).toEqual([1, 0, 0]);
+    await rig.phone.enterPin(PIN);
+    await rig.time.finish(checking);
+    await rig.time.until(() => rig.rows().every(({ link }) => link), 1000);
+  });
+
+  test("skipping after a PIN that no unit took asks anew for the rest", async () => {
+    const rig = await outage(3);
+    void rig.phone.client.site.checkNearby();
+    await rig.phone.enterPin("0000");
+    await rig.time.until(() => rig.prompt()?.canSkip);
+    rig.phone.client.pinPrompter.skip();
+    await rig.time.pass(5000);
+    expect([rig.prompt().purpose.unitNames.length, triesUsed(rig)]).toEqual([2, [1, 0, 0]]);
+  });
+
+  test("a unit with its own PIN is asked for it, and the site's goes on to the rest", async () => {
+    const rig = await outage(3);
+    rig.control({ pin: "1357" }, 2);
+    const checking = rig.phone.client.site.checkNearby();
+    await rig.phone.enterPin(PIN);
+    await rig.time.until(() => rig.prompt()?.unitName === rig.units[1].record.name);
+    expect(rig.count("auth", 3)).toBe(0);
+    await rig.phone.enterPin("1357");
+    await rig.time.finish(checking);
+    expect([rig.count("auth", 3), triesUsed(rig)]).toEqual([1, [0, 0, 0]]);
+  });
+
+  test("a unit that has gone is passed over, and told of", async () => {
+    const { time, phone, rows, control, results, units } = await outage(3);
+    control({ bluetooth: "away" }, 2);
+    const checking = phone.client.site.checkNearby();
+    await phone.enterPin(PIN);
+    await time.finish(checking);
+    await time.pass(500);
+    expect(rows().map(({ link }) => link)).toEqual(["bluetooth", null, "bluetooth"]);
+    expect(results()).toMatchObject([{ unitId: units[1].record.id, outcome: "unreachable" }]);
+  });
+
+  test.each([
+    ["Cancel", ({ phone }) => phone.client.pinPrompter.cancel()],
+    ["the router's return", ({ world }) => world.site.lan.set({ router: true })],
+  ])("%s ends the round, and frees the units", async (_, happen) => {
+    const rig = await outage(3);
+    const checking = rig.phone.client.site.checkNearby();
+    await rig.time.pass(4000);
+    expect(rig.phone.radio.connectionCount).toBe(3);
+    happen(rig);
+    await rig.time.finish(checking, 4000);
+    expect([rig.phone.radio.connectionCount, rig.prompt(), rig.status().isChecking]).toEqual([
+      0,
+      null,
+      false,
+    ]);
+  });
+});
+
+describe.each(["standard", "minimal"])("addresses on %s firmware", (firmware) => {
+  test("a rotation of three is mended with no Bluetooth, even across a relaunch", async () => {
+    const { time, phone, rows, control, look } = await devices(3, { firmware, token: false });
+    phone.radio.setState("off");
+    control({ swapAddressWith: 2 });
+    control({ swapAddressWith: 3 });
+    const ips = () =>
+      rows()
+        .map(({ record }) => record.ip)
+        .join();
+    const former = ips();
+    await time.until(() => ips() !== former);
+    phone.relaunch();
+    phone.client.site.watchList();
+    await time.until(() => rows().every(({ link }) => link === "wifi"), 7000);
+    expect(ips()).toBe([1, 2, 3].map((number) => look(number).address.ip).join());
+  });
+});
+
+test("an address learnt over Bluetooth on Devices mends the row", async () => {
+  const { time, world, rows, phone } = await devices(1);
+  world.site.assign(world.site.unit(1), { ip: "192.168.1.77", port: 80 });
+  await time.until(() => rows()[0].record.ip === "192.168.1.77", 15_000);
+  await time.pass(4000);
+  expect([rows()[0].link, phone.radio.connectionCount]).toEqual(["wifi", 0]);
+});
+
+test("a unit that another phone deleted is noticed within 30 s on Devices", async () => {
+  const { time, rows, control } = await devices(1);
+  control({ pin: null });
+  await time.until(() => rows()[0].connection === "needsSetup", 30_000);
+});
+
+test("rows in view are polled every 3 s, and the rest one after the other", async () => {
+  const { time, list, units, count, world } = await devices(14);
+  list.setVisible(units.slice(12).map(({ record }) => record.id));
+  await time.pass(10_000);
+  for (const { received } of world.site.units) received.entries.length = 0;
+  await time.pass(48_000);
+  expect(world.site.units.map(({ number }) => count("status", number))).toEqual([
+    ...Array(12).fill(2),
+    16,
+    16,
+  ]);
+});
+
+describe("a unit on no network", () => {
+  async function barn(controls) {
+    const rig = newRig();
+    rig.control({ networks: [], channels: { 1: manual(false) }, ...controls });
+    const unit = await rig.phone.addUnit(rig.world.site.unit(1), PIN, { bluetoothOnly: true });
+    const shown = [];
+    unit.snapshot.subscribe((snapshot) => shown.push(snapshot));
+    unit.watch("open");
+    await rig.time.until(() => unit.snapshot.get().link === "bluetooth", 3000);
+    return { ...rig, unit, shown, view: () => unit.snapshot.get() };
+  }
+
+  test.each(["standard", "minimal"])(
+    "is switched on %s firmware, with no HTTP and no fault",
+    async (firmware) => {
+      const { time, unit, outcome, http, shown, view, control } = await barn({
+        firmware,
+        synced: false,
+      });
+      expect(await outcome(unit.channels.switchManual(1, true))).toBe("done");
+      expect(view()).toMatchObject({
+        isBluetoothOnly: true,
+        clockWarning: { kind: "mayNeverSync" },
+      });
+      await time.pass(TOKEN_LIFE_MS);
+      control({ bluetooth: "away" });
+      await time.until(() => view().connection === "offline", 12_000);
+      control({ bluetooth: "up" });
+      await time.until(() => view().remedy === "enterPin", 12_000);
+      expect([http, shown.filter(({ isFault, wifiProblem }) => isFault || wifiProblem)]).toEqual([
+        [],
+        [],
+      ]);
+    },
+  );
+
+  test("is used over a network that it turns out to be on", async () => {
+    const { time, world, view, look } = await barn();
+    world.site.unit(1).wifi.joined = HOME_NETWORK;
+    await time.until(() => view().link === "wifi", 30_000);
+    expect(view()).toMatchObject({ isBluetoothOnly: false, record: look().address });
+  });
+});
