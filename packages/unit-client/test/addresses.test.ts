@@ -45,7 +45,7 @@ test.each(["203.0.113.5", "relay.example.com", "127.0.0.1"])(
 );
 
 test("every request is a JSON POST to /rpc that is not cached and follows no redirect", async () => {
-  const { time, http, save, outcome } = await dashboard();
+  const { http, save, outcome } = await dashboard();
   await outcome(save(1, { mode: "ALWAYS" }));
   expect(http.length).toBeGreaterThan(1);
   for (const { url, options } of http) {

@@ -57,7 +57,7 @@ describe("over HTTP", () => {
   });
 
   test("an error body counts under any status", async () => {
-    const { tap, time, save, outcome } = await dashboard();
+    const { tap, save, outcome } = await dashboard();
     tap.fetch = async ({ op }, send) =>
       op === "setChannel" ? Response.json({ err: "BUSY" }, { status: 503 }) : send();
     expect(await outcome(save(1, { mode: "ALWAYS" }))).toBe("busy");

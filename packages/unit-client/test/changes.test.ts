@@ -27,7 +27,7 @@ describe.each(["wifi", "bluetooth"])("a save over %s", (link) => {
   });
 
   test.each(["lostReply", "cutReply"])("succeeds through a %s, sent once", async (kind) => {
-    const { save, time, control, count, outcome } = await dashboardOver(link);
+    const { save, control, count, outcome } = await dashboardOver(link);
     control({ mishapNext: { op: "setChannel", kind } });
     expect([await outcome(save(2, STANDBY), 8000), count("setChannel")]).toEqual(["done", 1]);
   });
@@ -63,7 +63,7 @@ describe.each(["wifi", "bluetooth"])("a save over %s", (link) => {
   });
 
   test("that meets BAD_TOKEN asks for the PIN once, and is kept", async () => {
-    const { save, time, control, phone, prompt, look, count, outcome } = await dashboardOver(link);
+    const { save, control, phone, prompt, look, count, outcome } = await dashboardOver(link);
     control({ restart: true });
     const saving = save(2, STANDBY);
     await phone.enterPin(PIN);
@@ -72,7 +72,7 @@ describe.each(["wifi", "bluetooth"])("a save over %s", (link) => {
   });
 
   test("that meets INVALID is refused", async () => {
-    const { save, time, control, count, outcome } = await dashboardOver(link);
+    const { save, control, count, outcome } = await dashboardOver(link);
     control({ failNext: { op: "setChannel", err: "INVALID" } });
     expect([await outcome(save(2, STANDBY)), count("setChannel")]).toEqual(["refused", 1]);
   });
@@ -114,7 +114,7 @@ test("two saves to one channel run in the order asked", async () => {
 test.each([{ name: "  " }, { name: "x".repeat(21) }, { scheduleEnabled: true, days: 0 }])(
   "a draft with %j is invalid, and not sent",
   async (edit) => {
-    const { save, time, count, outcome } = await dashboard();
+    const { save, count, outcome } = await dashboard();
     expect([await outcome(save(2, edit)), count("setChannel")]).toEqual(["invalid", 0]);
   },
 );

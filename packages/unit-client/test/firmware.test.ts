@@ -134,3 +134,10 @@ test("a knob past 600 s and a unit with no clock stay live", async () => {
   });
   expect([tile(1).config.knobSec, tile(1).isLive, view().status.time]).toEqual([900, true, null]);
 });
+
+test("a whole reply that is not JSON is not understood", async () => {
+  const { tap, time, view } = await dashboard();
+  tap.fetch = async () => new Response('{"ac":"LOST","rssi":nan,"ch":[]}');
+  await time.until(() => view().connection === "notUnderstood", 3100);
+  expect(view().unreadable).toEqual({ operation: "status", field: "(reply)" });
+});

@@ -31,7 +31,7 @@ describe.each(FIRMWARES)("on %s firmware", (firmware) => {
   });
 
   test("a PIN typed after a swap goes to our unit alone", async () => {
-    const { control, time, unit, phone, look, count, outcome } = await neighbours({ token: false });
+    const { control, unit, phone, look, count, outcome } = await neighbours({ token: false });
     const switching = unit.channels.switchManual(1, true);
     control({ swapAddressWith: 2 });
     await phone.enterPin(PIN);
@@ -41,7 +41,7 @@ describe.each(FIRMWARES)("on %s firmware", (firmware) => {
   });
 
   test("a change sent in the instant of a swap names our unit, and ends there", async () => {
-    const { control, time, unit, look, http, outcome } = await neighbours();
+    const { control, unit, look, http, outcome } = await neighbours();
     control({ swapAddressWith: 2 });
     expect(await outcome(unit.channels.switchManual(1, true))).toBe("done");
     expect([look(1).relays[0], look(2).relays[0]]).toEqual([true, false]);

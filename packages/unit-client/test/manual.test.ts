@@ -34,7 +34,7 @@ describe("the tile's switch", () => {
   );
 
   test("never closes the relay for a tap taken back before the PIN", async () => {
-    const { unit, time, look, phone, outcome } = await dashboard({ token: false, ...manual() });
+    const { unit, look, phone, outcome } = await dashboard({ token: false, ...manual() });
     const { relayMoves } = look();
     void unit.channels.switchManual(1, true);
     const switching = unit.channels.switchManual(1, false);
@@ -43,7 +43,7 @@ describe("the tile's switch", () => {
   });
 
   test("stays as it was if the unit acknowledges and does nothing", async () => {
-    const { unit, tile, time, control, outcome } = await dashboard(manual());
+    const { unit, tile, control, outcome } = await dashboard(manual());
     const before = tile(1);
     control({ mishapNext: { op: "setManual", kind: "notApplied" } });
     expect(await outcome(unit.channels.switchManual(1, true), 8001)).toBe("unconfirmed");

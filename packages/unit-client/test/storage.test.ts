@@ -77,7 +77,7 @@ function fillDisk({ storage }) {
 }
 
 test("a full disk fails a rename, and does not stop control", async () => {
-  const { phone, unit, save, time, outcome } = await dashboard();
+  const { phone, unit, save, outcome } = await dashboard();
   const { name } = unit.record;
   fillDisk(phone);
   expect(() => unit.rename("Barn")).toThrow("could not store");

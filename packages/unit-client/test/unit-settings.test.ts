@@ -41,7 +41,7 @@ describe.each(LINKS)("over %s, with a live token", (link) => {
   });
 
   test("a reset asks for the PIN, and restores all six", async () => {
-    const { unit, phone, time, view, look, outcome } = await dashboardOver(link, {
+    const { unit, phone, view, look, outcome } = await dashboardOver(link, {
       channels: { 1: { name: "Pump", mode: "AC_OFF" }, 6: { timeoutSec: 9 } },
     });
     const resetting = unit.channels.resetAll();
@@ -67,7 +67,7 @@ describe.each(LINKS)("over %s, with a live token", (link) => {
   });
 
   test("a wrong PIN deletes nothing", async () => {
-    const { unit, phone, time, look, stored, outcome } = await dashboardOver(link);
+    const { unit, phone, look, stored, outcome } = await dashboardOver(link);
     const deleting = phone.client.deleteUnit(unit.record.id);
     await phone.enterPin("0000");
     phone.client.pinPrompter.cancel();
@@ -102,7 +102,7 @@ test("a PIN change that was only acknowledged is not called done", async () => {
 });
 
 test("a unit out of reach is deleted with no PIN, and said to keep its own", async () => {
-  const { unit, units, phone, time, control, stored, outcome } = await dashboard({ units: 2 });
+  const { unit, units, phone, control, stored, outcome } = await dashboard({ units: 2 });
   control({ wifi: "silent", bluetooth: "away" });
   expect(await outcome(phone.client.deleteUnit(unit.record.id))).toBe("pinKept");
   expect(stored()).not.toContain(unit.record.id);
