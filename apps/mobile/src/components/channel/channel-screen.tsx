@@ -1,70 +1,73 @@
 import { router } from "expo-router";
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { MAX_CHANNEL_NAME_LENGTH, type ChannelConfig } from "@relay-control/unit-protocol";
+import { MAX_CHANNEL_NAME_LENGTH, validateSchedule } from "@relay-control/unit-protocol";
 
-import { NoticeBar } from "@/components/shell/notice-bar";
+import { LiveWarnings } from "@/components/dashboard/live-warnings";
 import { Card } from "@/components/ui/card";
 import { LeaveGuard } from "@/components/ui/leave-guard";
 import { ListRow } from "@/components/ui/list-row";
 import { Page } from "@/components/ui/page";
+import { FieldError, TextField } from "@/components/ui/text-field";
 import { LinkBanner } from "@/components/unit/link-banner";
-import { NameField } from "@/components/unit/name-field";
 import { useTimeFormat } from "@/hooks/use-time-format";
-import { draftOf, type ChannelEdits } from "@/lib/channel-draft";
+import { draftOf, settleEdits, withChange, type FormChange } from "@/lib/channel-draft";
 import { scheduleSummary } from "@/lib/channel-text";
 import { goBackTo } from "@/lib/navigation";
-import { discardEdits, editChannel, useChannelEdits, type ChannelRef } from "@/state/channel-edits";
-import { reloadUnit, saveChannel } from "@/state/unit-actions";
+import { beginEditing, updateEdits, useChannelEdits, type ChannelRef } from "@/state/channel-edits";
 import { useUnit } from "@/state/units";
 
+import { HoldBanner } from "./hold-banner";
 import { ModeSection } from "./mode-section";
 import { SaveFooter } from "./save-footer";
 import { TimeoutSection } from "./timeout-section";
-import { WithConfig } from "./with-config";
+import { useChannelSave } from "./use-channel-save";
+import { useSavedValues } from "./use-saved-values";
+import { WithConfig, type ConfigProps } from "./with-config";
 
-function ChannelForm({ id, channel, config }: ChannelRef & { config: ChannelConfig }): ReactNode {
+function ChannelForm({ id, channel, config }: ConfigProps): ReactNode {
   const { t } = useTranslation();
   const format = useTimeFormat();
   const unitName = useUnit(id, (unit) => unit.record.name);
-  const draft = draftOf(config, useChannelEdits({ id, channel }));
-  const [phase, setPhase] = useState<"editing" | "saving" | "saved">("editing");
-  const { settings } = draft;
+  const saved = useSavedValues(config);
+  const draft = draftOf(config, saved, useChannelEdits({ id, channel }));
+  const save = useChannelSave({ id, channel });
+  const { settings, nameError } = draft;
+  const scheduleError = validateSchedule(settings.schedule);
 
-  const edit = (change: ChannelEdits): void => editChannel({ id, channel }, change);
+  // For good, so that an edit which has landed does not come back when the field next changes.
+  useEffect(() => {
+    updateEdits({ id, channel }, (edits) => settleEdits(saved, edits));
+  }, [id, channel, saved]);
+
+  const edit = (change: FormChange): void =>
+    updateEdits({ id, channel }, (edits) => withChange(saved, edits, change));
   const back = (): void => goBackTo(`/unit/${id}`);
-  const save = async (): Promise<void> => {
-    setPhase("saving");
-    const outcome = await saveChannel(id, channel, settings);
-    setPhase(outcome === "done" ? "saved" : "editing");
-  };
 
   return (
     <Page
       title={t("channel.numbered", { channel })}
       subtitle={unitName}
       onBack={back}
-      readOnly={phase !== "editing"}
-      notice={<NoticeBar screen="channel" />}
-      footer={
-        <SaveFooter
-          id={id}
-          channel={channel}
-          draft={draft}
-          isSaving={phase !== "editing"}
-          onSave={() => void save()}
-        />
+      readOnly={save.phase !== "editing"}
+      banner={
+        <>
+          <LinkBanner id={id} />
+          <HoldBanner id={id} channel={channel} />
+          <LiveWarnings id={id} />
+        </>
       }
+      footer={<SaveFooter id={id} channel={channel} draft={draft} save={save} />}
     >
-      <LinkBanner id={id} />
       <View className="gap-4">
-        <NameField
+        <TextField
           label={t("name.channel")}
-          value={settings.name}
-          maxLength={MAX_CHANNEL_NAME_LENGTH}
-          onChange={(name) => edit({ name })}
+          value={draft.values.name}
+          error={nameError && t(`name.${nameError}`, { max: MAX_CHANNEL_NAME_LENGTH })}
+          autoComplete="off"
+          onChangeText={(name) => edit({ name })}
         />
         <ModeSection settings={settings} edit={edit} />
         <Card>
@@ -75,25 +78,26 @@ function ChannelForm({ id, channel, config }: ChannelRef & { config: ChannelConf
             onPress={() => router.navigate(`/unit/${id}/channel/${channel}/schedule`)}
           />
         </Card>
+        {scheduleError && <FieldError>{t(`schedule.${scheduleError}`)}</FieldError>}
         <TimeoutSection draft={draft} knobSec={config.knobSec} edit={edit} />
+        <Card>
+          <ListRow
+            icon="copy"
+            title={t("channel.copyFrom")}
+            onPress={() => router.navigate(`/unit/${id}/channel/${channel}/copy`)}
+          />
+        </Card>
       </View>
       <LeaveGuard
-        variant={phase === "saving" ? "saving" : "edits"}
+        variant={save.phase === "saving" ? "saving" : "edits"}
         enabled={draft.isChanged}
-        leave={phase === "saved" ? back : null}
+        leave={save.phase === "saved" ? back : null}
       />
     </Page>
   );
 }
 
 export function ChannelScreen({ id, channel }: ChannelRef): ReactNode {
-  useEffect(() => {
-    reloadUnit(id);
-    return () => discardEdits({ id, channel });
-  }, [id, channel]);
-  return (
-    <WithConfig id={id} channel={channel}>
-      {(config) => <ChannelForm id={id} channel={channel} config={config} />}
-    </WithConfig>
-  );
+  useEffect(() => beginEditing({ id, channel }), [id, channel]);
+  return <WithConfig id={id} channel={channel} Form={ChannelForm} />;
 }

@@ -7,9 +7,9 @@ import { Card, Section } from "@/components/ui/card";
 import { RadioGroup } from "@/components/ui/radio-group";
 import { Toggle } from "@/components/ui/toggle";
 import { Typography } from "@/components/ui/typography";
-import type { ChannelEdits } from "@/lib/channel-draft";
+import type { FormChange } from "@/lib/channel-draft";
 
-type ModeSectionProps = { settings: ChannelSettings; edit(change: ChannelEdits): void };
+type ModeSectionProps = { settings: ChannelSettings; edit(change: FormChange): void };
 
 export function ModeSection({ settings: { mode, manualOn }, edit }: ModeSectionProps): ReactNode {
   const { t } = useTranslation();

@@ -83,7 +83,8 @@ export function TimeoutRing({ seconds, text, readOnly, onChange }: TimeoutRingPr
           aria-label={t("timeout.title")}
           aria-disabled={readOnly || disabled}
           aria-valuemin={0}
-          aria-valuemax={MAX_TIMEOUT_SEC}
+          // A knob can go further than the ring.
+aria-valuemax={Math.max(MAX_TIMEOUT_SEC, seconds)}
           aria-valuenow={seconds}
           aria-valuetext={t("timeout.spoken", { count: seconds })}
           accessibilityActions={ADJUST_ACTIONS}

@@ -7,14 +7,14 @@ import { Card, Section } from "@/components/ui/card";
 import { RadioGroup } from "@/components/ui/radio-group";
 import { FieldError } from "@/components/ui/text-field";
 import { Typography } from "@/components/ui/typography";
-import type { ChannelDraft, ChannelEdits } from "@/lib/channel-draft";
+import type { ChannelDraft, FormChange } from "@/lib/channel-draft";
 
 import { TimeoutRing } from "./timeout-ring";
 
 type TimeoutSectionProps = {
   draft: ChannelDraft;
   knobSec: number;
-  edit(change: ChannelEdits): void;
+  edit(change: FormChange): void;
 };
 
 export function TimeoutSection({ draft, knobSec, edit }: TimeoutSectionProps): ReactNode {
@@ -33,7 +33,7 @@ export function TimeoutSection({ draft, knobSec, edit }: TimeoutSectionProps): R
       <Card className="gap-2 px-3 pt-1 pb-3">
         <TimeoutRing
           seconds={followsKnob ? knobSec : timeoutSec}
-          text={followsKnob ? String(knobSec) : draft.timeoutText}
+          text={followsKnob ? String(knobSec) : draft.values.timeoutText}
           readOnly={followsKnob}
           onChange={(timeoutText) => edit({ timeoutText })}
         />

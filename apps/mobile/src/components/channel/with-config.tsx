@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ComponentType, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ChannelConfig } from "@relay-control/unit-protocol";
@@ -10,13 +10,14 @@ import { goBackTo } from "@/lib/navigation";
 import type { ChannelRef } from "@/state/channel-edits";
 import { useUnit } from "@/state/units";
 
-type WithConfigProps = ChannelRef & { children(config: ChannelConfig): ReactNode };
+export type ConfigProps = ChannelRef & { config: ChannelConfig };
+type WithConfigProps = ChannelRef & { Form: ComponentType<ConfigProps> };
 
 /** Holds an editor back until there is a config to edit. */
-export function WithConfig({ id, channel, children }: WithConfigProps): ReactNode {
+export function WithConfig({ id, channel, Form }: WithConfigProps): ReactNode {
   const { t } = useTranslation();
   const config = useUnit(id, (unit) => unit.channels[channel - 1]?.config);
-  if (config) return children(config);
+  if (config) return <Form id={id} channel={channel} config={config} />;
   return (
     <Page title={t("channel.numbered", { channel })} onBack={() => goBackTo(`/unit/${id}`)}>
       <LinkBanner id={id} />

@@ -10,9 +10,10 @@ import { FieldError } from "@/components/ui/text-field";
 import { TimeField } from "@/components/ui/time-field";
 import { Typography } from "@/components/ui/typography";
 import { useTimeFormat } from "@/hooks/use-time-format";
+import type { FormChange } from "@/lib/channel-draft";
 import { WEEKDAYS } from "@/lib/week";
 
-type ScheduleFieldsProps = { schedule: Schedule; onChange(change: Partial<Schedule>): void };
+type ScheduleFieldsProps = { schedule: Schedule; onChange(change: FormChange): void };
 
 export function ScheduleFields({ schedule, onChange }: ScheduleFieldsProps): ReactNode {
   const { t } = useTranslation();

@@ -2,9 +2,10 @@ import { dequal } from "dequal/lite";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { validateSchedule, type ChannelConfig, type Schedule } from "@relay-control/unit-protocol";
+import { validateSchedule } from "@relay-control/unit-protocol";
 
-import { WithConfig } from "@/components/channel/with-config";
+import { useSavedValues } from "@/components/channel/use-saved-values";
+import { WithConfig, type ConfigProps } from "@/components/channel/with-config";
 import { ActionButton } from "@/components/ui/action-button";
 import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
@@ -12,24 +13,28 @@ import { LeaveGuard } from "@/components/ui/leave-guard";
 import { Page } from "@/components/ui/page";
 import { Toggle } from "@/components/ui/toggle";
 import { Typography } from "@/components/ui/typography";
-import { draftOf } from "@/lib/channel-draft";
+import { draftOf, withChange, type FormChange } from "@/lib/channel-draft";
 import { goBackTo } from "@/lib/navigation";
-import { editChannel, useChannelEdits, type ChannelRef } from "@/state/channel-edits";
+import { updateEdits, useChannelEdits, type ChannelRef } from "@/state/channel-edits";
 
 import { ScheduleFields } from "./schedule-fields";
 import { WeekStrip } from "./week-strip";
 
-function ScheduleForm({ id, channel, config }: ChannelRef & { config: ChannelConfig }): ReactNode {
+function ScheduleForm({ id, channel, config }: ConfigProps): ReactNode {
   const { t } = useTranslation();
-  const { settings } = draftOf(config, useChannelEdits({ id, channel }));
-  const [edited, setEdited] = useState<Schedule | null>(null);
+  const saved = useSavedValues(config);
+  const channelEdits = useChannelEdits({ id, channel });
+  // A copy of the channel's edits, which Done hands back.
+  const [edits, setEdits] = useState(channelEdits);
   const [isDone, setIsDone] = useState(false);
-  const schedule = edited ?? settings.schedule;
+  const { values, settings } = draftOf(config, saved, edits);
+  const { schedule } = settings;
+  const isChanged = !dequal(schedule, draftOf(config, saved, channelEdits).settings.schedule);
 
-  const change = (fields: Partial<Schedule>): void => setEdited({ ...schedule, ...fields });
+  const change = (fields: FormChange): void => setEdits((former) => withChange(saved, former, fields));
   const back = (): void => goBackTo(`/unit/${id}/channel/${channel}`);
   const finish = (): void => {
-    if (edited) editChannel({ id, channel }, { schedule: edited });
+    updateEdits({ id, channel }, () => edits);
     setIsDone(true);
   };
   const footer = (
@@ -47,8 +52,9 @@ function ScheduleForm({ id, channel, config }: ChannelRef & { config: ChannelCon
   return (
     <Page
       title={t("schedule.title")}
-      subtitle={settings.name}
+      subtitle={values.name}
       onBack={back}
+      banner={schedule.enabled && settings.mode === "AC_OFF" && <Banner tone="warning" text={t("schedule.acOffWarning")} />}
       footer={footer}
       readOnly={isDone}
     >
@@ -57,14 +63,11 @@ function ScheduleForm({ id, channel, config }: ChannelRef & { config: ChannelCon
           asRow
           label={t("schedule.enable")}
           on={schedule.enabled}
-          onChange={(enabled) => change({ enabled })}
+          onChange={(scheduleEnabled) => change({ scheduleEnabled })}
         />
       </Card>
       {schedule.enabled ? (
         <>
-          {settings.mode === "AC_OFF" && (
-            <Banner tone="warning" text={t("schedule.acOffWarning")} />
-          )}
           <ScheduleFields schedule={schedule} onChange={change} />
           <WeekStrip schedule={schedule} />
         </>
@@ -73,15 +76,11 @@ function ScheduleForm({ id, channel, config }: ChannelRef & { config: ChannelCon
           {t("schedule.offHint")}
         </Typography>
       )}
-      <LeaveGuard enabled={!dequal(schedule, settings.schedule)} leave={isDone ? back : null} />
+      <LeaveGuard enabled={isChanged} leave={isDone ? back : null} />
     </Page>
   );
 }
 
-export function ScheduleScreen({ id, channel }: ChannelRef): ReactNode {
-  return (
-    <WithConfig id={id} channel={channel}>
-      {(config) => <ScheduleForm id={id} channel={channel} config={config} />}
-    </WithConfig>
-  );
+export function ScheduleScreen(ref: ChannelRef): ReactNode {
+  return <WithConfig {...ref} Form={ScheduleForm} />;
 }
