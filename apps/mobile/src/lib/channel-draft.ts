@@ -74,7 +74,11 @@ export function settleEdits(saved: FormValues, { values, originals }: ChannelEdi
   return { values: pick(values, stands), originals: pick(originals, stands) };
 }
 
-export function withChange(saved: FormValues, edits: ChannelEdits, change: FormChange): ChannelEdits {
+export function withChange(
+  saved: FormValues,
+  edits: ChannelEdits,
+  change: FormChange,
+): ChannelEdits {
   const { values, originals } = settleEdits(saved, edits);
   return {
     values: { ...values, ...change },
@@ -82,7 +86,11 @@ export function withChange(saved: FormValues, edits: ChannelEdits, change: FormC
   };
 }
 
-export function draftOf(config: ChannelConfig, saved: FormValues, edits: ChannelEdits): ChannelDraft {
+export function draftOf(
+  config: ChannelConfig,
+  saved: FormValues,
+  edits: ChannelEdits,
+): ChannelDraft {
   const edited = settleEdits(saved, edits).values;
   const values = { ...saved, ...edited };
   // The toggle is out of sight in other modes, so it is not part of their draft.

@@ -5,9 +5,11 @@ import {
   includesDay,
   type SavePreview,
   type Schedule,
+  type WallTime,
 } from "@relay-control/unit-protocol";
 
 import type { TimeFormat } from "./time-format";
+import { untilText } from "./until-text";
 import { WEEKDAYS } from "./week";
 
 const WORKING_DAYS = 0b001_1111;
@@ -21,6 +23,7 @@ export function savePreviewText(
   format: TimeFormat,
   preview: SavePreview | null,
   name: string,
+  unitTime: WallTime | null,
 ): string {
   switch (preview?.kind) {
     case undefined:
@@ -34,7 +37,10 @@ export function savePreviewText(
     case "outsideSchedule":
       return preview.until === null
         ? t("preview.outsideSchedule", { name })
-        : t("preview.outsideScheduleUntil", { name, time: format.unitTime(preview.until, true) });
+        : t("preview.outsideScheduleUntil", {
+            name,
+            time: untilText(t, format, preview.until, unitTime),
+          });
   }
 }
 

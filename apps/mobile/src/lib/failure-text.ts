@@ -5,14 +5,8 @@ import type { Failure } from "@relay-control/unit-client";
 /** Why a request failed. Show it as `selectable`, since it can name a field for the unit's maker. */
 export function failureText(t: TFunction, failure: Failure): string {
   switch (failure.kind) {
-    case "unreachable": {
-      const { bluetooth } = failure;
-      const why =
-        bluetooth === "noFreeConnection"
-          ? t("failure.noFreeConnection")
-          : t(`bluetooth.${bluetooth}`);
-      return `${t("failure.unreachable")} ${why}`;
-    }
+    case "unreachable":
+      return `${t("failure.unreachable")} ${t(`bluetooth.${failure.bluetooth}`)}`;
     case "notUnderstood": {
       const where = [failure.operation, failure.field].filter(Boolean).join(" · ");
       return t("failure.notUnderstood", { where });

@@ -19,6 +19,7 @@ const TEXT_ON: Record<string, string> = {
   setup: en.scan.off.title,
   "unit/[id]/index": SCHEDULED_CHANNEL.name,
   "unit/[id]/channel/[channel]/index": en.timeout.VIRTUAL.name,
+  "unit/[id]/channel/[channel]/copy": "Channel 2",
   "unit/[id]/channel/[channel]/schedule": en.schedule.overnight,
   "unit/[id]/settings/index": UNIT.mac,
   "unit/[id]/settings/copy/index": en.copy.noSources,

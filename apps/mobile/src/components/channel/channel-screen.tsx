@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -38,9 +38,10 @@ function ChannelForm({ id, channel, config }: ConfigProps): ReactNode {
   const scheduleError = validateSchedule(settings.schedule);
 
   // For good, so that an edit which has landed does not come back when the field next changes.
-  useEffect(() => {
-    updateEdits({ id, channel }, (edits) => settleEdits(saved, edits));
-  }, [id, channel, saved]);
+  const settle = useEffectEvent(() =>
+    updateEdits({ id, channel }, (edits) => settleEdits(saved, edits)),
+  );
+  useEffect(() => settle(), [config]);
 
   const edit = (change: FormChange): void =>
     updateEdits({ id, channel }, (edits) => withChange(saved, edits, change));

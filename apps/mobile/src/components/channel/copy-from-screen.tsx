@@ -46,7 +46,11 @@ function SourceChannel({ id, channel, onPick }: ChannelRef & PickProps): ReactNo
   );
 }
 
-function SourceUnit({ id, except, onPick }: { id: string; except: number | null } & PickProps): ReactNode {
+function SourceUnit({
+  id,
+  except,
+  onPick,
+}: { id: string; except: number | null } & PickProps): ReactNode {
   const name = useUnit(id, (unit) => unit.record.name);
   const isCurrent = useUnit(id, (unit) => unit.isConfigCurrent);
   const date = useSettingsDate(id);

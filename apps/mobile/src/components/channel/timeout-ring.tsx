@@ -84,7 +84,7 @@ export function TimeoutRing({ seconds, text, readOnly, onChange }: TimeoutRingPr
           aria-disabled={readOnly || disabled}
           aria-valuemin={0}
           // A knob can go further than the ring.
-aria-valuemax={Math.max(MAX_TIMEOUT_SEC, seconds)}
+          aria-valuemax={Math.max(MAX_TIMEOUT_SEC, seconds)}
           aria-valuenow={seconds}
           aria-valuetext={t("timeout.spoken", { count: seconds })}
           accessibilityActions={ADJUST_ACTIONS}

@@ -90,6 +90,7 @@ export function CopyPage(props: CopyPageProps): ReactNode {
               {position > 0 && <Divider />}
               <CopyRow
                 target={target.channels[position]!}
+                unitTime={target.status?.time ?? null}
                 plan={plans[position]!}
                 isSourceHeld={hold !== null}
                 isChosen={!leftOut.includes(index)}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { ActionResult, ChannelView, PreviewedChanges } from "@relay-control/unit-client";
-import { applyChanges, effectiveTimeoutSec } from "@relay-control/unit-protocol";
+import { applyChanges, effectiveTimeoutSec, type WallTime } from "@relay-control/unit-protocol";
 
 import { Badge } from "@/components/ui/badge";
 import { Toggle } from "@/components/ui/toggle";
@@ -30,6 +30,7 @@ function ResultBadge({ result }: { result: ActionResult }): ReactNode {
 
 type CopyRowProps = {
   target: ChannelView;
+  unitTime: WallTime | null;
   /** Null if the source's settings for this channel are not known. */
   plan: PreviewedChanges | null;
   isSourceHeld: boolean;
@@ -39,7 +40,7 @@ type CopyRowProps = {
 };
 
 export function CopyRow(props: CopyRowProps): ReactNode {
-  const { target, plan, isSourceHeld, isChosen, result, onChoose } = props;
+  const { target, unitTime, plan, isSourceHeld, isChosen, result, onChoose } = props;
   const { t } = useTranslation();
   const format = useTimeFormat();
   const { index, config, hold } = target;
@@ -82,7 +83,7 @@ export function CopyRow(props: CopyRowProps): ReactNode {
         </Typography>
         {isChosen && !isCopied && (
           <Typography variant="small" tone={plan.shown?.kind === "switches" ? "warning" : "ink"}>
-            {savePreviewText(t, format, plan.shown, name)}
+            {savePreviewText(t, format, plan.shown, name, unitTime)}
           </Typography>
         )}
         {note !== "" && (

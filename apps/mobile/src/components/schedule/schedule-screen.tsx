@@ -31,7 +31,8 @@ function ScheduleForm({ id, channel, config }: ConfigProps): ReactNode {
   const { schedule } = settings;
   const isChanged = !dequal(schedule, draftOf(config, saved, channelEdits).settings.schedule);
 
-  const change = (fields: FormChange): void => setEdits((former) => withChange(saved, former, fields));
+  const change = (fields: FormChange): void =>
+    setEdits((former) => withChange(saved, former, fields));
   const back = (): void => goBackTo(`/unit/${id}/channel/${channel}`);
   const finish = (): void => {
     updateEdits({ id, channel }, () => edits);
@@ -54,7 +55,10 @@ function ScheduleForm({ id, channel, config }: ConfigProps): ReactNode {
       title={t("schedule.title")}
       subtitle={values.name}
       onBack={back}
-      banner={schedule.enabled && settings.mode === "AC_OFF" && <Banner tone="warning" text={t("schedule.acOffWarning")} />}
+      banner={
+        schedule.enabled &&
+        settings.mode === "AC_OFF" && <Banner tone="warning" text={t("schedule.acOffWarning")} />
+      }
       footer={footer}
       readOnly={isDone}
     >

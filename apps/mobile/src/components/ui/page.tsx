@@ -1,8 +1,12 @@
 import { cx } from "class-variance-authority";
 import { createContext, use, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { ScrollView, View } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  useKeyboardState,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "./icon-button";
@@ -12,7 +16,7 @@ import { Typography } from "./typography";
 /** Room under the caret for the rest of its field, and for the field's error. */
 const CARET_MARGIN = 56;
 
-/** What every page shows above its footer. */
+/** What every page shows above its footer, where it moves nothing under a finger. */
 export const PageNoticeContext = createContext<ReactNode>(null);
 
 type HeaderProps = {
@@ -52,11 +56,21 @@ function Header({ title, subtitle, onBack, corner }: HeaderProps): ReactNode {
   );
 }
 
+/** It leaves the content some room: it scrolls if it is tall, and gives way to the keyboard. */
+function PinnedBanner({ children }: { children: ReactNode }): ReactNode {
+  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
+  return (
+    <ScrollView style={{ flexGrow: 0, flexShrink: 0, maxHeight: isTyping ? 0 : "40%" }}>
+      <View className="gap-2 px-gutter pb-1">{children}</View>
+    </ScrollView>
+  );
+}
+
 type PageProps = HeaderProps & {
   /** Stays in sight, above the keyboard. */
   footer?: ReactNode;
-  /** Just above the footer, so that nothing moves under a finger when it appears. */
-  notice?: ReactNode;
+  /** Warnings that stay in sight under the header, however far the content is scrolled. */
+  banner?: ReactNode;
   /** `list` is for content that scrolls by itself. */
   layout?: "form" | "dense" | "list";
   /** For a form that is saving. It locks the content and the footer. */
@@ -65,8 +79,8 @@ type PageProps = HeaderProps & {
 };
 
 export function Page(props: PageProps): ReactNode {
-  const { footer, notice, layout = "form", readOnly = false, children, ...header } = props;
-  const sharedNotice = use(PageNoticeContext);
+  const { footer, banner, layout = "form", readOnly = false, children, ...header } = props;
+  const notice = use(PageNoticeContext);
   const insets = useSafeAreaInsets();
   const bottomInset = header.onBack ? insets.bottom : 0;
   const [footerHeight, setFooterHeight] = useState(0);
@@ -78,6 +92,7 @@ export function Page(props: PageProps): ReactNode {
     >
       <Header {...header} />
       <ReadOnly when={readOnly}>
+        {banner && <PinnedBanner>{banner}</PinnedBanner>}
         {layout === "list" ? (
           <View className="flex-1 px-gutter pt-2">{children}</View>
         ) : (
@@ -98,9 +113,8 @@ export function Page(props: PageProps): ReactNode {
           className="bg-ground"
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
         >
-          {sharedNotice}
+          {notice}
           <ReadOnly when={readOnly}>
-            {notice}
             {footer && (
               <View className="gap-2 border-t border-hairline px-gutter py-3">{footer}</View>
             )}

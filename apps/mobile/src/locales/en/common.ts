@@ -22,6 +22,7 @@ export const common = {
     channel: "Channel name",
     unit: "Unit name",
     empty: "Enter a name.",
+    undecoded: "Remove the characters shown as �, which could not be read.",
     tooLong: "Use at most {{max}} characters. Some emoji count as several.",
   },
   leave: {
@@ -39,7 +40,7 @@ export const common = {
     },
     saving: {
       title: "Still saving",
-      text: "The change may still go through, and you won't see how it ends.",
+      text: "It goes on if you leave, and its result shows wherever you are. If it fails, your edits are lost.",
       confirm: "Leave anyway",
       cancel: "Wait",
     },

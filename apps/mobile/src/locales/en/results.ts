@@ -1,7 +1,6 @@
 export const results = {
   failure: {
     unreachable: "The unit could not be reached.",
-    noFreeConnection: "This phone has no Bluetooth connection free.",
     noAnswer: "No answer from the unit.",
     busy: "The unit is busy. Try again in a moment.",
     refused: "The unit refused that.",

@@ -28,7 +28,7 @@ export const channel: typeof english = {
     invalid: "Corrige el campo marcado para guardar.",
     unchanged: "Aún no hay cambios.",
     allSaved: "La unidad tiene estos ajustes.",
-    heldHint: "Normalmente: {{mode}}. Guardar otro modo termina la retención.",
+    heldHint: "Normalmente: {{mode}}. Si guardas otro modo, deja de estar forzado.",
     copyFrom: "Copiar de…",
     noConfig: "Ajustes desconocidos",
     noConfigHint: "Aparecerán cuando la unidad informe de este canal.",

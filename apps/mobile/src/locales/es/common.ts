@@ -24,6 +24,7 @@ export const common: typeof english = {
     channel: "Nombre del canal",
     unit: "Nombre de la unidad",
     empty: "Escribe un nombre.",
+    undecoded: "Quita los caracteres que aparecen como �, que no se pudieron leer.",
     tooLong: "Usa {{max}} caracteres como máximo. Algunos emojis cuentan como varios.",
   },
   leave: {
@@ -41,7 +42,7 @@ export const common: typeof english = {
     },
     saving: {
       title: "Aún se está guardando",
-      text: "El cambio aún puede aplicarse y no verás el resultado.",
+      text: "Continúa si sales, y verás el resultado estés donde estés. Si falla, tus cambios se pierden.",
       confirm: "Salir igualmente",
       cancel: "Esperar",
     },

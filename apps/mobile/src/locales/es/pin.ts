@@ -32,8 +32,8 @@ export const pin: typeof english = {
     action: {
       switchOn: "Encender {{name}}",
       switchOff: "Apagar {{name}}",
-      holdOn: "Poner en marcha {{name}} ahora",
-      holdOff: "Parar {{name}} ahora",
+      holdOn: "Encender {{name}} ya",
+      holdOff: "Parar {{name}} ya",
       release: "Devolver {{name}} a lo normal",
       save: "Guardar {{name}}",
       copy: "Copiar los canales de {{source}}",

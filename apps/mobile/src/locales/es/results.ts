@@ -3,7 +3,6 @@ import type { results as english } from "../en/results";
 export const results: typeof english = {
   failure: {
     unreachable: "No se pudo contactar con la unidad.",
-    noFreeConnection: "Este teléfono no tiene ninguna conexión Bluetooth libre.",
     noAnswer: "La unidad no respondió.",
     busy: "La unidad está ocupada. Reinténtalo en un momento.",
     refused: "La unidad lo rechazó.",
@@ -19,12 +18,12 @@ export const results: typeof english = {
     action: {
       switchOn: { done: "Encendido", failed: "No se encendió", what: "la orden de encender" },
       switchOff: { done: "Apagado", failed: "No se apagó", what: "la orden de apagar" },
-      holdOn: { done: "En marcha", failed: "No se puso en marcha", what: "la puesta en marcha" },
-      holdOff: { done: "Parado", failed: "No se paró", what: "la parada" },
+      holdOn: { done: "Encendido", failed: "No se encendió", what: "«Encender ya»" },
+      holdOff: { done: "Parado", failed: "No se paró", what: "«Parar ya»" },
       release: {
         done: "De vuelta a lo normal",
-        failed: "Sigue retenido",
-        what: "la vuelta a lo normal",
+        failed: "Sigue forzado",
+        what: "«Volver a lo normal»",
       },
       save: { done: "Guardado", failed: "No se guardó", what: "tus cambios" },
       copy: { done: "Copiado", failed: "No se copió", what: "la copia" },
@@ -48,7 +47,7 @@ export const results: typeof english = {
       unconfirmed: "Sin confirmar",
       missing: "Sin efecto",
       overwritten: "Cambio tardío",
-      holdEnded: "Retención terminada",
+      holdEnded: "Ya no está forzado",
       notManual: "Ya no es Manual",
       mayBeUndone: "Puede deshacerse",
     },
