@@ -1,52 +1,29 @@
 import type { Cancel } from "@relay-control/unit-protocol";
 
-import { Dice } from "../dice";
+import { SeededRandom } from "../seeded-random";
 import { World } from "../world/world";
-import { checkNothingIsLeft, checkRecovery } from "./ending";
-import { Faults } from "./faults";
-import { PhoneJudge } from "./phone-judge";
-import { randomSettings, STARTING_HOUR } from "./random-settings";
-import { PINS, type Scene, type Violation } from "./scene";
-import { UnitJudge, type Ledger } from "./unit-judge";
-import { User } from "./user";
-import { toTryPin } from "./wish";
+import { checkNothingIsLeft, checkRecovery } from "./checks/ending-checker";
+import { checkLastWords } from "./checks/last-word-checker";
+import { checkFailures } from "./checks/outcome-checker";
+import { checkConnections } from "./checks/radio-checker";
+import { LastingFaults } from "./faults/lasting-faults";
+import { strikePhone } from "./faults/phone-faults";
+import { SiteFaults } from "./faults/site-faults";
+import { describe } from "./records/tracked-action";
+import { LATEST_DELIVERY_MS, type RunContext, type Violation } from "./run-context";
+import { createSite } from "./starting-site";
+import type { User } from "./users/user";
 
-const UNIT_COUNT = 3;
-const STORM_MS = 60_000;
-const LAST_STRETCH_MS = 20_000;
+/** Six are more than a phone can hold Bluetooth connections to. */
+const UNIT_COUNTS = [3, 3, 3, 3, 3, 6];
+const FAULTY_MS = 60_000;
+const SHORTEST_OUTAGE_MS = 20_000;
 /** Far more than any queue of actions, each within its deadline, can take. */
 const DRAIN_MS = 300_000;
 
-function furnish({ world, dice }: Scene): void {
-  const firmware = dice.weighted({ standard: 3, bare: 1, newer: 1 });
-  for (const { number } of world.site.units) {
-    world.control(number, {
-      pin: PINS[0],
-      firmware,
-      // Clocks that agree hide a swap best, and those that differ give it away to the judges.
-      time: `${STARTING_HOUR}:${firmware === "bare" ? 1 : number}0:00`,
-      maxMtu: dice.pick([23, 185, 185, 517]),
-      channels: dice.chance(50) ? { 1: randomSettings(dice) } : {},
-    });
-  }
-}
-
-async function meetUser(scene: Scene, judge: PhoneJudge): Promise<User> {
-  for (const unit of scene.world.site.units) {
-    const typed = judge.open(unit, toTryPin(PINS[0], false));
-    await judge.phone.addUnit(unit, PINS[0]);
-    judge.close(typed, "done");
-  }
-  // Setup leaves live tokens, and a fresh launch has none.
-  if (scene.dice.chance(30)) judge.phone.relaunch();
-  const user = new User(scene, judge);
-  user.show(scene.world.site.unit(scene.dice.pick([1, 1, 2])));
-  return user;
-}
-
-function repeatAtRandom({ world, dice }: Scene, longestMs: number, act: () => void): Cancel {
+function repeatAtRandom({ world, random }: RunContext, longestMs: number, act: () => void): Cancel {
   const wait = (): Cancel =>
-    world.time.after(dice.between(1, longestMs), () => {
+    world.time.after(random.between(1, longestMs), () => {
       stop = wait();
       act();
     });
@@ -54,77 +31,91 @@ function repeatAtRandom({ world, dice }: Scene, longestMs: number, act: () => vo
   return () => stop();
 }
 
-async function play(scene: Scene): Promise<void> {
-  const { time, site } = scene.world;
-  const { dice } = scene;
-  furnish(scene);
-  const ledger: Ledger = { openWishes: new Set(), dispatches: new Set() };
-  const judges = site.units.map((unit) => new UnitJudge(scene, unit, ledger));
-  const phones = ["phone A", "phone B"].map((name) => new PhoneJudge(scene, name, judges, ledger));
-  const users: User[] = [];
-  for (const phone of phones) users.push(await meetUser(scene, phone));
+async function play(run: RunContext): Promise<void> {
+  const { random } = run;
+  const { time } = run.world;
+  const { units, users } = createSite(run);
+  const lasting = new LastingFaults(run);
+  const faults = new SiteFaults(
+    run,
+    units,
+    users.map(({ phone }) => phone),
+    lasting,
+  );
+  let isFaulty = true;
 
-  const faults = new Faults(scene, phones);
-  const lookAround = (): void => {
-    for (const judge of judges) judge.look();
-    for (const { judge, owners } of users) judge.look(owners);
-  };
-  let isStormy = true;
   const strike = (): void => {
-    lookAround();
-    if (isStormy) faults.strike();
-    lookAround();
+    if (!isFaulty) return;
+    if (random.chance(20)) strikePhone(random.pick(users).app, lasting);
+    else faults.strike();
   };
   const move = (user: User): void => {
-    const runningBefore = user.judge.wishes.size;
-    user.move(isStormy);
+    const askedBefore = user.phone.actions.length;
+    user.app.look();
+    user.move(isFaulty);
     // An action takes a fraction of a second, which faults at random times would seldom hit.
-    if (user.judge.wishes.size > runningBefore && dice.chance(30)) {
-      time.after(dice.between(0, 400), strike);
+    if (user.phone.actions.length > askedBefore && random.chance(25)) {
+      time.after(random.between(0, 400), strike);
     }
   };
+  for (const user of users) {
+    user.onIntent = (unit, ops) => random.chance(25) && faults.strikeWrite(unit, random.pick(ops));
+  }
   const stops = [
-    repeatAtRandom(scene, dice.pick([2000, 5000, 12_000]), strike),
-    repeatAtRandom(scene, 2000, lookAround),
-    ...users.map((user) => repeatAtRandom(scene, 1200, () => move(user))),
+    repeatAtRandom(run, random.pick([2000, 5000, 12_000, 30_000]), strike),
+    ...users.map((user) => repeatAtRandom(run, 1200, () => move(user))),
   ];
 
-  await time.pass(STORM_MS - LAST_STRETCH_MS);
-  if (dice.chance(30)) faults.killRouterForGood();
-  await time.pass(LAST_STRETCH_MS);
-  isStormy = false;
-  scene.note("the faults end");
-  faults.endAll();
+  const outageAtMs = random.between(0, FAULTY_MS - SHORTEST_OUTAGE_MS);
+  await time.pass(outageAtMs);
+  if (random.chance(units.length > 3 ? 70 : 15)) faults.killRouterForGood();
+  await time.pass(FAULTY_MS - outageAtMs);
+  isFaulty = false;
+  run.trace?.("the faults end");
+  lasting.endAll();
+  faults.dropQueued();
+  const quietAt = run.now() + LATEST_DELIVERY_MS;
   await time
     .until(() => users.every(({ isIdle }) => isIdle), DRAIN_MS)
     .catch(() => {
-      const names = [...ledger.openWishes].map(({ aim }) => aim.name);
-      scene.report("deadline", `never ended: ${names.join(", ")}`);
+      const running = users.flatMap(({ phone }) => [...phone.running].map(describe));
+      run.report("deadline", `never ended: ${running.join(", ")}`);
     });
-  await checkRecovery(scene, faults, users);
+  await checkRecovery(run, users);
+  await time.pass(Math.max(0, quietAt - run.now()));
+  for (const unit of units) checkLastWords(unit);
   for (const stop of stops) stop();
-  await checkNothingIsLeft(scene, users);
+  await checkNothingIsLeft(run, users);
+  for (const { phone } of users) {
+    checkFailures(phone);
+    checkConnections(phone);
+  }
 }
 
 /** One run, the same every time for one seed. It reports the first violation of each check. */
-export async function soakRun(seed: number, trace?: (line: string) => void): Promise<Violation[]> {
-  const world = new World(UNIT_COUNT);
+export async function soakRun(seed: number, print?: (line: string) => void): Promise<Violation[]> {
+  const random = new SeededRandom(seed);
+  const world = new World(random.pick(UNIT_COUNTS));
   const startedAt = world.time.now();
+  const elapsedMs = (): number => world.time.now() - startedAt;
   const violations: Violation[] = [];
-  const scene: Scene = {
+  const run: RunContext = {
     world,
-    dice: new Dice(seed),
-    note: (line) => trace?.(`${String(world.time.now() - startedAt).padStart(7)} ${line}`),
+    random,
+    now: elapsedMs,
+    trace: print && ((line) => print(`${String(elapsedMs()).padStart(7)} ${line}`)),
     report(check, detail) {
       if (violations.some((earlier) => earlier.check === check)) return;
-      scene.note(`VIOLATION ${check}: ${detail}`);
-      violations.push({ check, atMs: world.time.now() - startedAt, detail });
+      run.trace?.(`VIOLATION ${check}: ${detail}`);
+      violations.push({ check, atMs: elapsedMs(), detail });
     },
   };
   const onCrash = (error: unknown): void =>
-    scene.report("crash", String(error instanceof Error ? error.stack : error));
+    run.report("crash", String(error instanceof Error ? error.stack : error));
   process.on("unhandledRejection", onCrash);
-  await play(scene).catch(onCrash);
+  await play(run).catch(onCrash);
+  // Node reports rejections only between turns of its loop.
+  await world.time.pass(0);
   process.off("unhandledRejection", onCrash);
   return violations;
 }

@@ -2,7 +2,7 @@ import { uniformInt } from "pure-rand/distribution/uniformInt";
 import { mersenne } from "pure-rand/generator/mersenne";
 
 /** Random choices that one seed repeats exactly. */
-export class Dice {
+export class SeededRandom {
   private readonly generator: ReturnType<typeof mersenne>;
 
   constructor(seed: number) {

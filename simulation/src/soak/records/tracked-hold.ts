@@ -1,0 +1,36 @@
+import type { ChannelConfig } from "@relay-control/unit-protocol";
+
+import type { TrackedAction } from "./tracked-action";
+import type { TrackedUnit, UnitState } from "./tracked-unit";
+
+/** One phone's hold on one channel, from its first write on. It may be turned on and off again. */
+export class TrackedHold {
+  readonly actions = new Set<TrackedAction>();
+  /** The channel as it was read before each write that holds it. */
+  readonly reads: ChannelConfig[] = [];
+  /** When the app was first seen to show it, and to show a mode that ends it. */
+  shownAt: number | null = null;
+  overAt: number | null = null;
+
+  /** `origin` is what the unit held when it answered the read before the first write. */
+  constructor(
+    readonly unit: TrackedUnit,
+    readonly index: number,
+    readonly origin: UnitState,
+  ) {}
+
+  get normal(): ChannelConfig {
+    return this.origin.configs[this.index - 1]!;
+  }
+
+  /** The states since `origin` in which anything but this hold's actions changed the channel. */
+  get foreignChanges(): UnitState[] {
+    const { unit, index } = this;
+    const since = unit.states.slice(unit.states.indexOf(this.origin));
+    return since.slice(1).filter((state, at) => {
+      const isOurs = state.cause?.actions.every((action) => this.actions.has(action));
+      const isAsked = state.cause !== null && state.cause.actions.length > 0;
+      return !(isOurs && isAsked) && state.configs[index - 1] !== since[at]!.configs[index - 1];
+    });
+  }
+}
