@@ -36,7 +36,10 @@ test("acceptance 12: delete needs the name and the PIN, and clears the cache", a
   expect(app.unit().pin).toBeNull();
 });
 
-test("a unit that is handed over keeps its PIN, and its hold is warned of", async ({ app, page }) => {
+test("a unit that is handed over keeps its PIN, and its hold is warned of", async ({
+  app,
+  page,
+}) => {
   await app.addUnit({ channels: { 2: { name: "Pump" } } });
   await app.stopNow(2);
   const { channels, relayMoves } = app.unit();
@@ -81,7 +84,10 @@ test("a busy unit can be removed anyway", async ({ app }) => {
   expect(app.unit().pin).toBe(PIN);
 });
 
-test("Back during a delete asks first, and its end leaves another unit's editor alone", async ({ app, page }) => {
+test("Back during a delete asks first, and its end leaves another unit's editor alone", async ({
+  app,
+  page,
+}) => {
   await page.clock.install();
   await app.addUnit({}, 2, "Yard");
   await app.addUnit();

@@ -22,7 +22,9 @@ test("acceptance 11: reset returns all six channels to their defaults", async ({
   }
 });
 
-test("a reset says that it ends a hold, and does so without calling it someone else's change", async ({ app }) => {
+test("a reset says that it ends a hold, and does so without calling it someone else's change", async ({
+  app,
+}) => {
   await app.addUnit({ channels: { 2: { name: "Pump" } } });
   await app.stopNow(2);
   await app.press("Device settings");
@@ -37,7 +39,9 @@ test("a reset says that it ends a hold, and does so without calling it someone e
   expect(await app.stored()).not.toContain("holds/");
 });
 
-test("a unit is renamed and moved to another network, which its settings then name", async ({ app }) => {
+test("a unit is renamed and moved to another network, which its settings then name", async ({
+  app,
+}) => {
   await app.addUnit();
   await app.press("Device settings");
   await expect(app.text("Wi-Fi networkWorkshop")).toBeVisible();
@@ -52,7 +56,10 @@ test("a unit is renamed and moved to another network, which its settings then na
   expect(app.unit().ssid).toBe("Farmhouse");
 });
 
-test("Change PIN asks for the current one, then twice for a new one that differs", async ({ app, page }) => {
+test("Change PIN asks for the current one, then twice for a new one that differs", async ({
+  app,
+  page,
+}) => {
   const asksFor = (name: string) => expect(page.getByRole("dialog", { name })).toBeVisible();
   await app.addUnit();
   await app.press("Device settings");
@@ -61,7 +68,8 @@ test("Change PIN asks for the current one, then twice for a new one that differs
   await app.typePin();
   await asksFor("New PIN");
   await app.typePin();
-  await expect(app.sheet).toContainText("SAMEPIN");
+  await app.typePin();
+  await expect(app.sheet).toContainText("That is the current PIN");
   await app.typePin("1357");
   await asksFor("Repeat the PIN");
   expect(app.unit().received).not.toContain("setPin");
@@ -70,12 +78,15 @@ test("Change PIN asks for the current one, then twice for a new one that differs
   expect(app.unit().pin).toBe("1357");
 });
 
-test("a unit that can't be reached says why before Change PIN asks for anything", async ({ app }) => {
+test("a unit that can't be reached says why before Change PIN asks for anything", async ({
+  app,
+}) => {
   await app.addUnitAndRelaunch();
   await app.press("Device settings");
   const changePin = app.button(/^Change PIN/);
   app.standIn.radio.setState("denied");
   app.control({ wifi: "down" });
+  await app.press("Allow Bluetooth");
   await expect(app.button("Open Settings")).toBeVisible();
   await expect(changePin).toContainText("Needs a connection");
   await expect(changePin).toBeDisabled();

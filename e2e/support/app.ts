@@ -64,6 +64,12 @@ export class App {
     await this.tile(channel).getByRole("button").first().click();
     await expect(this.field("Channel name")).toBeVisible();
   }
+  /** Needs a live token. */
+  async stopNow(channel: number) {
+    await this.button(/^Stop now/, this.tile(channel)).click();
+    await this.button("Stop now", this.sheet).click();
+    await expect(this.tile(channel)).toContainText("Held off");
+  }
 
   /** From Devices to the Wi-Fi step. */
   async beginSetup(unit = 1, pin = PIN) {

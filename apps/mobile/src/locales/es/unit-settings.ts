@@ -26,8 +26,8 @@ export const unitSettings: typeof english = {
     question: "¿Restablecer los seis canales?",
     warning:
       "Esto enciende las seis cargas a la vez si hay corriente. Cada canal vuelve a CON CA, sin retardo, sin horario y con su nombre de fábrica.",
-    endsHolds_one: "Eso incluye {{names}}, que este teléfono tiene retenido. Deja de estarlo.",
-    endsHolds_other: "Eso incluye {{names}}, que este teléfono tiene retenidos. Dejan de estarlo.",
+    endsHolds_one: "Eso incluye {{names}}, que este teléfono tiene forzado. Deja de estarlo.",
+    endsHolds_other: "Eso incluye {{names}}, que este teléfono tiene forzados. Dejan de estarlo.",
     confirm: "Restablecer los seis",
   },
   delete: {
@@ -41,9 +41,9 @@ export const unitSettings: typeof english = {
     changesNothing:
       "En la unidad no cambia nada. Conserva su PIN y los demás teléfonos siguen funcionando.",
     losesHolds_one:
-      "{{names}} está retenido. Al eliminar la unidad se queda como está, en Manual, y se pierde «Volver a lo normal». Úsalo antes.",
+      "{{names}} está forzado. Al eliminar la unidad se queda como está, en Manual, y se pierde «Volver a lo normal». Úsalo antes.",
     losesHolds_other:
-      "{{names}} están retenidos. Al eliminar la unidad se quedan como están, en Manual, y se pierde «Volver a lo normal». Úsalo antes.",
+      "{{names}} están forzados. Al eliminar la unidad se quedan como están, en Manual, y se pierde «Volver a lo normal». Úsalo antes.",
     removeAnyway: "Quitarla de todos modos",
     removeAnywayHint: "Se quita de este teléfono y conserva su PIN.",
     typeName: "Escribe «{{name}}» para confirmar",
