@@ -1,6 +1,6 @@
 const SECOND_MS = 1000;
 /** A window this much wider than the round trip is not worth another poll. */
-const GOOD_ENOUGH_MS = 100;
+const GOOD_ENOUGH_MS = 10;
 
 type Timing = { sentAt: number; receivedAt: number };
 
@@ -50,6 +50,8 @@ export function bestPollTime(countdown: Countdown, now: number, due: number): nu
   // A reply taken a whole number of seconds before the middle of the window halves it.
   const middle = (earliest + latest - roundTripMs) / 2;
   const halving = middle - Math.max(0, Math.ceil((middle - due) / SECOND_MS)) * SECOND_MS;
-  const times = [shownEnd, latest, ...(worthNarrowing ? [Math.round(halving)] : [])];
+  // `latest` includes a reply's way back, so a request this much sooner will as a rule see the switch.
+  const likely = Math.ceil(latest - roundTripMs / 2);
+  const times = [likely, shownEnd, latest, ...(worthNarrowing ? [Math.round(halving)] : [])];
   return Math.min(due, ...times.filter((time) => time > now));
 }
