@@ -12,6 +12,7 @@ import { NearbyScanner } from "./site/nearby-scanner";
 import { UnitRecords } from "./storage/unit-records";
 import { BluetoothPool } from "./transport/bluetooth-pool";
 import { BluetoothTransport } from "./transport/bluetooth-transport";
+import { HangUps } from "./transport/hang-ups";
 import { isUnexpected, traceOf } from "./errors";
 import type { Lan } from "./transport/wifi-transport";
 
@@ -31,6 +32,8 @@ export type ClientContext = Pick<ClientPlatform, "radio" | "foreground"> & {
   pinPrompter: PinPrompter;
   results: ResultList;
   bluetoothFor(bleId: string): BluetoothTransport;
+  /** Units that name no firmware are taken to run the same one, so only the first is tried out. */
+  unnamedFirmwareHangUps: HangUps;
 };
 
 export function createContext(platform: ClientPlatform): ClientContext {
@@ -64,6 +67,7 @@ export function createContext(platform: ClientPlatform): ClientContext {
     records: new UnitRecords(platform),
     pinPrompter: new PinPrompter(shared),
     results: new ResultList(),
+    unnamedFirmwareHangUps: new HangUps(),
     bluetoothFor: oncePerKey((bleId) => new BluetoothTransport({ ...shared, log, pool }, bleId)),
   };
 }

@@ -80,6 +80,17 @@ test("with tokens six rows stay live on four connections, opened one at a time",
   expect([phone.radio.connectionCount, time.pendingTimers]).toEqual([0, 0]);
 });
 
+test.each([0, 1000, 2000, 3000, 4000, 5000])(
+  "four rows stay live when the tokens end, if the router died %i ms later",
+  async (laterMs) => {
+    const { time, rows, killRouter } = await devices(6);
+    await time.pass(TOKEN_LIFE_MS - 90_000 + laterMs);
+    killRouter();
+    await time.pass(90_000);
+    expect(rows().filter(({ link }) => link)).toHaveLength(4);
+  },
+);
+
 test("a row keeps the last mains state and its time, through a relaunch", async () => {
   const { time, phone, rows, control } = await devices(1);
   control({ ac: "LOST" });
@@ -114,6 +125,27 @@ describe("checking nearby units", () => {
       expect([prompt(), stored().includes(`"${PIN}"`)]).toEqual([null, false]);
     },
   );
+
+  test("units that hang up before auth cost two more connections in all, not two each", async () => {
+    const rig = await devices(6, { firmware: "minimal", token: false });
+    const { time, phone, status, killRouter, control } = rig;
+    control({ firmware: "standard" }, 6);
+    await time.pass(3000);
+    // Setup has already met the hang-ups.
+    phone.relaunch();
+    phone.client.site.watchList();
+    killRouter();
+    await time.until(() => status().needPinIds.length === 6, 15_000);
+    const before = phone.radio.report().connectsStarted;
+    const { received } = rig.world.site.unit(6);
+    received.entries.length = 0;
+    const checking = phone.client.site.checkNearby();
+    await phone.enterPin(PIN);
+    await time.finish(checking);
+    expect(phone.radio.report().connectsStarted - before).toBe(8);
+    // Another firmware still gets the read that is safe to lose.
+    expect(received.entries.slice(0, 2)).toEqual(["status", "auth"]);
+  });
 
   test("a mistyped PIN costs one try in all, and the right one goes on to the rest", async () => {
     const rig = await outage(3);

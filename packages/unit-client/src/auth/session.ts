@@ -11,6 +11,10 @@ export class Session {
     return this.grant && this.clock.now() < this.grant.endsAt ? this.grant.token : undefined;
   }
 
+  get tokenLeftMs(): number {
+    return Math.max(0, (this.grant?.endsAt ?? 0) - this.clock.now());
+  }
+
   get lockedUntil(): number | null {
     return this.clock.now() < this.lockEndsAt ? this.lockEndsAt : null;
   }

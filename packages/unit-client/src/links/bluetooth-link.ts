@@ -58,9 +58,19 @@ export class BluetoothLink implements UnitLink {
     return this.awaited !== null && !this.hasWritten;
   }
 
-  async open(): Promise<void> {
+  /** The first part of `open`, which a phone does for one unit at a time. */
+  async waitForConnection(): Promise<void> {
     try {
       await withLinkDeadline(this.clock, CONNECT_DEADLINE_MS, () => this.connection.opened);
+    } catch (error) {
+      this.close();
+      throw error;
+    }
+  }
+
+  async open(): Promise<void> {
+    await this.waitForConnection();
+    try {
       this.mtu = await withLinkDeadline(this.clock, REPLY_DEADLINE_MS, () =>
         this.connection.requestMtu(LARGEST_MTU),
       ).catch(() => DEFAULT_MTU);

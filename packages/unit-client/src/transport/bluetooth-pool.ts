@@ -3,6 +3,7 @@ import type { Clock } from "@relay-control/unit-protocol";
 import type { CancelScope } from "../async/cancel-scope";
 import { SerialQueue } from "../async/serial-queue";
 import { Store } from "../async/store";
+import type { Session } from "../auth/session";
 import { CONNECT_DEADLINE_MS } from "../links/bluetooth-link";
 import { NotDeliveredError } from "../errors";
 
@@ -11,6 +12,7 @@ const ROOM_CHECK_MS = 20;
 
 export interface PoolMember {
   readonly bleId: string;
+  readonly session: Session;
   readonly isConnected: boolean;
   /** A user is looking at the unit or waiting on it, and not just at its row in a list. */
   readonly isInUse: boolean;
@@ -70,7 +72,9 @@ export class BluetoothPool {
       // A row in a list never costs another its admission, which would take a PIN to regain.
       const oldest =
         spare.find(({ canReconnect }) => canReconnect) ?? (newcomer.isInUse ? spare[0] : undefined);
-      if (oldest) oldest.evict();
+      // Nor does it take a place that its token may not last to use.
+      const hasUseForIt = newcomer.isInUse || newcomer.session.tokenLeftMs > CONNECT_DEADLINE_MS;
+      if (oldest && hasUseForIt) oldest.evict();
       else if (newcomer.isInUse && waitedMs < CONNECT_DEADLINE_MS) await scope.sleep(ROOM_CHECK_MS);
       else throw new NotDeliveredError("noFreeConnection");
     }

@@ -14,13 +14,12 @@ import { BluetoothLink } from "../links/bluetooth-link";
 import type { ClientPlatform } from "../platform";
 import { BluetoothConnection, HangUpError } from "./bluetooth-connection";
 import type { BluetoothPool, PoolMember } from "./bluetooth-pool";
+import { HangUps } from "./hang-ups";
 import { bluetoothProblemOf, isUnexpected, NotDeliveredError } from "../errors";
 import type { Exchange, OnSend, Transport, Turn, TurnOptions } from "./transport";
 
 const CONNECT_TRIES = 3;
 const RECONNECT_PAUSE_MS = 300;
-/** One can be chance. */
-const HANG_UPS_TO_BE_SURE = 2;
 
 export type BluetoothHost = Pick<ClientPlatform, "clock" | "log" | "radio" | "foreground"> & {
   scope: CancelScope;
@@ -41,12 +40,12 @@ export type HoldOptions = {
 export class BluetoothTransport implements Transport, PoolMember {
   /** Shared with Wi-Fi, and with setup when that means the same hardware. */
   readonly session: Session;
+  readonly hangUps = new HangUps();
   private readonly queue: SerialQueue;
   private readonly holds = new Set<HoldOptions>();
   private connection: BluetoothConnection | null = null;
   private opening: { scope: CancelScope; done: Promise<BluetoothConnection> } | null = null;
   private turns = 0;
-  private hangUps = 0;
   private isEvicting = false;
 
   constructor(
@@ -77,9 +76,8 @@ export class BluetoothTransport implements Transport, PoolMember {
     return this.session.token !== undefined && !this.opensWithAuth;
   }
 
-  /** The unit hangs up on whatever comes before `auth`, a token included. */
   private get opensWithAuth(): boolean {
-    return this.hangUps >= HANG_UPS_TO_BE_SURE;
+    return this.hangUps.areCertain;
   }
 
   /** Allows a connection. It does not open one. */
@@ -190,10 +188,10 @@ export class BluetoothTransport implements Transport, PoolMember {
       return await connection.send<Op>(request, { ...options, clock, log, session, onSend });
     } catch (error) {
       if (!(error instanceof HangUpError)) throw error;
-      this.hangUps += 1;
+      this.hangUps.add();
       throw this.opensWithAuth ? new RefusedError("BAD_TOKEN") : error;
     } finally {
-      if (isFirstRead && connection.hasAnswered) this.hangUps = 0;
+      if (isFirstRead && connection.hasAnswered) this.hangUps.clear();
     }
   }
 
@@ -221,12 +219,15 @@ export class BluetoothTransport implements Transport, PoolMember {
       const state = await radio.state();
       if (state !== "ready" && state !== "locationOff") throw new NotDeliveredError(state);
       try {
-        return await pool.open(this, scope, async () => {
+        const opened = await pool.open(this, scope, async () => {
           const link = new BluetoothLink(radio, this.bleId, clock, () => this.takeLoss());
           const connection = (this.connection = new BluetoothConnection(link));
-          await link.open();
+          await link.waitForConnection();
           return connection;
         });
+        // The next unit need not wait for this one's MTU exchange.
+        await opened.link.open();
+        return opened;
       } catch (error) {
         // Android often fails a first connect at once. Silence means that the unit is not there.
         const isPassing = error instanceof LinkError && error.kind === "dropped";

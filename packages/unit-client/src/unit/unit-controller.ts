@@ -45,6 +45,12 @@ function assemble(context: ClientContext, saved: SavedUnit, onAddress: OnAddress
     const isNewOverBluetooth = config !== before.config && config?.link === "bluetooth";
     if (isNewOverBluetooth && config.reply.address) onAddress(mac, config.reply.address);
   });
+  const shareHangUps = (): void => {
+    const isUnnamed = store.state.saved.record.firmware === "" && !store.state.saved.cache.rev;
+    bluetooth().hangUps.shared = isUnnamed ? context.unnamedFirmwareHangUps : null;
+  };
+  shareHangUps();
+  store.subscribe(shareHangUps);
   const monitor = new UnitMonitor({ context, scope, store, wifi, bluetooth });
   return { context, scope, store, links, monitor, bluetooth };
 }
