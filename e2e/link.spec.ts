@@ -1,12 +1,11 @@
-import type { Route } from "@playwright/test";
-
-import { pauseClock } from "./support/clock";
 import { expect, test } from "./support/fixtures";
+import { openSavedUnit, saveUnits, unitRow } from "./support/saved-units";
+import { slowLink } from "./support/slow-link";
 
 const MANUAL = { channels: { 1: { mode: "MANUAL" } } } as const;
 
 test("acceptance 10: a silent unit gets the banner and disabled controls", async ({ app }) => {
-  await app.addUnit(MANUAL);
+  await openSavedUnit(app, MANUAL);
   app.control({ wifi: "silent", bluetooth: "away" });
   await expect(app.text(/Last seen \d\d:\d\d/)).toBeVisible();
   await expect(app.tile(1).getByRole("switch")).toBeDisabled();
@@ -73,22 +72,13 @@ test("field case 2: slow replies never overlap, and a save is confirmed", async 
   await app.choose("Always");
   app.control({ bluetooth: "away" });
 
-  // Time moves only from here, so each reply takes the app 2.5 s on a machine of any speed.
-  await pauseClock(page);
-  const waiting: Route[] = [];
-  await page.route("**/rpc", (route) => void waiting.push(route));
-  const tickUntil = (stepMs: number, holds: () => Promise<boolean> | boolean) =>
-    expect.poll(() => page.clock.runFor(stepMs).then(holds), { intervals: [20] }).toBe(true);
-  await tickUntil(100, () => waiting.length > 0);
+  const link = await slowLink(page);
+  await link.nextRequest();
   await app.press("Save");
   const sent: string[] = [];
   while (!(await app.tile(1).isVisible())) {
-    await page.clock.runFor(2500);
-    expect(waiting).toHaveLength(1);
-    const route = waiting.pop()!;
-    sent.push(route.request().postDataJSON().op);
-    await route.continue();
-    await tickUntil(1, async () => waiting.length > 0 || app.tile(1).isVisible());
+    sent.push(await link.answerAfter(2500));
+    await link.nextRequest(() => app.tile(1).isVisible());
   }
   await expect(app.tile(1)).toContainText("Always");
   await expect(app.link).toHaveText("Wi-Fi");
@@ -96,26 +86,104 @@ test("field case 2: slow replies never overlap, and a save is confirmed", async 
   expect(sent.slice(1, sent.indexOf("setChannel"))).not.toContain("status");
 });
 
+test("a slow link flashes no banner, as the Dashboard opens or later", async ({ app, page }) => {
+  await page.clock.install();
+  await saveUnits(app, ["Barn"]);
+  await page.addInitScript(() => {
+    window.banners = 0;
+    new MutationObserver(() => {
+      window.banners += document.querySelectorAll("[data-testid=link-banner]").length;
+    }).observe(document, { subtree: true, childList: true });
+  });
+  await app.open("/settings");
+  await expect(app.text("Language")).toBeVisible();
+  const link = await slowLink(page);
+  await page.getByRole("tab", { name: "Devices" }).click();
+  await link.nextRequest();
+  await unitRow(app, "Barn").dispatchEvent("click");
+  await expect(app.link).toHaveText("Checking");
+  for (const delayMs of [1500, 700, 1500, 1100, 700, 1500]) {
+    await link.nextRequest();
+    await link.answerAfter(delayMs);
+  }
+  await expect(app.link).toHaveText("Wi-Fi");
+  expect(await page.evaluate(() => window.banners)).toBe(0);
+});
+
 test("field case 3: a newer firmware's extra fields and junk countdowns are ignored", async ({
   app,
   page,
 }) => {
-  await app.addUnit({ firmware: "newer", ac: "LOST" });
+  await openSavedUnit(app, { firmware: "newer", ac: "LOST" });
   await expect(page.getByTestId("state")).toHaveText(Array(6).fill("Off"));
   await expect(page.getByTestId("countdown")).toHaveCount(0);
-  await expect(app.tile(1)).toContainText("Off · power lost");
+  await expect(app.tile(1)).toContainText("Power lost");
 });
 
 test("field case 4: a state is marked as last known until a good reply replaces it", async ({
   app,
 }) => {
-  await app.addUnit();
+  await openSavedUnit(app);
   app.control({ wifi: "silent", bluetooth: "away", ac: "LOST" });
   await expect(app.tile(1)).toContainText("Last known");
   await expect(app.state(1)).toHaveText("On");
   app.control({ wifi: "up" });
   await expect(app.state(1)).toHaveText("Off");
   await expect(app.tile(1)).not.toContainText("Last known");
+});
+
+test("field case 13: an rssi that is an error code shows no bars and no figure", async ({
+  app,
+  page,
+}) => {
+  await openSavedUnit(app, { replyPatch: [{ op: "status", path: "rssi", value: 31 }] });
+  await expect(app.state(1)).toHaveText("On");
+  await expect(page.getByTestId("status")).toContainText("Wi-Fi signalUnknown");
+  await expect(page.getByRole("img", { name: /Signal/ })).toHaveCount(0);
+});
+
+test.describe("on a phone in Tokyo", () => {
+  test.use({ timezoneId: "Asia/Tokyo" });
+
+  test("field case 15: a time with a zone is shown as written, and none as unknown", async ({
+    app,
+    page,
+  }) => {
+    const timeIs = (value) => ({ replyPatch: [{ op: "status" as const, path: "time", value }] });
+    await openSavedUnit(app, timeIs("2026-03-02T19:05:11+01:00"));
+    await expect(page.getByTestId("status")).toContainText("Unit timeMon 19:05");
+    app.control(timeIs(null));
+    await expect(page.getByTestId("status")).toContainText("Unit timeUnknown");
+    await expect(app.link).toHaveText("Wi-Fi");
+  });
+});
+
+test("a reply that is not understood names its field, and leaves no tile live", async ({
+  app,
+  page,
+}) => {
+  await openSavedUnit(app);
+  const replyPatch = [{ op: "getConfig" as const, path: "ch[1].mode", value: "ECO" }];
+  app.control({ replyPatch, knobSec: { 2: 9 } });
+  const banner = page.getByTestId("link-banner");
+  await expect(banner).toContainText("The app doesn't understand this firmware");
+  await expect(banner.getByText(/getConfig\s+Field: ch\[1\]\.mode/)).toHaveCSS(
+    "user-select",
+    "text",
+  );
+  await expect(banner).not.toContainText("range");
+  await expect(app.tile(2)).toContainText("Last known");
+  app.control({ replyPatch: [] });
+  await app.press("Try again");
+  await expect(app.link).toHaveText("Wi-Fi");
+});
+
+test("a busy unit is called busy", async ({ app, page }) => {
+  await openSavedUnit(app);
+  await page.route("**/rpc", (route) => route.fulfill({ json: { err: "BUSY" } }));
+  await expect(page.getByTestId("link-banner")).toContainText("The unit is busy.");
+  await expect(page.getByTestId("link-banner")).not.toContainText("range");
+  await expect(app.link).toHaveText("Busy");
 });
 
 test("a unit that was made factory-fresh is set up again under the same record", async ({

@@ -1,13 +1,17 @@
 import { expect, test } from "./support/fixtures";
 import { recordRenders } from "./support/renders";
+import { openSavedUnit } from "./support/saved-units";
 import { ringTrack } from "./support/touch";
 
 const TILES = "[data-testid^=tile-]";
+const schedule = { enabled: true, days: 0b101_0101, start: "08:00", end: "18:00" };
+/** A schedule of two lines makes a row of tiles its tallest. */
+const SCHEDULED = Object.fromEntries([2, 3, 4, 5, 6].map((channel) => [channel, { schedule }]));
 
 test("an unchanged poll renders no tile", async ({ app, page }) => {
   const renders = await recordRenders(page);
   const polls = () => app.unit().received.filter((op) => op === "status").length;
-  await app.addUnit();
+  await openSavedUnit(app, { channels: SCHEDULED });
   await expect.poll(polls).toBeGreaterThan(polls());
   await renders.clear();
   await expect.poll(polls).toBeGreaterThan(polls() + 1);
@@ -20,7 +24,7 @@ test("an unchanged poll renders no tile", async ({ app, page }) => {
 
 test("a drag renders only the ring's readout", async ({ app, page }) => {
   const renders = await recordRenders(page);
-  await app.addUnit({ frozen: true });
+  await openSavedUnit(app, { frozen: true });
   await app.edit(1);
   const at = await ringTrack(page);
   await page.mouse.move(at(0).x, at(0).y);
@@ -34,7 +38,9 @@ test("a drag renders only the ring's readout", async ({ app, page }) => {
   expect(await renders.count("*")).toBe(ofReadout);
 });
 
-test("the Dashboard fits a 390×844 screen", async ({ app }) => {
-  await app.addUnit();
+test("the Dashboard fits a 390×844 screen", async ({ app, page }) => {
+  await page.clock.install({ time: "2026-03-02T12:00:00" });
+  await openSavedUnit(app, { time: "2026-03-02T12:00:00", channels: SCHEDULED });
+  await expect(app.tile(6)).toContainText("Mon Wed Fri Sun");
   await expect(app.tile(6)).toBeInViewport({ ratio: 1 });
 });

@@ -9,7 +9,7 @@ function onEachSecond(listener: () => void): Cancel {
   return () => clearInterval(timer);
 }
 
-/** Whole seconds since a moment on the client's clock. */
+/** Whole seconds since a moment on the client's clock, rounded up. */
 export function useSecondsSince(startedAt: number): number {
-  return useSyncExternalStore(onEachSecond, () => Math.floor((steadyNow() - startedAt) / 1000));
+  return useSyncExternalStore(onEachSecond, () => Math.ceil((steadyNow() - startedAt) / 1000));
 }

@@ -7,6 +7,12 @@ export function connectionLabel(unit: UnitSnapshot): ConnectionLabel {
   if (unit.link === "bluetooth") return "bluetooth";
   if (unit.connection !== "offline" && unit.connection !== "checking") return unit.connection;
   if (unit.wifiProblem === "busy" || unit.bluetooth === "busy") return "busy";
-  if (unit.isNearby) return "nearby";
   return unit.connection === "offline" && !unit.isFault ? "notConnected" : unit.connection;
+}
+
+/** A row has no banner to say that the unit is in range, so its one word does. */
+export function rowLabel(unit: UnitSnapshot): ConnectionLabel {
+  const label = connectionLabel(unit);
+  const isUnanswered = ["offline", "checking", "notConnected"].includes(label);
+  return isUnanswered && unit.isNearby ? "nearby" : label;
 }

@@ -30,7 +30,7 @@ function TileHeader({ name, view }: { name: string; view: ChannelView }): ReactN
   const isLit = isLive && isOn;
   const tone = isLit ? "ground" : isLive ? "ink" : "muted";
   return (
-    <View testID="contact" className={cx("px-2.5 pt-1.5 pb-1", isLit && "bg-good")}>
+    <View testID="contact" className={cx("px-2.5 pt-1 pb-0.5", isLit && "bg-good")}>
       <View className="flex-row items-baseline gap-2">
         <Typography variant="smallStrong" tone={tone} numberOfLines={2} className="min-w-0 flex-1">
           {name}

@@ -20,11 +20,12 @@ function LinkBadge({ id }: UnitProps): ReactNode {
   const { t } = useTranslation();
   const label = useUnit(id, connectionLabel);
   const link = useUnit(id, (unit) => unit.link);
+  const isOverdue = useUnit(id, (unit) => unit.isOverdue);
   return (
     <Badge
       testID="link"
       icon={link ?? undefined}
-      tone={CONNECTION_STYLES[label].tone}
+      tone={isOverdue ? "muted" : CONNECTION_STYLES[label].tone}
       label={link ? t(`link.${link}`) : t(`connection.${label}`)}
     />
   );

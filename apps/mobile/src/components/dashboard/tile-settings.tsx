@@ -10,6 +10,9 @@ import { Typography } from "@/components/ui/typography";
 import { useTimeFormat } from "@/hooks/use-time-format";
 import { scheduleSummary } from "@/lib/channel-text";
 
+/** A schedule that needs two lines breaks here, not inside its hours. */
+const AFTER_DAYS = /(?<=·)/;
+
 function Setting({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <View className="flex-row flex-wrap justify-between gap-x-2">
@@ -21,7 +24,7 @@ function Setting({ label, value }: { label: string; value: string }): ReactNode 
   );
 }
 
-/** From the phone's cache, so a dead unit's settings can still be read. A held channel's are its normal ones. */
+/** From the phone's cache, so they outlast the unit. A held channel shows its normal ones. */
 export function TileSettings({ view: { config, hold } }: { view: ChannelView }): ReactNode {
   const { t } = useTranslation();
   const format = useTimeFormat();
@@ -38,11 +41,17 @@ export function TileSettings({ view: { config, hold } }: { view: ChannelView }):
         value={t("common.seconds", { seconds: effectiveTimeoutSec(settings) })}
       />
       {settings.schedule.enabled && (
-        <View className="flex-row items-center gap-1">
-          <SvgIcon name="schedule" tone="muted" size={12} />
-          <Typography variant="caption" className="flex-1 text-right">
-            {scheduleSummary(t, format, settings.schedule)}
-          </Typography>
+        <View className="flex-row flex-wrap items-center justify-end">
+          <View className="grow pr-1">
+            <SvgIcon name="schedule" tone="muted" size={12} />
+          </View>
+          {scheduleSummary(t, format, settings.schedule)
+            .split(AFTER_DAYS)
+            .map((part) => (
+              <Typography key={part} variant="caption" className="shrink">
+                {part}
+              </Typography>
+            ))}
         </View>
       )}
     </View>

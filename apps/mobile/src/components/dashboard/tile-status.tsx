@@ -46,7 +46,7 @@ function Countdown({ view: { switchesAt, reason } }: { view: ChannelView }): Rea
       {/* At zero only the unit can say that it has switched. */}
       {seconds === 0 ? t("tile.due") : `${t(`tile.switchesIn.${direction}`)} `}
       {seconds > 0 && (
-        <Typography testID="countdown" variant="smallValue" tone="warning">
+        <Typography testID="countdown" variant="caption" tone="warning">
           {t("common.seconds", { seconds })}
         </Typography>
       )}

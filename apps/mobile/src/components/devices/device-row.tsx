@@ -7,14 +7,14 @@ import { View } from "react-native";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { IconCaption } from "@/components/ui/icon-caption";
-import { ListRow } from "@/components/ui/list-row";
+import { Touchable } from "@/components/ui/touchable";
 import { Typography } from "@/components/ui/typography";
 import type { UnitProps } from "@/components/unit/unit-layout";
 import { UnseenResultMark } from "@/components/unit/unseen-result-mark";
 import { AC_STYLES, CONNECTION_STYLES } from "@/constants/state-styles";
 import { useLastSeen } from "@/hooks/use-last-seen";
 import { channelName } from "@/lib/channel-name";
-import { connectionLabel } from "@/lib/connection-label";
+import { rowLabel } from "@/lib/connection-label";
 import { useUnseenResult } from "@/state/results";
 import { useUnit } from "@/state/units";
 
@@ -48,33 +48,35 @@ export function DeviceRow({ id }: UnitProps): ReactNode {
   const { t } = useTranslation();
   const name = useUnit(id, (unit) => unit.record.name);
   const ip = useUnit(id, (unit) => unit.record.ip);
-  const label = useUnit(id, connectionLabel);
+  const label = useUnit(id, rowLabel);
   const unseen = useUnseenResult(id);
   const { tone, dot } = CONNECTION_STYLES[label];
-
-  const status = (
-    <View className="min-h-12 max-w-3/5 items-end justify-center gap-1">
-      <View className="flex-row items-center gap-1.5">
-        <View className={cx("size-2 rounded-full", dot)} />
-        <Typography variant="small" tone={tone} className="shrink">
-          {t(`connection.${label}`)}
-        </Typography>
-      </View>
-      <MainsBadge id={id} />
-    </View>
-  );
   return (
     <Card testID="unit-row" className="mb-2">
-      <ListRow
-        title={name}
-        value={ip ?? t("devices.bluetoothOnly")}
-        trailing={status}
+      <Touchable
+        role="button"
         onPress={() => router.navigate(`/unit/${id}`)}
+        className="gap-1 px-4 py-3 active:bg-selected"
       >
+        <View className="flex-row items-center gap-1.5">
+          <Typography variant="strong" className="flex-1">
+            {name}
+          </Typography>
+          <View className={cx("size-2 rounded-full", dot)} />
+          <Typography variant="small" tone={tone} className="max-w-1/2">
+            {t(`connection.${label}`)}
+          </Typography>
+        </View>
+        <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Typography variant="smallValue" tone="muted">
+            {ip ?? t("devices.bluetoothOnly")}
+          </Typography>
+          <MainsBadge id={id} />
+        </View>
         <HeldChannels id={id} on={false} />
         <HeldChannels id={id} on />
         {unseen && <UnseenResultMark result={unseen} />}
-      </ListRow>
+      </Touchable>
     </Card>
   );
 }

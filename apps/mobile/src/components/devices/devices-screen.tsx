@@ -16,7 +16,7 @@ import { DeviceRow } from "./device-row";
 import { hasNearbyOffer, NearbyFooter } from "./nearby-footer";
 import { UnreadableRecords } from "./unreadable-records";
 
-const ROW_HEIGHT = 82;
+const ROW_HEIGHT = 86;
 const ANY_PART_IN_VIEW = { itemVisiblePercentThreshold: 1 };
 
 function addUnit(): void {

@@ -19,8 +19,6 @@ type ListRowProps = {
   /** In place of the chevron. */
   trailing?: ReactNode;
   disabled?: boolean;
-  /** Further lines under the detail. */
-  children?: ReactNode;
 };
 
 export function ListRow(props: ListRowProps): ReactNode {
@@ -45,7 +43,6 @@ export function ListRow(props: ListRowProps): ReactNode {
             {detail ?? value}
           </Typography>
         )}
-        {props.children}
       </View>
       {trailing ?? <SvgIcon name="forward" tone="muted" />}
     </Touchable>

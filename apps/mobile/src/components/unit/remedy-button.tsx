@@ -14,13 +14,7 @@ export function RemedyButton({ id, remedy }: UnitProps & { remedy: Remedy }): Re
   const { t } = useTranslation();
   switch (remedy) {
     case "enterPin":
-      return (
-        <ActionButton
-          icon="bluetooth"
-          label={t("link.enterPin")}
-          onPress={() => connectByBluetooth(id)}
-        />
-      );
+      return <ActionButton label={t("link.enterPin")} onPress={() => connectByBluetooth(id)} />;
     case "setUpAgain":
       return <ActionButton label={t("link.setUpAgain")} onPress={() => router.push("/setup")} />;
     case "allowBluetooth":

@@ -1,0 +1,35 @@
+import { expect, type Page, type Route } from "@playwright/test";
+
+import { pauseClock } from "./clock";
+
+const TICK_MS = 50;
+
+/**
+ * Holds every request to a unit, and moves the app's clock only by hand, so that a reply takes as
+ * long on a machine of any speed. The test must have installed `page.clock`.
+ */
+export async function slowLink(page: Page) {
+  await pauseClock(page);
+  const waiting: Route[] = [];
+  await page.route("**/rpc", (route) => void waiting.push(route));
+  return {
+    /** Lets time pass until the app has sent a request, or until `isDone`. */
+    async nextRequest(isDone = async () => false) {
+      const hasSent = async () => {
+        if (waiting.length > 0 || (await isDone())) return true;
+        await page.clock.runFor(TICK_MS);
+        return false;
+      };
+      await expect.poll(hasSent, { intervals: [10] }).toBe(true);
+    },
+    /** Returns the request's `op`. It fails if a second request went out meanwhile. */
+    async answerAfter(delayMs: number): Promise<string> {
+      await page.clock.runFor(delayMs);
+      expect(waiting).toHaveLength(1);
+      const route = waiting.pop()!;
+      await route.continue();
+      await (await route.request().response())?.finished();
+      return route.request().postDataJSON().op;
+    },
+  };
+}
