@@ -60,6 +60,22 @@ test("with a live token a row goes live over Bluetooth with no tap", async ({ ap
   await expect(unitRow(app, "Barn")).toHaveText(/Bluetooth.*AC lost$/);
 });
 
+test("a unit with no Wi-Fi is no fault, in range or out of it", async ({ app, page }) => {
+  await saveUnits(app, ["Barn"], { ip: null });
+  app.control({ bluetooth: "away" });
+  app.standIn.site.lan.set({ router: false });
+  await app.open();
+  await expect(unitRow(app, "Barn")).toHaveText("BarnNot connectedBluetooth only");
+  await unitRow(app, "Barn").click();
+  await expect(app.link).toHaveText("Not connected");
+  await expect(page.getByTestId("link-banner")).not.toContainText("Wi-Fi");
+  app.control({ bluetooth: "up", synced: false });
+  await app.press(/Enter PIN/);
+  await app.typePin();
+  await expect(app.link).toHaveText("Bluetooth");
+  await expect(app.text("it may never sync")).toBeVisible();
+});
+
 test("one line says what to do about the radio, and no prompt opens by itself", async ({ app }) => {
   const { radio, site } = app.standIn;
   await saveUnits(app, ["Barn"]);

@@ -5,7 +5,7 @@ import type { Controls } from "@relay-control/unit-stand-in";
 import { PIN, type App } from "./app";
 
 /** Gives the stand-in's first units a PIN, and stores them on the phone as setup would have. */
-export async function saveUnits(app: App, names: string[]) {
+export async function saveUnits(app: App, names: string[], fields = {}) {
   const records = names.map((name, position) => {
     const number = position + 1;
     app.control({ pin: PIN }, number);
@@ -20,6 +20,7 @@ export async function saveUnits(app: App, names: string[]) {
       firmware: "1",
       lastSeen: null,
       addedAt,
+      ...fields,
     };
   });
   await app.page.addInitScript((saved) => {

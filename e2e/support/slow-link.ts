@@ -28,7 +28,7 @@ export async function slowLink(page: Page) {
       expect(waiting).toHaveLength(1);
       const route = waiting.pop()!;
       await route.continue();
-      await (await route.request().response())?.finished();
+      await route.request().response();
       return route.request().postDataJSON().op;
     },
   };

@@ -24,15 +24,17 @@ export function savePreviewText(
   preview: SavePreview | null,
   name: string,
   unitTime: WallTime | null,
+  action: "save" | "release" = "save",
 ): string {
+  const subject = t(`preview.subject.${action}`);
   switch (preview?.kind) {
     case undefined:
       return t("preview.unknown", { name });
     case "stays":
-      return t(`preview.stays.${onOrOff(preview.on)}`, { name });
+      return t(`preview.stays.${onOrOff(preview.on)}`, { subject, name });
     case "switches": {
       const when = preview.inSec === 0 ? "now" : preview.atMost ? "within" : "in";
-      return t(`preview.${when}.${onOrOff(preview.on)}`, { name, seconds: preview.inSec });
+      return t(`preview.${when}.${onOrOff(preview.on)}`, { subject, name, seconds: preview.inSec });
     }
     case "outsideSchedule":
       return preview.until === null

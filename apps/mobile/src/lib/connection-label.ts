@@ -10,9 +10,10 @@ export function connectionLabel(unit: UnitSnapshot): ConnectionLabel {
   return unit.connection === "offline" && !unit.isFault ? "notConnected" : unit.connection;
 }
 
-/** A row has no banner to say that the unit is in range, so its one word does. */
+/** A row has no banner and no age, so its one word also tells of a missed poll and of range. */
 export function rowLabel(unit: UnitSnapshot): ConnectionLabel {
-  const label = connectionLabel(unit);
+  const hasMissedPoll = unit.link === "wifi" && unit.isOverdue && unit.wifiProblem !== "late";
+  const label = hasMissedPoll ? "checking" : connectionLabel(unit);
   const isUnanswered = ["offline", "checking", "notConnected"].includes(label);
   return isUnanswered && unit.isNearby ? "nearby" : label;
 }

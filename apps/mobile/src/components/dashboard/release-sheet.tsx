@@ -40,7 +40,7 @@ export function ReleaseSheet(props: ChannelRef & { onClose(): void }): ReactNode
     >
       <View className="gap-1 py-1">
         <Typography testID="preview" className="text-center">
-          {savePreviewText(t, format, preview, name, unit.status?.time ?? null)}
+          {savePreviewText(t, format, preview, name, unit.status?.time ?? null, "release")}
         </Typography>
         <Typography variant="small" tone="muted" className="text-center">
           {normal.schedule.enabled

@@ -18,9 +18,8 @@ import { rowLabel } from "@/lib/connection-label";
 import { useUnseenResult } from "@/state/results";
 import { useUnit } from "@/state/units";
 
-function MainsBadge({ id }: UnitProps): ReactNode {
+function MainsBadge({ id, isLive }: UnitProps & { isLive: boolean }): ReactNode {
   const { t } = useTranslation();
-  const isLive = useUnit(id, (unit) => unit.connection === "live");
   const ac = useUnit(id, (unit) => unit.record.lastAc);
   const time = useLastSeen(id);
   if (!ac || ac === "UNKNOWN") return null;
@@ -71,7 +70,7 @@ export function DeviceRow({ id }: UnitProps): ReactNode {
           <Typography variant="smallValue" tone="muted">
             {ip ?? t("devices.bluetoothOnly")}
           </Typography>
-          <MainsBadge id={id} />
+          <MainsBadge id={id} isLive={label === "live" || label === "bluetooth"} />
         </View>
         <HeldChannels id={id} on={false} />
         <HeldChannels id={id} on />

@@ -1,21 +1,22 @@
 export const channel = {
   preview: {
-    unknown: "The app can't tell now whether saving switches {{name}}.",
+    subject: { save: "Saving", release: "This" },
+    unknown: "The app can't tell now whether this switches {{name}}.",
     stays: {
-      on: "Saving leaves {{name}} on.",
-      off: "Saving leaves {{name}} off.",
+      on: "{{subject}} leaves {{name}} on.",
+      off: "{{subject}} leaves {{name}} off.",
     },
     now: {
-      on: "Saving turns {{name}} on now.",
-      off: "Saving turns {{name}} off now.",
+      on: "{{subject}} turns {{name}} on now.",
+      off: "{{subject}} turns {{name}} off now.",
     },
     in: {
-      on: "Saving turns {{name}} on in {{seconds}} s.",
-      off: "Saving turns {{name}} off in {{seconds}} s.",
+      on: "{{subject}} turns {{name}} on in {{seconds}} s.",
+      off: "{{subject}} turns {{name}} off in {{seconds}} s.",
     },
     within: {
-      on: "Saving turns {{name}} on within {{seconds}} s.",
-      off: "Saving turns {{name}} off within {{seconds}} s.",
+      on: "{{subject}} turns {{name}} on within {{seconds}} s.",
+      off: "{{subject}} turns {{name}} off within {{seconds}} s.",
     },
     outsideSchedule: "The schedule keeps {{name}} off for now.",
     outsideScheduleUntil: "The schedule keeps {{name}} off until {{time}}.",

@@ -2,22 +2,23 @@ import type { channel as english } from "../en/channel";
 
 export const channel: typeof english = {
   preview: {
-    unknown: "La app no puede saber ahora si guardar conmuta {{name}}.",
+    subject: { save: "Guardar", release: "Esto" },
+    unknown: "La app no puede saber ahora si esto conmuta {{name}}.",
     stays: {
-      on: "Guardar deja {{name}} encendido.",
-      off: "Guardar deja {{name}} apagado.",
+      on: "{{subject}} deja {{name}} encendido.",
+      off: "{{subject}} deja {{name}} apagado.",
     },
     now: {
-      on: "Guardar enciende {{name}} ahora.",
-      off: "Guardar apaga {{name}} ahora.",
+      on: "{{subject}} enciende {{name}} ahora.",
+      off: "{{subject}} apaga {{name}} ahora.",
     },
     in: {
-      on: "Guardar enciende {{name}} en {{seconds}} s.",
-      off: "Guardar apaga {{name}} en {{seconds}} s.",
+      on: "{{subject}} enciende {{name}} en {{seconds}} s.",
+      off: "{{subject}} apaga {{name}} en {{seconds}} s.",
     },
     within: {
-      on: "Guardar enciende {{name}} en {{seconds}} s como máximo.",
-      off: "Guardar apaga {{name}} en {{seconds}} s como máximo.",
+      on: "{{subject}} enciende {{name}} en {{seconds}} s como máximo.",
+      off: "{{subject}} apaga {{name}} en {{seconds}} s como máximo.",
     },
     outsideSchedule: "El horario mantiene {{name}} apagado por ahora.",
     outsideScheduleUntil: "El horario mantiene {{name}} apagado hasta {{time}}.",
