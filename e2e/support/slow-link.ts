@@ -1,8 +1,6 @@
 import { expect, type Page, type Route } from "@playwright/test";
 
-import { pauseClock } from "./clock";
-
-const TICK_MS = 50;
+import { pauseClock, tickUntil } from "./clock";
 
 /**
  * Holds every request to a unit, and moves the app's clock only by hand, so that a reply takes as
@@ -14,14 +12,8 @@ export async function slowLink(page: Page) {
   await page.route("**/rpc", (route) => void waiting.push(route));
   return {
     /** Lets time pass until the app has sent a request, or until `isDone`. */
-    async nextRequest(isDone = async () => false) {
-      const hasSent = async () => {
-        if (waiting.length > 0 || (await isDone())) return true;
-        await page.clock.runFor(TICK_MS);
-        return false;
-      };
-      await expect.poll(hasSent, { intervals: [10] }).toBe(true);
-    },
+    nextRequest: (isDone = async () => false) =>
+      tickUntil(page, async () => waiting.length > 0 || isDone()),
     /** Returns the request's `op`. It fails if a second request went out meanwhile. */
     async answerAfter(delayMs: number): Promise<string> {
       await page.clock.runFor(delayMs);

@@ -17,7 +17,7 @@ import { LiveWarnings } from "./live-warnings";
 import { StatusCard } from "./status-card";
 
 /** In points at the normal text size. Under it, the tiles stand in one column. */
-const WIDTH_FOR_TWO_COLUMNS = 310;
+const WIDTH_FOR_TWO_COLUMNS = 330;
 
 function TileGrid({ id }: UnitProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();

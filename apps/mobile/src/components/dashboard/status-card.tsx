@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
 import { Card, Divider } from "@/components/ui/card";
+import { IconCaption } from "@/components/ui/icon-caption";
 import { SignalBars } from "@/components/ui/signal-bars";
 import { SvgIcon } from "@/components/ui/svg-icon";
 import { Touchable } from "@/components/ui/touchable";
@@ -33,7 +34,8 @@ function LinkBadge({ id }: UnitProps): ReactNode {
 
 function Age({ fetchedAt }: { fetchedAt: number }): ReactNode {
   const { t } = useTranslation();
-  return t("dashboard.age", { seconds: useSecondsSince(fetchedAt) });
+  const seconds = useSecondsSince(fetchedAt);
+  return <IconCaption tone="warning" text={t("dashboard.age", { seconds })} />;
 }
 
 function Mains({ id }: UnitProps): ReactNode {
@@ -45,19 +47,13 @@ function Mains({ id }: UnitProps): ReactNode {
   return (
     <View accessible className="flex-1 flex-row items-center gap-2">
       <SvgIcon name={AC_STYLES[ac].icon} tone={tone} size={20} />
-      <Typography variant="strong" tone={tone} className="shrink">
-        {t(`ac.${ac}`)}
-      </Typography>
-      {/* It takes only the room that is left, so the card keeps its height. */}
-      <Typography
-        variant="caption"
-        tone={isLive ? "warning" : "muted"}
-        numberOfLines={1}
-        className="min-w-14 flex-1"
-      >
+      <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+        <Typography variant="strong" tone={tone}>
+          {t(`ac.${ac}`)}
+        </Typography>
         {overdueSince !== undefined && <Age fetchedAt={overdueSince} />}
-        {!isLive && ac !== "UNKNOWN" && t("dashboard.lastKnown")}
-      </Typography>
+        {!isLive && ac !== "UNKNOWN" && <IconCaption text={t("dashboard.lastKnown")} />}
+      </View>
     </View>
   );
 }
@@ -109,7 +105,8 @@ export function StatusCard({ id }: UnitProps): ReactNode {
   const offersPin = useUnit(id, (unit) => unit.connection === "live" && unit.remedy === "enterPin");
   return (
     <Card testID="status">
-      <View className="flex-row items-center gap-2 px-4 py-2.5">
+      {/* As tall as two lines, so that an age that wraps moves nothing. */}
+      <View className="min-h-11 flex-row items-center gap-2 px-4 py-0.5">
         <Mains id={id} />
         <LinkBadge id={id} />
       </View>

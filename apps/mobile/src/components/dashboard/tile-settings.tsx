@@ -15,11 +15,13 @@ const AFTER_DAYS = /(?<=·)/;
 
 function Setting({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-2">
+    <View className="flex-row flex-wrap gap-x-2">
       <Typography variant="caption" tone="muted">
         {label}
       </Typography>
-      <Typography variant="smallValue">{value}</Typography>
+      <Typography variant="smallValue" className="grow text-right">
+        {value}
+      </Typography>
     </View>
   );
 }
@@ -41,17 +43,17 @@ export function TileSettings({ view: { config, hold } }: { view: ChannelView }):
         value={t("common.seconds", { seconds: effectiveTimeoutSec(settings) })}
       />
       {settings.schedule.enabled && (
-        <View className="flex-row flex-wrap items-center justify-end">
-          <View className="grow pr-1">
-            <SvgIcon name="schedule" tone="muted" size={12} />
+        <View className="flex-row items-center gap-1">
+          <SvgIcon name="schedule" tone="muted" size={12} />
+          <View className="flex-1 flex-row flex-wrap justify-end">
+            {scheduleSummary(t, format, settings.schedule)
+              .split(AFTER_DAYS)
+              .map((part) => (
+                <Typography key={part} variant="caption" className="shrink text-right">
+                  {part}
+                </Typography>
+              ))}
           </View>
-          {scheduleSummary(t, format, settings.schedule)
-            .split(AFTER_DAYS)
-            .map((part) => (
-              <Typography key={part} variant="caption" className="shrink">
-                {part}
-              </Typography>
-            ))}
         </View>
       )}
     </View>

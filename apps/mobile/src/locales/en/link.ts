@@ -20,7 +20,7 @@ export const link = {
     setUpAgain: "Set up again",
     allowBluetooth: "Allow Bluetooth",
     notUnderstood: "The app doesn't understand this firmware",
-    tellMaker: "The unit answers, and keeps running as it is set. Pass this on to its maker:",
+    tellMaker: "The unit answers, but not as expected. Pass this on to its maker:",
     unreadable: "Operation: {{operation}}\nField: {{field}}",
     wholeReply: "the whole reply",
     lanBlocked:

@@ -23,8 +23,7 @@ export const link: typeof english = {
     setUpAgain: "Configurar de nuevo",
     allowBluetooth: "Permitir Bluetooth",
     notUnderstood: "La app no entiende este firmware",
-    tellMaker:
-      "La unidad responde y sigue funcionando con sus ajustes. Envía esto a su fabricante:",
+    tellMaker: "La unidad responde, pero no como se espera. Envía esto a su fabricante:",
     unreadable: "Operación: {{operation}}\nCampo: {{field}}",
     wholeReply: "toda la respuesta",
     lanBlocked:
