@@ -4,6 +4,7 @@ import { openSavedUnit } from "./support/saved-units";
 import { ringTrack } from "./support/touch";
 
 const TILES = "[data-testid^=tile-]";
+const NOON = "2026-03-02T12:00:00";
 const schedule = { enabled: true, days: 0b101_0101, start: "08:00", end: "18:00" };
 /** A schedule of two lines makes a row of tiles its tallest. */
 const SCHEDULED = Object.fromEntries([2, 3, 4, 5, 6].map((channel) => [channel, { schedule }]));
@@ -11,7 +12,7 @@ const SCHEDULED = Object.fromEntries([2, 3, 4, 5, 6].map((channel) => [channel, 
 test("an unchanged poll renders no tile", async ({ app, page }) => {
   const renders = await recordRenders(page);
   const polls = () => app.unit().received.filter((op) => op === "status").length;
-  await openSavedUnit(app, { channels: SCHEDULED });
+  await openSavedUnit(app, { time: NOON, channels: SCHEDULED });
   await expect.poll(polls).toBeGreaterThan(polls());
   await renders.clear();
   await expect.poll(polls).toBeGreaterThan(polls() + 1);
@@ -39,8 +40,8 @@ test("a drag renders only the ring's readout", async ({ app, page }) => {
 });
 
 test("the Dashboard fits a 390×844 screen", async ({ app, page }) => {
-  await page.clock.install({ time: "2026-03-02T12:00:00" });
-  await openSavedUnit(app, { time: "2026-03-02T12:00:00", channels: SCHEDULED });
+  await page.clock.install({ time: NOON });
+  await openSavedUnit(app, { time: NOON, channels: SCHEDULED });
   await expect(app.tile(6)).toContainText("Mon Wed Fri Sun");
   await expect(app.tile(6)).toBeInViewport({ ratio: 1 });
 });
