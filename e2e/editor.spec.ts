@@ -57,7 +57,7 @@ test("a form that is saving takes no key, even in the focused field", async ({ a
   }
   await expect(page.getByRole("radio", { name: "Always" })).toBeDisabled();
   await expect(page.getByRole("slider")).toBeDisabled();
-  await expect(app.text("Not confirmed")).toBeVisible();
+  await expect(app.results).toContainText("Not confirmed");
   await expect(app.field("Channel name")).toBeEditable();
   await expect(app.field("Channel name")).toHaveValue("Pump");
 });
@@ -81,4 +81,36 @@ test("the seven days are one row of full targets at 360 px", async ({ app, page 
   const boxes = await Promise.all((await days.all()).map((day) => day.boundingBox()));
   expect(new Set(boxes.map((box) => box!.y)).size).toBe(1);
   expect(Math.min(...boxes.map((box) => box!.width))).toBeGreaterThanOrEqual(44);
+});
+
+test("a knob past the ring's end shows its true value", async ({ app, page }) => {
+  await app.addUnit({ firmware: "minimal", knobSec: { 1: 1800 } });
+  await app.edit(1);
+  await app.choose("Physical knob");
+  await expect(app.field("Timeout in seconds")).toHaveValue("1800");
+  await expect(page.getByRole("slider")).toHaveAttribute("aria-valuemax", "1800");
+});
+
+test("a hold and a lost link stay in view on a small screen, with their remedies", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await app.addUnitAndRelaunch();
+  await app.button(/^Stop now/, app.tile(1)).click();
+  await app.button("Stop now", app.sheet).click();
+  await app.typePin();
+  await expect(app.tile(1)).toContainText("Held off");
+  await app.edit(1);
+  await app.button("Copy from…").scrollIntoViewIfNeeded();
+  await expect(app.text("Held off")).toBeInViewport({ ratio: 1 });
+  await expect(app.button("Back to normal")).toBeInViewport({ ratio: 1 });
+  await app.press("Back to normal");
+  await app.button("Back to normal", app.sheet).click();
+  await expect(page.getByRole("radio", { name: "AC ON" })).toBeChecked();
+
+  app.control({ wifi: "down" });
+  await page.reload();
+  await app.button("Copy from…").scrollIntoViewIfNeeded();
+  await expect(app.button("Enter PIN to connect by Bluetooth")).toBeInViewport({ ratio: 1 });
 });

@@ -44,6 +44,9 @@ export class App {
   get link() {
     return this.page.getByTestId("link");
   }
+  get results() {
+    return this.page.getByTestId("results").getByTestId("result");
+  }
   get sheet() {
     return this.page.getByRole("dialog");
   }
