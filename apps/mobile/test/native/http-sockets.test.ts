@@ -60,17 +60,19 @@ test.each([
         .writeHead(200, { "Content-Length": GOOD_REPLY.length })
         .write(GOOD_REPLY.slice(0, 5), () => response.socket.resetAndDestroy()),
   },
-  {
-    reply: "a non-UTF-8",
-    kind: "badReply",
-    misbehave: (response) => response.end(Buffer.from('{"token":"\xff"}', "latin1")),
-  },
 ])("$reply reply is a fault that frees the socket, and the next request works", async (trouble) => {
   const { link, requests } = await serve(trouble.misbehave);
   await expect(link.send(AUTH)).rejects.toMatchObject({ kind: trouble.kind });
   await expect.poll(() => requests[0].socket.destroyed, { timeout: 10_000 }).toBe(true);
   expect(await link.send(AUTH)).toEqual({ token: "abc" });
   expect(requests).toHaveLength(2);
+});
+
+test("bytes that are not UTF-8 spoil only the text that they are in", async () => {
+  const body = Buffer.from('{"networks":[{"ssid":"a\xff"},{"ssid":"Barn"}]}', "latin1");
+  const { link } = await serve((response) => response.end(body));
+  const { networks } = await link.send({ op: "wifiScan" });
+  expect(networks.map(({ ssid }) => ssid)).toEqual(["a\uFFFD", "Barn"]);
 });
 
 test("no connection is used twice", async () => {

@@ -1,10 +1,11 @@
 import { describe, expect, test } from "vitest";
 
-import { ERROR_CODES, LinkError, RefusedError } from "@relay-control/unit-protocol";
+import { ERROR_CODES, LinkError, parseWallTime, RefusedError, UnreadableReplyError } from "@relay-control/unit-protocol";
 
 import { BENCHES } from "./support/link-benches";
 
 const PIN = "0042";
+const TIME = "2026-03-02T12:00:00";
 const OK = { ok: true };
 const CHANNEL = {
   name: 'Bomba ñ 💡 "norte"',
@@ -22,29 +23,43 @@ async function failureOf(sent, type) {
 const refusalOf = (sent) => failureOf(sent, RefusedError);
 const faultOf = (sent) => failureOf(sent, LinkError);
 
-describe.each(BENCHES)("a link over $name", ({ transport, start }) => {
+const CASES = BENCHES.flatMap((bench) => ["standard", "minimal"].map((firmware) => ({ ...bench, firmware })));
+
+describe.each(CASES)("a link over $name to $firmware firmware", ({ transport, start, mtu, firmware }) => {
+  const isMinimal = firmware === "minimal";
+
   async function unlocked() {
     const bench = await start();
-    bench.control({ pin: PIN });
-    const { token } = await bench.send({ op: "auth", pin: PIN });
-    return { ...bench, send: (request) => bench.send({ token, ...request }) };
+    bench.control({ pin: PIN, firmware });
+    const unlock = () => bench.send({ op: "auth", pin: PIN });
+    const { token } = await unlock();
+    return { ...bench, unlock, send: (request) => bench.send({ token, ...request }) };
   }
 
   test("reads the status and the config", async () => {
     const { send, control, inspect } = await unlocked();
-    control({ ac: "LOST", frozen: true });
-    expect(await send({ op: "status" })).toEqual(inspect().status);
-    const { mac, channels, address } = inspect();
-    expect(await send({ op: "getConfig" })).toMatchObject({ mac, ch: channels, ...address });
+    control({ frozen: true, time: TIME, ac: "LOST", channels: { 2: CHANNEL } });
+    const status = await send({ op: "status" });
+    expect(status).toMatchObject({ ac: "LOST", rssi: -52, time: parseWallTime(TIME) });
+    expect(status.channels.slice(0, 2)).toEqual([
+      { index: 1, state: "OFF", remainingSec: 0 },
+      { index: 2, state: "OFF", remainingSec: 0 },
+    ]);
+    const { mac, address } = inspect();
+    const config = await send({ op: "getConfig" });
+    expect(config).toMatchObject({ mac, address, hasPin: isMinimal ? null : true });
+    expect(config.channels[1]).toMatchObject({ index: 2, ...CHANNEL });
   });
 
   test("carries a change there and back, whatever its characters", async () => {
     const { send } = await unlocked();
     expect(await send({ op: "setChannel", ch: 2, ...CHANNEL })).toEqual(OK);
     expect(await send({ op: "setManual", ch: 2, on: true })).toEqual(OK);
-    expect((await send({ op: "getConfig" })).ch[1]).toMatchObject({ ...CHANNEL, manualOn: true });
+    expect((await send({ op: "getConfig" })).channels[1]).toMatchObject({ ...CHANNEL, manualOn: true,
+// Such firmware takes no name.
+name: isMinimal ? "Channel 2" : CHANNEL.name });
     expect(await send({ op: "resetChannels" })).toEqual(OK);
-    expect((await send({ op: "getConfig" })).ch[1]).toMatchObject({ name: "Channel 2" });
+    expect((await send({ op: "getConfig" })).channels[1]).toMatchObject({ name: "Channel 2" });
   });
 
   test("changes the PIN, and has the unit forget it", async () => {
@@ -62,7 +77,7 @@ describe.each(BENCHES)("a link over $name", ({ transport, start }) => {
     for (const triesLeft of [4, 3, 2, 1]) {
       expect(await guess()).toMatchObject({ code: "BAD_PIN", triesLeft });
     }
-    expect(await guess()).toMatchObject({ code: "LOCKED", retrySec: 300 });
+    expect(await guess()).toMatchObject({ code: "LOCKED", retrySec: isMinimal ? undefined : 300 });
   });
 
   test("gives each error as a refusal, and stays usable", async () => {
@@ -88,25 +103,31 @@ describe.each(BENCHES)("a link over $name", ({ transport, start }) => {
     expect(await send({ op: "wifiScan" })).toEqual({
       networks: [{ ssid: "Barn ", rssi: -48, secured: true }],
     });
-    expect(await send(join)).toEqual({ wifi: "connected", ...inspect().address });
+    expect(await send(join)).toEqual({ wifi: "connected", address: inspect().address });
     expect(inspect().lastJoin).toEqual({ ssid: join.ssid, pass: join.pass });
   });
 
   test.each(["cutReply", "invalidReply", "oversizedReply", "endlessReply"])(
-    "%s is a fault, and the next request works",
+    "%s is a fault, and the link can be used again",
     async (kind) => {
-      const { send, control } = await unlocked();
+      const { send, control, unlock } = await unlocked();
       control({ mishapNext: { kind } });
-      expect((await faultOf(send({ op: "status" }))).kind).toBe("badReply");
+      const failing = send({ op: "status" });
+      // At the smallest MTU, an endless reply runs out of time before it is too long.
+      const fault = kind === "endlessReply" && mtu === 23 ? "silence" : "badReply";
+      if (kind === "invalidReply") await failureOf(failing, UnreadableReplyError);
+      else expect((await faultOf(failing)).kind).toBe(fault);
+      await unlock();
       expect(await send({ op: "status" })).toMatchObject({ ac: "PRESENT" });
     },
   );
 
   test("silence is a fault, and the request is not sent again", async () => {
-    const { send, control, inspect } = await unlocked();
+    const { send, control, inspect, unlock } = await unlocked();
     control({ mishapNext: { kind: "lostReply" } });
     expect((await faultOf(send({ op: "auth", pin: "9999" }))).kind).toBe("silence");
     expect(inspect().triesLeft).toBe(4);
-    expect(await send({ op: "getConfig" })).toMatchObject({ hasPin: true });
+    await unlock();
+    expect(await send({ op: "getConfig" })).toMatchObject({ mac: inspect().mac });
   });
 });

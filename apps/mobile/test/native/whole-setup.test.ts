@@ -1,14 +1,17 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
+import { Suspension } from "@relay-control/simulation";
+import { previewChanges } from "@relay-control/unit-client";
+import { sleep } from "@relay-control/unit-protocol";
 import { HOME_NETWORK } from "@relay-control/unit-stand-in";
 
 import { bootPhone } from "./support/boot-phone";
-import { MODELS, MODELS_AT_EACH_MTU } from "./support/models";
+import { ANDROID_14, MODELS, MODELS_AT_EACH_MTU } from "./support/models";
 
 const PIN = "0042";
 
-async function setUpUnit({ world, time, links, foreground }) {
-  const phone = world.newPhone((platform) => ({ ...platform, ...links, foreground }));
+async function setUpUnit({ world, time, links, foreground }, clock = time) {
+  const phone = world.newPhone((platform) => ({ ...platform, ...links, foreground, clock }));
   const setup = phone.client.startSetup();
   await time.until(() => setup.scan.state.get().units[0]?.name);
   void setup.choose(setup.scan.state.get().units[0]);
@@ -50,11 +53,47 @@ test.each(MODELS)("$name goes on over Bluetooth while the router is dead", async
 
   networks.setWifi(null);
   await time.until(linkIs("bluetooth"));
-  await time.finish(owner.channels.save(2, { ...world.inspect(1).channels[1], mode: "AC_OFF" }));
+  await time.until(() => owner.snapshot.get().isConfigCurrent);
+  const changes = { mode: "AC_OFF" } as const;
+  await time.finish(owner.channels.save(2, changes, previewChanges(owner.snapshot.get(), 2, changes)));
   expect(world.inspect(1).relays).toEqual([true, false, true, true, true, true]);
 
   networks.setWifi({ ip: "192.168.1.77", hasInternet: false });
   await time.until(linkIs("wifi"));
   await time.until(() => !world.inspect(1).bluetoothConnected);
   expect(new Set(routes)).toEqual(new Set(["wifi"]));
+});
+
+test.each([
+  { hasToken: true, readingMs: 0 },
+  { hasToken: true, readingMs: 17_000 },
+  { hasToken: false, readingMs: 0 },
+  { hasToken: false, readingMs: 17_000 },
+])("a saved unit's pairing survives Android's dialog, which stops the app's timers: %o", async ({ hasToken, readingMs }) => {
+  const booted = await bootPhone(ANDROID_14);
+  const { world, time, networks, foreground, settings } = booted;
+  const timers = new Suspension(time);
+  foreground.onChange(() => (foreground.isActive() ? timers.resume() : timers.suspend()));
+  const { phone, owner } = await setUpUnit(booted, timers.adapt(booted.links).clock);
+  if (!hasToken) phone.relaunch();
+  const unit = phone.client.unit(owner.record.id);
+  unit.watch("open");
+  await time.until(() => unit.snapshot.get().link === "wifi" && !world.inspect(1).bluetoothConnected);
+
+  const showDialog = settings.appState.showDialog.bind(settings.appState);
+  const dialog = vi
+    .spyOn(settings.appState, "showDialog")
+    .mockImplementation((answer) => showDialog(answer.finally(() => sleep(time, readingMs))));
+  world.control(1, { pairing: "slow" });
+  networks.setWifi(null);
+  if (!hasToken) {
+    await time.until(() => unit.snapshot.get().remedy === "enterPin");
+    void unit.pin.connect();
+    await phone.enterPin(PIN);
+  }
+
+  await time.until(() => unit.snapshot.get().link === "bluetooth");
+  await time.pass(10_000);
+  expect(unit.snapshot.get().link).toBe("bluetooth");
+  expect(dialog).toHaveBeenCalledOnce();
 });

@@ -1,15 +1,20 @@
 import type { ClientPlatform } from "@relay-control/unit-client";
-import { LinkError, systemClock } from "@relay-control/unit-protocol";
+import { LinkError, systemClock, type Fetch } from "@relay-control/unit-protocol";
 
 import { saveUnit } from "./saved-unit";
 
 const entries = new Map<string, string>();
 const nothing = (): void => {};
 
-/** A phone that has one saved unit and can't reach it. It opens no socket. */
+/** Empty, until a test puts a unit on it. */
+export const lan: { fetch: Fetch } = {
+  fetch: () => Promise.reject(new TypeError("Network request failed")),
+};
+
+/** A phone that has one saved unit. It opens no socket. */
 export const platform: ClientPlatform = {
   clock: systemClock,
-  fetch: () => Promise.reject(new TypeError("Network request failed")),
+  fetch: (url, options) => lan.fetch(url, options),
   radio: {
     state: async () => "off",
     requestPermission: async () => {},
@@ -26,6 +31,10 @@ export const platform: ClientPlatform = {
   },
   network: { ensureWifi: async () => true, reportFailure: nothing, onChange: () => nothing },
   foreground: { isActive: () => true, onChange: () => nothing },
+  log(entry) {
+    // Nothing catches it, so it fails the test.
+    if (entry.kind === "unexpected") void Promise.reject(new Error(JSON.stringify(entry)));
+  },
   newId: () => "new-unit",
   allowLoopback: true,
 };

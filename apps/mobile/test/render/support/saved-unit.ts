@@ -3,13 +3,13 @@ import {
   type KeyValueStorage,
   type UnitRecord,
 } from "@relay-control/unit-client";
-import { CHANNEL_INDEXES, factorySettings, type ChannelConfig } from "@relay-control/unit-protocol";
+import { CHANNEL_INDEXES, factorySettings, type WireChannel } from "@relay-control/unit-protocol";
 
 export const UNIT: UnitRecord = {
   id: "unit-1",
   name: "Workshop",
   bleId: "ble-1",
-  mac: "02:00:00:00:00:01",
+  mac: "02:52:4C:00:A0:01",
   ip: "127.0.0.1",
   port: 8080,
   firmware: "1.0.0",
@@ -18,7 +18,7 @@ export const UNIT: UnitRecord = {
 };
 
 /** Its schedule is enabled, so that the time pickers are drawn. */
-export const SCHEDULED_CHANNEL: ChannelConfig = {
+export const SCHEDULED_CHANNEL: WireChannel = {
   ...factorySettings(1),
   i: 1,
   name: "Porch light",
