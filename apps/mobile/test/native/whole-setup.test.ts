@@ -2,7 +2,6 @@ import { expect, test, vi } from "vitest";
 
 import { Suspension } from "@relay-control/simulation";
 import { previewChanges } from "@relay-control/unit-client";
-import { sleep } from "@relay-control/unit-protocol";
 import { HOME_NETWORK } from "@relay-control/unit-stand-in";
 
 import { bootPhone } from "./support/boot-phone";
@@ -65,11 +64,11 @@ test.each(MODELS)("$name goes on over Bluetooth while the router is dead", async
 });
 
 test.each([
-  { hasToken: true, readingMs: 0 },
-  { hasToken: true, readingMs: 17_000 },
-  { hasToken: false, readingMs: 0 },
-  { hasToken: false, readingMs: 17_000 },
-])("a saved unit's pairing survives Android's dialog, which stops the app's timers: %o", async ({ hasToken, readingMs }) => {
+  { hasToken: true, pairingDelayMs: 0 },
+  { hasToken: true, pairingDelayMs: 17_000 },
+  { hasToken: false, pairingDelayMs: 0 },
+  { hasToken: false, pairingDelayMs: 17_000 },
+])("a saved unit's pairing survives Android's dialog, which stops the app's timers: %o", async ({ hasToken, pairingDelayMs }) => {
   const booted = await bootPhone(ANDROID_14);
   const { world, time, networks, foreground, settings } = booted;
   const timers = new Suspension(time);
@@ -80,10 +79,12 @@ test.each([
   unit.watch("open");
   await time.until(() => unit.snapshot.get().link === "wifi" && !world.inspect(1).bluetoothConnected);
 
-  const showDialog = settings.appState.showDialog.bind(settings.appState);
+  const askToPair = settings.askToPair.bind(settings);
+  // A pairing that got through is kept, so only one that was cut off raises a second dialog.
   const dialog = vi
-    .spyOn(settings.appState, "showDialog")
-    .mockImplementation((answer) => showDialog(answer.finally(() => sleep(time, readingMs))));
+    .spyOn(settings, "askToPair")
+    .mockImplementation((pair) => askToPair(pair).then(() => world.control(1, { pairing: "quick" })));
+  settings.pairingDelayMs = pairingDelayMs;
   world.control(1, { pairing: "slow" });
   networks.setWifi(null);
   if (!hasToken) {

@@ -10,6 +10,8 @@ import { lan } from "./support/memory-platform";
 import { openApp } from "./support/open-app";
 import { UNIT } from "./support/saved-unit";
 
+// The stand-in's server needs Node, and the unit itself does not.
+jest.mock("../../../../packages/unit-stand-in/src/server/start-stand-in", () => ({}));
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual<object>("expo-haptics"),
   notificationAsync: jest.fn(async () => {}),

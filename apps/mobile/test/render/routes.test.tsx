@@ -26,8 +26,7 @@ const TEXT_ON: Record<string, string> = {
   "unit/[id]/settings/copy/[source]": en.copy.notLive,
   "unit/[id]/settings/delete": en.delete.warning,
   "unit/[id]/settings/rename": en.unitSettings.renameHint,
-  // It opens by asking for the PIN.
-  "unit/[id]/settings/wifi": en.pin.purpose.wifi.replace("{{name}}", UNIT.name),
+  "unit/[id]/settings/wifi": en.unitSettings.changeWifi,
 };
 
 const routes = readdirSync(APP_DIR, { recursive: true, encoding: "utf8" })

@@ -113,8 +113,8 @@ export class FakeGatt {
   private pairAndWrite(chunk: Buffer) {
     const asksUser = !this.hasWritten && ["slow", "refused"].includes(this.unit.conditions.pairing);
     this.hasWritten = true;
-    const written = this.virtual.write(chunk);
-    return asksUser ? this.ble.settings.appState.showDialog(written) : written;
+    const write = () => this.virtual.write(chunk);
+    return asksUser ? this.ble.settings.askToPair(write) : write();
   }
 
   private get refusal() {

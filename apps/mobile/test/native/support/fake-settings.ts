@@ -12,6 +12,8 @@ export class FakeSettings {
   isLocationOn = true;
   answer: "allow" | "deny" | "never" = "allow";
   prompts = 0;
+  /** How long the pairing dialog stands before the user attends to it. */
+  pairingDelayMs = 0;
   readonly requested: string[] = [];
 
   constructor(
@@ -27,6 +29,10 @@ export class FakeSettings {
       this.answer === "never" ? new Promise(() => {}) : sleep(this.clock, READING_MS),
     );
     this.isBluetoothAllowed = this.answer === "allow";
+  }
+
+  askToPair(pair: () => Promise<void>) {
+    return this.appState.showDialog(sleep(this.clock, this.pairingDelayMs).then(pair));
   }
 
   readonly permissionsAndroid = {

@@ -39,4 +39,4 @@ export const platform: ClientPlatform = {
   allowLoopback: true,
 };
 
-saveUnit(platform.storage);
+saveUnit(platform);

@@ -1,6 +1,6 @@
 import {
   VersionedStorage,
-  type KeyValueStorage,
+  type ClientPlatform,
   type UnitRecord,
 } from "@relay-control/unit-client";
 import { CHANNEL_INDEXES, factorySettings, type WireChannel } from "@relay-control/unit-protocol";
@@ -26,11 +26,11 @@ export const SCHEDULED_CHANNEL: WireChannel = {
   schedule: { enabled: true, days: 0b001_1111, start: "22:00", end: "06:00" },
 };
 
-export function saveUnit(storage: KeyValueStorage): void {
+export function saveUnit(platform: ClientPlatform): void {
   const channels = CHANNEL_INDEXES.map((i) =>
     i === SCHEDULED_CHANNEL.i ? SCHEDULED_CHANNEL : { ...factorySettings(i), i, knobSec: 0 },
   );
-  const versioned = new VersionedStorage(storage);
+  const versioned = new VersionedStorage(platform);
   versioned.write(`unit/${UNIT.id}`, UNIT);
   versioned.write(`channels/${UNIT.id}`, { rev: null, channels });
 }
