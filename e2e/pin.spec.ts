@@ -11,6 +11,7 @@ test("setting the phone's clock back does not lengthen a lock", async ({ app, pa
   await app.typePin();
   await expect(app.sheet).toContainText(/Try again in [45]:/);
   await page.clock.setSystemTime(await page.evaluate(() => Date.now() - 3_600_000));
+  await page.clock.runFor(1000);
   await page.clock.fastForward(61_000);
   await expect(app.sheet).toContainText(/Try again in [34]:/);
   await page.clock.fastForward(241_000);

@@ -51,6 +51,10 @@ export function resultTone(result: ActionResult): ResultTone {
   return MILD_OUTCOMES.includes(result.outcome) ? "warning" : "danger";
 }
 
+export function worstTone(tones: ResultTone[]): ResultTone {
+  return (["danger", "warning"] as const).find((tone) => tones.includes(tone)) ?? "good";
+}
+
 /** A few words, for the mark on a tile or a row. */
 export function resultMark(t: TFunction, { action, outcome, mayBeUndone }: ActionResult): string {
   const key = actionKeyOf(action);
@@ -156,7 +160,7 @@ export function resultMessage(
     lines.set(text, [...(lines.get(text) ?? []), nameOf(t, result) ?? ""]);
   }
   return {
-    tone: tones.includes("danger") ? "danger" : open.length > 0 ? "warning" : "good",
+    tone: worstTone(tones),
     title: `${t("result.copied", { copied, total: group.length, source })} · ${first.unitName}`,
     detail: Array.from(lines, ([text, names]) => `${names.join(", ")}: ${text}`).join("\n"),
   };

@@ -3,7 +3,14 @@ import { expect, test } from "vitest";
 
 import { applyChanges, factorySettings, type ChannelConfig } from "@relay-control/unit-protocol";
 
-import { draftOf, formValuesOf, NO_EDITS, parseTimeout, settleEdits, withChange } from "@/lib/channel-draft";
+import {
+  draftOf,
+  formValuesOf,
+  NO_EDITS,
+  parseTimeout,
+  settleEdits,
+  withChange,
+} from "@/lib/channel-draft";
 
 const saved: ChannelConfig = { ...factorySettings(1), index: 1, knobSec: 5, timeoutSec: 30 };
 
@@ -61,7 +68,11 @@ test.each([
 });
 
 test("an edit that has landed does not come back", () => {
-  const draft = draftAfter({ mode: "ALWAYS" }, { unit: { mode: "ALWAYS" } }, { unit: { mode: "AC_ON" } });
+  const draft = draftAfter(
+    { mode: "ALWAYS" },
+    { unit: { mode: "ALWAYS" } },
+    { unit: { mode: "AC_ON" } },
+  );
   expect(draft).toMatchObject({ isChanged: false, values: { mode: "AC_ON" } });
 });
 

@@ -54,7 +54,9 @@ test.each(MODELS)("$name goes on over Bluetooth while the router is dead", async
   await time.until(linkIs("bluetooth"));
   await time.until(() => owner.snapshot.get().isConfigCurrent);
   const changes = { mode: "AC_OFF" } as const;
-  await time.finish(owner.channels.save(2, changes, previewChanges(owner.snapshot.get(), 2, changes)));
+  await time.finish(
+    owner.channels.save(2, changes, previewChanges(owner.snapshot.get(), 2, changes)),
+  );
   expect(world.inspect(1).relays).toEqual([true, false, true, true, true, true]);
 
   networks.setWifi({ ip: "192.168.1.77", hasInternet: false });
@@ -68,33 +70,40 @@ test.each([
   { hasToken: true, pairingDelayMs: 17_000 },
   { hasToken: false, pairingDelayMs: 0 },
   { hasToken: false, pairingDelayMs: 17_000 },
-])("a saved unit's pairing survives Android's dialog, which stops the app's timers: %o", async ({ hasToken, pairingDelayMs }) => {
-  const booted = await bootPhone(ANDROID_14);
-  const { world, time, networks, foreground, settings } = booted;
-  const timers = new Suspension(time);
-  foreground.onChange(() => (foreground.isActive() ? timers.resume() : timers.suspend()));
-  const { phone, owner } = await setUpUnit(booted, timers.adapt(booted.links).clock);
-  if (!hasToken) phone.relaunch();
-  const unit = phone.client.unit(owner.record.id);
-  unit.watch("open");
-  await time.until(() => unit.snapshot.get().link === "wifi" && !world.inspect(1).bluetoothConnected);
+])(
+  "a saved unit's pairing survives Android's dialog, which stops the app's timers: %o",
+  async ({ hasToken, pairingDelayMs }) => {
+    const booted = await bootPhone(ANDROID_14);
+    const { world, time, networks, foreground, settings } = booted;
+    const timers = new Suspension(time);
+    foreground.onChange(() => (foreground.isActive() ? timers.resume() : timers.suspend()));
+    const { phone, owner } = await setUpUnit(booted, timers.adapt(booted.links).clock);
+    if (!hasToken) phone.relaunch();
+    const unit = phone.client.unit(owner.record.id);
+    unit.watch("open");
+    await time.until(
+      () => unit.snapshot.get().link === "wifi" && !world.inspect(1).bluetoothConnected,
+    );
 
-  const askToPair = settings.askToPair.bind(settings);
-  // A pairing that got through is kept, so only one that was cut off raises a second dialog.
-  const dialog = vi
-    .spyOn(settings, "askToPair")
-    .mockImplementation((pair) => askToPair(pair).then(() => world.control(1, { pairing: "quick" })));
-  settings.pairingDelayMs = pairingDelayMs;
-  world.control(1, { pairing: "slow" });
-  networks.setWifi(null);
-  if (!hasToken) {
-    await time.until(() => unit.snapshot.get().remedy === "enterPin");
-    void unit.pin.connect();
-    await phone.enterPin(PIN);
-  }
+    const askToPair = settings.askToPair.bind(settings);
+    // A pairing that got through is kept, so only one that was cut off raises a second dialog.
+    const dialog = vi
+      .spyOn(settings, "askToPair")
+      .mockImplementation((pair) =>
+        askToPair(pair).then(() => world.control(1, { pairing: "quick" })),
+      );
+    settings.pairingDelayMs = pairingDelayMs;
+    world.control(1, { pairing: "slow" });
+    networks.setWifi(null);
+    if (!hasToken) {
+      await time.until(() => unit.snapshot.get().remedy === "enterPin");
+      void unit.pin.connect();
+      await phone.enterPin(PIN);
+    }
 
-  await time.until(() => unit.snapshot.get().link === "bluetooth");
-  await time.pass(10_000);
-  expect(unit.snapshot.get().link).toBe("bluetooth");
-  expect(dialog).toHaveBeenCalledOnce();
-});
+    await time.until(() => unit.snapshot.get().link === "bluetooth");
+    await time.pass(10_000);
+    expect(unit.snapshot.get().link).toBe("bluetooth");
+    expect(dialog).toHaveBeenCalledOnce();
+  },
+);

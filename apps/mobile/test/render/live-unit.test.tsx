@@ -4,7 +4,13 @@ import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { AccessibilityInfo } from "react-native";
 
 import { systemClock } from "@relay-control/unit-protocol";
-import { applyControls, inspect, Site, TYPICAL_LINK, virtualFetch } from "@relay-control/unit-stand-in";
+import {
+  applyControls,
+  inspect,
+  Site,
+  TYPICAL_LINK,
+  virtualFetch,
+} from "@relay-control/unit-stand-in";
 
 import { lan } from "./support/memory-platform";
 import { openApp } from "./support/open-app";

@@ -54,7 +54,7 @@ test("a focused field is scrolled clear of both the keyboard and the footer", as
   const layout = { height: 110 };
   fireEvent(screen.getByTestId("page-footer"), "layout", { nativeEvent: { layout } });
   // The library's mock stands a plain ScrollView in for the one that follows the focus.
-  const { props } = screen.UNSAFE_getByType(ScrollView);
+  const { props } = screen.UNSAFE_getAllByType(ScrollView).at(-1);
   expect(props.bottomOffset).toBeGreaterThan(layout.height);
 });
 

@@ -24,7 +24,7 @@ const TEXT_ON: Record<string, string> = {
   "unit/[id]/settings/index": UNIT.mac,
   "unit/[id]/settings/copy/index": en.copy.noSources,
   "unit/[id]/settings/copy/[source]": en.copy.notLive,
-  "unit/[id]/settings/delete": en.delete.warning,
+  "unit/[id]/settings/delete": en.delete.explanation,
   "unit/[id]/settings/rename": en.unitSettings.renameHint,
   "unit/[id]/settings/wifi": en.unitSettings.changeWifi,
 };

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { MAX_CHANNEL_NAME_LENGTH, validateSchedule } from "@relay-control/unit-protocol";
 
 import { LiveWarnings } from "@/components/dashboard/live-warnings";
-import { Card } from "@/components/ui/card";
+import { Card, Divider } from "@/components/ui/card";
 import { LeaveGuard } from "@/components/ui/leave-guard";
 import { ListRow } from "@/components/ui/list-row";
 import { Page } from "@/components/ui/page";
@@ -78,16 +78,19 @@ function ChannelForm({ id, channel, config }: ConfigProps): ReactNode {
             value={scheduleSummary(t, format, settings.schedule)}
             onPress={() => router.navigate(`/unit/${id}/channel/${channel}/schedule`)}
           />
-        </Card>
-        {scheduleError && <FieldError>{t(`schedule.${scheduleError}`)}</FieldError>}
-        <TimeoutSection draft={draft} knobSec={config.knobSec} edit={edit} />
-        <Card>
+          {scheduleError && (
+            <View className="px-4 pb-3">
+              <FieldError>{t(`schedule.${scheduleError}`)}</FieldError>
+            </View>
+          )}
+          <Divider />
           <ListRow
             icon="copy"
             title={t("channel.copyFrom")}
             onPress={() => router.navigate(`/unit/${id}/channel/${channel}/copy`)}
           />
         </Card>
+        <TimeoutSection draft={draft} knobSec={config.knobSec} edit={edit} />
       </View>
       <LeaveGuard
         variant={save.phase === "saving" ? "saving" : "edits"}

@@ -4,11 +4,12 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { ConfirmRow } from "@/components/ui/confirm-row";
+import { ActionButton } from "@/components/ui/action-button";
+import { Badge } from "@/components/ui/badge";
 import { Sheet } from "@/components/ui/sheet";
 import { Touchable } from "@/components/ui/touchable";
-import { Typography } from "@/components/ui/typography";
 import { TONE_BORDER } from "@/constants/tones";
+import { resultTone, worstTone } from "@/lib/result-text";
 
 import { ResultRow } from "./result-row";
 import { dismissGroup, useResultGroups, type ResultGroup } from "./use-result-groups";
@@ -27,11 +28,15 @@ function ResultSheet({ groups, onClose }: GroupsProps & { onClose(): void }): Re
           <ResultRow key={group.id} group={group} />
         ))}
       </View>
-      <ConfirmRow
-        label={t("result.dismissAll")}
-        onPress={() => groups.forEach(dismissGroup)}
-        onCancel={onClose}
-      />
+      <View className="flex-row flex-wrap gap-2">
+        <ActionButton
+          variant="secondary"
+          className="grow basis-32"
+          label={t("result.dismissAll")}
+          onPress={() => groups.forEach(dismissGroup)}
+        />
+        <ActionButton className="grow basis-32" label={t("common.done")} onPress={onClose} />
+      </View>
     </Sheet>
   );
 }
@@ -46,7 +51,18 @@ function Results({ groups }: GroupsProps): ReactNode {
   const shownFailures = failures.slice(0, MOST_ROWS);
   const shown = [...successes.slice(0, Math.max(1, MOST_ROWS - failures.length)), ...shownFailures];
   const hiddenCount = failures.length - shownFailures.length;
-  const border = TONE_BORDER[failures.length > 0 ? "warning" : "good"];
+  const tones = groups.flatMap(({ results }) => results.map(resultTone));
+  const border = TONE_BORDER[worstTone(tones)];
+  const moreButton = hiddenCount > 0 && (
+    <Touchable
+      role="button"
+      aria-label={t("result.more", { count: hiddenCount })}
+      onPress={openSheet}
+      className="min-h-[44px] min-w-[44px] items-center justify-center active:opacity-60"
+    >
+      <Badge tone="ink" label={`+${hiddenCount}`} />
+    </Touchable>
+  );
   return (
     <View testID="results" className={cx("mx-gutter my-2 rounded-card border bg-card", border)}>
       {shown.map((group) => (
@@ -54,19 +70,9 @@ function Results({ groups }: GroupsProps): ReactNode {
           key={group.id}
           group={group}
           short={{ lines: failures.length > 1 ? 1 : 3, onPress: openSheet }}
+          accessory={group === shown.at(-1) && moreButton}
         />
       ))}
-      {hiddenCount > 0 && (
-        <Touchable
-          role="button"
-          onPress={openSheet}
-          className="min-h-[44px] justify-center border-t border-hairline active:bg-pressed"
-        >
-          <Typography variant="small" className="text-center">
-            {t("result.more", { count: hiddenCount })}
-          </Typography>
-        </Touchable>
-      )}
       {isSheetOpen && <ResultSheet groups={groups} onClose={() => setIsSheetOpen(false)} />}
     </View>
   );

@@ -12,9 +12,10 @@ import { dismissGroup, useResultMessage, type GroupProps } from "./use-result-gr
 type ResultRowProps = GroupProps & {
   /** Shortens the message to this many lines of detail, and offers the whole of it on a tap. */
   short?: { lines: number; onPress(): void };
+  accessory?: ReactNode;
 };
 
-export function ResultRow({ group, short }: ResultRowProps): ReactNode {
+export function ResultRow({ group, short, accessory }: ResultRowProps): ReactNode {
   const { t } = useTranslation();
   const { tone, title, detail } = useResultMessage(group);
   const text = (
@@ -29,9 +30,9 @@ export function ResultRow({ group, short }: ResultRowProps): ReactNode {
       )}
     </View>
   );
-  const textStyle = "min-h-[44px] flex-1 justify-center py-1.5";
+  const textStyle = "min-h-[44px] flex-1 justify-center py-1.5 pl-2";
   return (
-    <View testID="result" className="flex-row items-center gap-2 pl-3">
+    <View testID="result" className="flex-row items-center pl-3">
       <SvgIcon name={group.isSuccess ? "check" : "warning"} tone={tone} />
       {short && !group.isSuccess ? (
         <Touchable
@@ -44,9 +45,10 @@ export function ResultRow({ group, short }: ResultRowProps): ReactNode {
       ) : (
         <View className={textStyle}>{text}</View>
       )}
+      {accessory}
       {/* A success leaves by itself, and a tap meant for its button could then hit a switch. */}
       {group.isSuccess ? (
-        <View className="w-1" />
+        <View className="w-3" />
       ) : (
         <IconButton
           bare

@@ -40,6 +40,9 @@ function ScheduleForm({ id, channel, config }: ConfigProps): ReactNode {
   };
   const footer = (
     <>
+      {schedule.enabled && settings.mode === "AC_OFF" && (
+        <Banner tone="warning" text={t("schedule.acOffWarning")} />
+      )}
       <Typography variant="small" tone="muted" className="text-center">
         {t("schedule.savedWithChannel")}
       </Typography>
@@ -55,10 +58,6 @@ function ScheduleForm({ id, channel, config }: ConfigProps): ReactNode {
       title={t("schedule.title")}
       subtitle={values.name}
       onBack={back}
-      banner={
-        schedule.enabled &&
-        settings.mode === "AC_OFF" && <Banner tone="warning" text={t("schedule.acOffWarning")} />
-      }
       footer={footer}
       readOnly={isDone}
     >

@@ -27,7 +27,7 @@ export const channel = {
     invalid: "Mend the marked field to save.",
     unchanged: "No changes yet.",
     allSaved: "The unit has these settings.",
-    heldHint: "Normally {{mode}}. Saving another mode ends the hold.",
+    heldHint: "Normally {{mode}}. Another mode ends the hold.",
     copyFrom: "Copy from…",
     noConfig: "Settings not known",
     noConfigHint: "They appear once the unit reports this channel.",

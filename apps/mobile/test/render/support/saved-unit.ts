@@ -1,8 +1,4 @@
-import {
-  VersionedStorage,
-  type ClientPlatform,
-  type UnitRecord,
-} from "@relay-control/unit-client";
+import { VersionedStorage, type ClientPlatform, type UnitRecord } from "@relay-control/unit-client";
 import { CHANNEL_INDEXES, factorySettings, type WireChannel } from "@relay-control/unit-protocol";
 
 export const UNIT: UnitRecord = {
