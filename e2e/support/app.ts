@@ -69,9 +69,9 @@ export class App {
   }
   /** Needs a live token. */
   async stopNow(channel: number) {
-    await this.button(/^Stop now/, this.tile(channel)).click();
+    await this.button("Stop now", this.tile(channel)).click();
     await this.button("Stop now", this.sheet).click();
-    await expect(this.tile(channel)).toContainText("Held off");
+    await expect(this.button("Back to normal", this.tile(channel))).toBeVisible();
   }
 
   /** From Devices to the Wi-Fi step. */
