@@ -24,7 +24,7 @@ export function savePreviewText(
   preview: SavePreview | null,
   name: string,
   unitTime: WallTime | null,
-  action: "save" | "release" = "save",
+  action: "save" | "release" | "copy" = "save",
 ): string {
   const subject = t(`preview.subject.${action}`);
   switch (preview?.kind) {

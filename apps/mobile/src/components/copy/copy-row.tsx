@@ -57,11 +57,8 @@ export function CopyRow(props: CopyRowProps): ReactNode {
   const { mode, timeoutSource, schedule } = copied;
   const name = channelName(t, index, copied.name);
   const formerName = channelName(t, index, config.name);
-  const settings = [
-    t(`mode.${mode}.name`),
-    t(`copy.timeout.${timeoutSource}`, { seconds: effectiveTimeoutSec(copied) }),
-    scheduleSummary(t, format, schedule),
-  ];
+  const timeout = t(`copy.timeout.${timeoutSource}`, { seconds: effectiveTimeoutSec(copied) });
+  const settings = [`${t(`mode.${mode}.name`)} · ${timeout}`, scheduleSummary(t, format, schedule)];
   const isUnnamed = formerName === channelName(t, index);
   const isCopied = hasArrived(result);
   const notes = isChosen
@@ -79,11 +76,11 @@ export function CopyRow(props: CopyRowProps): ReactNode {
           {`${index} · ${name}`}
         </Typography>
         <Typography variant="smallValue" tone="muted">
-          {settings.join(" · ")}
+          {settings.join(schedule.enabled ? "\n" : " · ")}
         </Typography>
         {isChosen && !isCopied && (
           <Typography variant="small" tone={plan.shown?.kind === "switches" ? "warning" : "ink"}>
-            {savePreviewText(t, format, plan.shown, name, unitTime)}
+            {savePreviewText(t, format, plan.shown, name, unitTime, "copy")}
           </Typography>
         )}
         {note !== "" && (

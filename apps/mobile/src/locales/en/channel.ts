@@ -1,6 +1,6 @@
 export const channel = {
   preview: {
-    subject: { save: "Saving", release: "This" },
+    subject: { save: "Saving", release: "This", copy: "Copying" },
     unknown: "The app can't tell now whether this switches {{name}}.",
     stays: {
       on: "{{subject}} leaves {{name}} on.",

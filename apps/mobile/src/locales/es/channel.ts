@@ -2,7 +2,7 @@ import type { channel as english } from "../en/channel";
 
 export const channel: typeof english = {
   preview: {
-    subject: { save: "Guardar", release: "Esto" },
+    subject: { save: "Guardar", release: "Esto", copy: "Copiar" },
     unknown: "La app no puede saber ahora si esto conmuta {{name}}.",
     stays: {
       on: "{{subject}} deja {{name}} encendido.",
