@@ -103,7 +103,7 @@ for (const [width, locale] of [
       await check(app, "discard", "Discard your changes?");
       await app.press("Discard");
       for (const channel of [1, 2, 6]) {
-        app.control({ failNext: { op: "setManual", err: "INVALID" } });
+        app.control({ failNext: { op: "setChannel", err: "INVALID" } });
         await tileButton(app, channel).click();
         await app.button(channel === 6 ? "Run now" : "Stop now", app.sheet).click();
       }
