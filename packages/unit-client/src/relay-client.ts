@@ -5,6 +5,7 @@ import type { ResultList } from "./actions/result-list";
 import { Store, type Readable } from "./async/store";
 import type { PinPrompter } from "./auth/pin-prompter";
 import { createContext, type ClientContext } from "./context";
+import { isSameName } from "./names";
 import type { ClientPlatform } from "./platform";
 import { SetupFlow, type NewUnit } from "./setup/setup-flow";
 import { assignAddress } from "./site/addresses";
@@ -64,10 +65,15 @@ export class RelayClient {
     return this.controllers.get(id);
   }
 
+  /** Whether a unit other than this one goes by that name, or by one that looks the same. */
+  isNameTaken(name: string, ownId: string | null): boolean {
+    return this.units.some(({ record }) => record.id !== ownId && isSameName(name, record.name));
+  }
+
   /** The caller closes it. */
   startSetup(): SetupFlow {
     return new SetupFlow(this.context, {
-      records: () => this.units.map(({ record }) => record),
+      units: () => this.units,
       save: (unit) => this.saveUnit(unit),
     });
   }
@@ -132,15 +138,17 @@ export class RelayClient {
     );
   }
 
-  private saveUnit({ name, bleId, address, config }: NewUnit): string {
+  /** A unit that is saved already keeps its address, unless setup found it at another. */
+  private saveUnit({ name, bleId, network, config }: NewUnit): string {
     const now = new Date(this.context.wallClock.now()).toISOString();
     const { mac } = config.reply;
-    const fields = { name, bleId, ip: null, port: DEFAULT_PORT, ...address, lastSeen: now };
+    const fields = { name, bleId, lastSeen: now, lastAc: undefined };
     const known = this.unitWith(mac);
-    const record = { ...fields, mac, firmware: "", id: this.platform.newId(), addedAt: now };
+    const blank = { ip: null, port: DEFAULT_PORT, firmware: "", addedAt: now };
+    const record = { ...blank, ...fields, mac, id: this.platform.newId() };
     const unit = known ?? this.newController({ record, cache: EMPTY_CACHE, holds: [] });
     try {
-      unit.adopt({ ...fields, lastAc: undefined }, config);
+      unit.adopt(fields, config, network);
     } catch (error) {
       if (!known) unit.parts.scope.cancel();
       throw error;

@@ -45,7 +45,7 @@ test("if it took and the auth is lost, the user enters it", async () => {
   const { pinPrompt, count } = await setupAt("wifi", {
     mishapNext: { op: "auth", kind: "lostReply" },
   });
-  expect(pinPrompt()).toMatchObject({ purpose: "setup", problem: { kind: "noAnswer" } });
+  expect(pinPrompt()).toMatchObject({ purpose: { type: "setup" }, problem: { kind: "noAnswer" } });
   expect(count("auth")).toBe(1);
 });
 
@@ -76,7 +76,10 @@ test.each([
   const { setup, found, control, time, step, phone, pinPrompt } = await setupAt("scan");
   control(controls);
   await time.finish(setup.choose(found()[0]));
-  expect([step().problem, phone.radio.connectionCount]).toEqual([problem, 0]);
+  expect([step().problem, phone.radio.connectionCount]).toEqual([
+    { kind: "unreachable", bluetooth: problem },
+    0,
+  ]);
   control({ reset: true });
   void setup.choose(step().unit);
   await time.until(() => pinPrompt() !== null, 3000);
@@ -87,4 +90,22 @@ test("Cancel goes back to the scan, and frees the unit", async () => {
   setup.pinPrompter.cancel();
   await time.pass(1000);
   expect([step().name, found().length, look().bluetoothConnected]).toEqual(["scan", 1, false]);
+});
+
+test("a busy unit is called busy, and is not asked for a PIN", async () => {
+  const { setup, found, control, time, step, pinPrompt } = await setupAt("scan");
+  for (const _ of [1, 2]) control({ failNext: { op: "getConfig", err: "BUSY" } });
+  await time.finish(setup.choose(found()[0]));
+  expect([step().problem, pinPrompt()]).toEqual([{ kind: "busy" }, null]);
+});
+
+test("a PIN step that waited in the background is there on return", async () => {
+  const { phone, time, look, pinPrompt, typePin, step } = await setupAt("pin");
+  phone.foreground.set(false);
+  await time.pass(120_000);
+  expect(look().bluetoothConnected).toBe(false);
+  phone.foreground.set(true);
+  await time.until(() => pinPrompt() !== null, 3000);
+  await typePin(PIN);
+  expect(step().name).toBe("wifi");
 });

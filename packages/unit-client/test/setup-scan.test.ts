@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { dashboard, distinct, newRig } from "./support/rig";
+import { distinct, newRig, PIN } from "./support/rig";
 
 function scanning({ phone }) {
   const { scan } = phone.client.startSetup();
@@ -64,11 +64,18 @@ test("rows keep their places as signals wander and stronger units turn up", asyn
   expect(distinct(orders)).toEqual(["", "2", "23", "231"]);
 });
 
-test("units that are already added are marked", async () => {
-  const rig = await dashboard({ units: 2 });
-  rig.control({ pin: null }, 2);
-  await rig.time.finish(rig.phone.client.deleteUnit(rig.units[1].record.id));
-  const { state } = scanning(rig);
-  await rig.time.pass(1000);
-  expect(state().units.map(({ alreadyAdded }) => alreadyAdded)).toEqual([true, false]);
+test("new units come first, saved ones have their own names, and a latecomer moves no row", async () => {
+  const rig = newRig(4);
+  const { phone, world, time, control } = rig;
+  await phone.addUnit(world.site.unit(1), PIN, { name: "Barn" });
+  for (const number of [3, 4]) control({ bluetooth: "away" }, number);
+  const { states } = scanning(rig);
+  await time.pass(900);
+  control({ bluetooth: "up" }, 3);
+  await time.pass(5000);
+  control({ bluetooth: "up" }, 4);
+  await time.pass(1000);
+  const orders = states.map(({ units }) => units.map(({ id }) => id.at(-1)).join(""));
+  expect(distinct(orders)).toEqual(["", "2", "23", "231", "2314"]);
+  expect(states.at(-1).units.map(({ savedName }) => savedName)).toEqual([null, null, "Barn", null]);
 });

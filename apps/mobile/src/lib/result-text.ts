@@ -10,6 +10,7 @@ import {
 
 import { channelName } from "./channel-name";
 import { failureText } from "./failure-text";
+import { joinResultText } from "./join-text";
 
 export type ResultTone = "good" | "warning" | "danger";
 export type LoadState = "on" | "off" | "turningOn" | "turningOff" | "unknown";
@@ -68,6 +69,7 @@ export function resultMark(t: TFunction, { action, outcome, mayBeUndone }: Actio
     case "pinMaybeKept":
       return t(`result.action.${key}.done`);
     case "partial":
+      if (action.type === "changeWifi") return t("setup.lan.failed");
       return action.type === "delete" ? t("result.action.delete.failed") : t("result.mark.partial");
     case "nameNotKept":
     case "unconfirmed":
@@ -81,7 +83,10 @@ export function resultMark(t: TFunction, { action, outcome, mayBeUndone }: Actio
   }
 }
 
-function reasonOf(t: TFunction, { action, outcome, failure }: ActionResult): string {
+function reasonOf(t: TFunction, result: ActionResult): string {
+  const { action, outcome, failure } = result;
+  const joinText = joinResultText(t, result);
+  if (joinText !== null) return joinText;
   if (action.type === "changePin" && outcome === "unconfirmed") return t("result.pinLeftOpen");
   if (action.type === "delete" && outcome === "partial") return t("result.delete.partial");
   if (action.type === "delete" && outcome === "done") {

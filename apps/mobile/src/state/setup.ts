@@ -1,73 +1,30 @@
-import { observable } from "@legendapp/state";
-import { useSelector } from "@legendapp/state/react";
+import { useEffect, useEffectEvent, useState } from "react";
 
-import type {
-  FoundUnit,
-  PinPrompt,
-  ScanState,
-  SetupFlow,
-  SetupStep,
-} from "@relay-control/unit-client";
-import type { Cancel } from "@relay-control/unit-protocol";
+import type { SetupFlow, WifiJoin } from "@relay-control/unit-client";
 
 import { client } from "./client";
-import { mirror } from "./mirror";
-import { showWifiJoin } from "./wifi";
 
-const FIRST_STEP: SetupStep = { name: "scan" };
-const NO_SCAN: ScanState = { phase: "starting", units: [] };
-
-const step$ = observable<{ step: SetupStep }>({ step: FIRST_STEP });
-const scan$ = observable<ScanState>(NO_SCAN);
-const prompt$ = observable<PinPrompt | null>(null);
-let flow: SetupFlow | null = null;
-
-export function beginSetup(): Cancel {
-  const started = client.startSetup();
-  flow = started;
-  const mirrors = [
-    mirror(started.scan.state, (scan) => scan$.set(scan)),
-    mirror(started.pinPrompter.prompt, (prompt) => prompt$.set(prompt)),
-    mirror(started.step, (step) => {
-      showWifiJoin(step.name === "wifi" ? started.wifi : null);
-      step$.set({ step });
-    }),
-  ];
-  return () => {
-    started.close();
-    for (const stop of mirrors) stop();
-    if (flow !== started) return;
-    showWifiJoin(null);
-    step$.set({ step: FIRST_STEP });
-    scan$.set(NO_SCAN);
-  };
+/** Starts a flow when its screen opens, and closes it with the screen. Null until it has started. */
+function useFlow<Flow extends { close(): void }>(start: () => Flow | undefined): Flow | null {
+  const [flow, setFlow] = useState<Flow | null>(null);
+  const open = useEffectEvent(() => {
+    const started = start() ?? null;
+    setFlow(started);
+    return () => started?.close();
+  });
+  // oxlint-disable-next-line react/set-state-in-effect -- a flow uses the radio, so no render may start one
+  useEffect(() => open(), []);
+  return flow;
 }
 
-export function useSetupStep(): SetupStep {
-  return useSelector(() => step$.get().step);
+export function useSetupFlow(): SetupFlow | null {
+  return useFlow(() => client.startSetup());
 }
 
-export function useScan(): ScanState {
-  return useSelector(scan$);
+export function useWifiChange(id: string): WifiJoin | null {
+  return useFlow(() => client.unit(id)?.changeWifi());
 }
 
-export function useSetupPrompt(): PinPrompt | null {
-  return useSelector(prompt$);
-}
-
-export function scanAgain(): void {
-  flow?.backToScan();
-}
-
-export function chooseUnit(unit: FoundUnit): void {
-  void flow?.choose(unit);
-}
-
-export function submitSetupPin(pin: string): void {
-  void flow?.pinPrompter.submit(pin);
-}
-
-/** Returns the unit's id. Throws if the phone could not store it. */
-export function finishSetup(name: string): string | undefined {
-  return flow?.finish(name);
+export function isNameTaken(name: string, ownId: string | null): boolean {
+  return client.isNameTaken(name, ownId);
 }

@@ -59,7 +59,7 @@ test("a focused field is scrolled clear of both the keyboard and the footer", as
 });
 
 test("a network's name and password get the keyboard that has no Smart Punctuation", async () => {
-  await showAlone(() => <JoinForm target="hidden" disabled={false} onCancel={() => {}} />);
+  await showAlone(() => <JoinForm target="hidden" onJoin={() => {}} onCancel={() => {}} />);
   const keyboards = () =>
     [en.wifi.ssid.label, en.wifi.password.optional].map(
       (label) => screen.getByLabelText(label).props.keyboardType,

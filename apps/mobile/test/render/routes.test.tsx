@@ -26,7 +26,7 @@ const TEXT_ON: Record<string, string> = {
   "unit/[id]/settings/copy/[source]": en.copy.notLive,
   "unit/[id]/settings/delete": en.delete.explanation,
   "unit/[id]/settings/rename": en.unitSettings.renameHint,
-  "unit/[id]/settings/wifi": en.pin.enter,
+  "unit/[id]/settings/wifi": en.bluetooth.off,
 };
 
 const routes = readdirSync(APP_DIR, { recursive: true, encoding: "utf8" })

@@ -24,7 +24,7 @@ export class ResultList implements Readable<ActionResult[]> {
 
   /** A cancelled action gets a result too, which is not listed. */
   add(
-    unit: UnitRecord,
+    unit: Pick<UnitRecord, "id" | "name">,
     action: ActionLabel,
     ending: Ending & Partial<Pick<ActionResult, "groupId" | "mayBeUndone">>,
   ): ActionResult {

@@ -1,3 +1,5 @@
+import type { JoinFailure } from "@relay-control/unit-protocol";
+
 import { CancelledError } from "../async/cancel-scope";
 import { StorageError } from "../storage/versioned-storage";
 import { ExpectedError, failureOf, type Failure } from "../errors";
@@ -11,7 +13,9 @@ export type ActionLabel =
   /** The PIN is asked for the whole copy, with no channel. Each result has one. */
   | { type: "copy"; channel: ChannelName | null; sourceName: string }
   | { type: "delete"; channel?: null; keepsPin: boolean }
-  | { type: "reset" | "changePin" | "changeWifi" | "connect"; channel?: null };
+  /** `ssid` is the network, where its name is known. */
+  | { type: "changeWifi"; channel?: null; ssid?: string }
+  | { type: "reset" | "changePin" | "connect"; channel?: null };
 
 /** With each of these, the action changed nothing. */
 export const UNCHANGED_OUTCOMES = [
@@ -51,7 +55,10 @@ export type Outcome =
   | "pinKept"
   | "pinMaybeKept";
 
-export type Ending = { outcome: Outcome; failure?: Failure };
+/** With `notReachable` the unit has joined, but this phone gets no answer from it there. */
+export type JoinProblem = JoinFailure | "noAddress" | "notReachable";
+
+export type Ending = { outcome: Outcome; failure?: Failure; joinProblem?: JoinProblem };
 
 export type ActionResult = Ending & {
   id: number;

@@ -1,38 +1,49 @@
-import type { UnitAddress } from "@relay-control/unit-protocol";
+import { isRefusal, RefusedError, type UnitAddress } from "@relay-control/unit-protocol";
 
 import type { CancelScope } from "../async/cancel-scope";
-import type { Session } from "../auth/session";
+import { whileActive } from "../async/foreground";
+import type { ClientContext } from "../context";
 import { isUnexpected, type WifiProblem } from "../errors";
-import { WifiTransport, type Lan } from "../transport/wifi-transport";
+import { WifiTransport } from "../transport/wifi-transport";
+import type { SetupLink } from "./setup-link";
 
-const TRIES = 3;
+/** A unit that has just joined may need a moment, so the first failures are not told. */
+const QUIET_TRIES = 2;
 const PAUSE_MS = 1000;
 
+export type LanStatus = "checking" | "reached" | Exclude<WifiProblem, "late">;
+
+type LanCheck = { link: SetupLink; address: UnitAddress; onStatus(status: LanStatus): void };
+
 /**
- * The first request over Wi-Fi, made during setup because it raises iOS's Local Network prompt and
- * may fail while that is up. Resolves with null if the unit answered.
+ * The first request over Wi-Fi. It raises iOS's Local Network prompt and fails for as long as that
+ * is up, so it is repeated until the unit answers or the scope ends.
  */
 export async function checkLan(
-  lan: Lan,
-  { mac, address, session }: { mac: string; address: UnitAddress; session: Session },
-  scope: CancelScope,
-): Promise<WifiProblem | null> {
-  let problem: WifiProblem = "badReply";
+  { lan, foreground }: ClientContext,
+  { link, address, onStatus }: LanCheck,
+  parent: CancelScope,
+): Promise<void> {
+  let problem = "noAnswer" as LanStatus;
   const transport = new WifiTransport(lan, {
-    session: () => session,
+    session: () => link.transport.session,
     address: () => address,
-    onProblem: (latest) => (problem = latest),
+    onProblem: (latest) => (problem = latest === "late" ? problem : latest),
   });
   for (let tries = 1; ; tries += 1) {
     try {
-      await transport.run({ priority: "user", scope, mac }, (turn) =>
-        turn.send({ op: "getConfig" }),
+      await whileActive(parent, foreground, (scope) =>
+        transport.run({ priority: "user", scope, mac: link.mac }, (turn) =>
+          turn.send({ op: "getConfig" }),
+        ),
       );
-      return null;
+      return onStatus("reached");
     } catch (error) {
-      if (isUnexpected(error)) throw error;
-      if (tries === TRIES) return problem;
-      await scope.sleep(PAUSE_MS);
+      if (isUnexpected(error) || parent.isCancelled) throw error;
+      if (error instanceof RefusedError) problem = isRefusal(error, "BUSY") ? "busy" : "badReply";
     }
+    if (problem === "notLocal") return onStatus(problem);
+    if (tries > QUIET_TRIES) onStatus(problem);
+    await parent.sleep(tries > QUIET_TRIES ? 2 * PAUSE_MS : PAUSE_MS);
   }
 }

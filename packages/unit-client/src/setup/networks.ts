@@ -1,4 +1,9 @@
-import { ssidSchema, wifiPasswordSchema, type WifiNetwork } from "@relay-control/unit-protocol";
+import {
+  hasUndecodedBytes,
+  ssidSchema,
+  wifiPasswordSchema,
+  type WifiNetwork,
+} from "@relay-control/unit-protocol";
 
 const NO_SIGNAL = -1000;
 
@@ -18,10 +23,14 @@ export function networkKey({ ssid, secured }: WifiNetwork): string {
   return `${secured ? "secured" : "open"}:${ssid}`;
 }
 
+export type Credentials = { ssid: string; pass: string };
+
 export type CredentialError = "empty" | "tooLong";
 
-export function validateSsid(ssid: string): CredentialError | null {
+/** A name that came as bytes other than UTF-8 is `undecoded`: no request can spell it. */
+export function validateSsid(ssid: string): CredentialError | "undecoded" | null {
   if (ssid === "") return "empty";
+  if (hasUndecodedBytes(ssid)) return "undecoded";
   return ssidSchema.safeParse(ssid).success ? null : "tooLong";
 }
 

@@ -14,8 +14,11 @@ import type { ClientContext } from "../context";
 const RADIO_CHECK_MS = 500;
 /** Smaller moves in signal are noise, and not worth a redraw. */
 const RSSI_STEP = 5;
+/** Saved units are held back for this long, so that the new ones in range come above them. */
+const NEW_UNITS_LEAD_MS = 1500;
 
-export type FoundUnit = Advertisement & { alreadyAdded: boolean };
+/** `savedName` is its name on this phone, if it is saved. */
+export type FoundUnit = Advertisement & { savedName: string | null };
 
 export type ScanPhase =
   | "starting"
@@ -23,7 +26,7 @@ export type ScanPhase =
   | "finished"
   | ScanFault
   | Exclude<RadioState, "ready">;
-/** `units` keeps the order in which they were found, so that no row moves under a finger. */
+/** `units` only ever grows at its end, so that no row moves under a finger. */
 export type ScanState = { phase: ScanPhase; units: FoundUnit[] };
 
 /** Looks for units for 15 s, and starts by itself once the radio can. */
@@ -37,7 +40,7 @@ export class UnitScan {
 
   constructor(
     private readonly context: ClientContext,
-    private readonly isAdded: (bleId: string) => boolean,
+    private readonly savedNameOf: (bleId: string) => string | null,
   ) {
     this.radioCheck = new Poller(
       context.scope,
@@ -90,13 +93,19 @@ export class UnitScan {
     };
     this.fault = null;
     this.state.patch({ phase: "scanning" });
-    const stopTimer = this.context.scope.after(SCAN_DURATION_MS, finish);
-    const stopScan = this.context.scanner.scanInForeground((unit) => this.merge(unit), fail);
-    this.stopListening = () => {
-      this.stopListening = null;
-      stopTimer();
-      stopScan();
+    let heldBack: Advertisement[] | null = [];
+    const take = (unit: Advertisement): void => {
+      if (heldBack && this.savedNameOf(unit.id) !== null) heldBack.push(unit);
+      else this.merge(unit);
     };
+    const scope = this.context.scope.child();
+    this.stopListening = () => scope.cancel();
+    scope.after(NEW_UNITS_LEAD_MS, () => {
+      heldBack?.forEach((unit) => this.merge(unit));
+      heldBack = null;
+    });
+    scope.after(SCAN_DURATION_MS, finish);
+    scope.onCancel(this.context.scanner.scanInForeground(take, fail));
   }
 
   private merge({ id, name, rssi }: Advertisement): void {
@@ -107,7 +116,7 @@ export class UnitScan {
       id,
       name: name ?? known?.name ?? null,
       rssi: hasMoved ? rssi : (known?.rssi ?? null),
-      alreadyAdded: this.isAdded(id),
+      savedName: this.savedNameOf(id),
     };
     this.state.patch({
       units: known ? units.map((unit) => (unit === known ? merged : unit)) : [...units, merged],

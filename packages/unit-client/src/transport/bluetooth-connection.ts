@@ -41,12 +41,17 @@ export class BluetoothConnection {
   ): Promise<Exchange<Op>> {
     if (this.link.isClosed) throw new NotDeliveredError();
     const readsWithToken = !this.isAdmitted;
-    this.hasShownCredentials ||= !isRead(request) || options.session.token !== undefined;
+    const { token } = options.session;
+    this.hasShownCredentials ||= !isRead(request) || token !== undefined;
     const exchanged = await exchange<Op>(this.link, request, {
       ...options,
       kind: "bluetooth",
       readsWithToken,
-    }).catch((error: unknown) => Promise.reject(this.takeError(error, isRead(request))));
+    }).catch((error: unknown) => {
+      const taken = this.takeError(error, isRead(request));
+      if (isRefusal(taken, "BAD_TOKEN")) options.session.revoke(token);
+      throw taken;
+    });
 
     const { mac } = options;
     if (mac !== undefined && (macIn(exchanged.reply) ?? mac) !== mac) {
@@ -69,6 +74,10 @@ export class BluetoothConnection {
     if (!wasRead) return error;
     if (error instanceof UnreadableReplyError) this.isAdmitted = true;
     if (isRefusal(error, "BAD_TOKEN")) this.isAdmitted = false;
+    if (!this.isAdmitted && error instanceof RefusedError && !isRefusal(error, "BUSY")) {
+      // Firmware has its own ways of saying that the PIN comes first.
+      return new RefusedError("BAD_TOKEN");
+    }
     const isDrop = error instanceof LinkError && error.kind === "dropped";
     return isDrop && !this.isAdmitted && !this.isClosedByUs ? new HangUpError() : error;
   }

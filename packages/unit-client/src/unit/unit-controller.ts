@@ -7,13 +7,15 @@ import type { Readable } from "../async/store";
 import { UnitAuth } from "../auth/unit-auth";
 import type { ClientContext } from "../context";
 import { MAX_UNIT_NAME_LENGTH, tidyName, validateName } from "../names";
+import type { UnitNetwork } from "../setup/join-state";
+import { SetupLink, type ConfigRead } from "../setup/setup-link";
 import { WifiJoin } from "../setup/wifi-join";
 import type { SavedUnit, UnitRecord } from "../storage/unit-records";
 import type { BluetoothTransport } from "../transport/bluetooth-transport";
 import { LinkSelector } from "../transport/link-selector";
-import type { Exchange } from "../transport/transport";
 import { WifiTransport } from "../transport/wifi-transport";
 import { UnitMonitor } from "./monitor";
+import { readConfig } from "./read-unit";
 import type { UnitSnapshot } from "./snapshot";
 import type { UnitParts } from "./unit-parts";
 import { addressOf, isWifiInDoubt, type WatchLevel } from "./unit-state";
@@ -112,39 +114,47 @@ export class UnitController {
     this.parts.store.commit({ type: "recordEdited", fields: { name: tidyName(typed) } }, "record");
   }
 
-  /** Opens with a fresh PIN. The caller closes it. */
+  /** Connects over Bluetooth, and then asks for a fresh PIN. The caller closes it. */
   changeWifi(): WifiJoin {
     const { context, scope, store, bluetooth } = this.parts;
     const { mac } = this.record;
+    const link = new SetupLink(bluetooth(), { mac, readConfig: (turn) => readConfig(turn, store) });
     return new WifiJoin(context, {
       scope,
-      transport: bluetooth(),
-      mac,
-      needsFreshPin: true,
-      unlock: (joinScope, isRenewal) =>
+      link,
+      unit: () => this.record,
+      isChange: true,
+      askPin: (pinScope, isRenewal) =>
         this.auth.ask({
           purpose: { type: "changeWifi" },
-          scope: joinScope,
+          scope: pinScope,
           isRenewal,
           only: "bluetooth",
         }),
-      onJoined: (address, ssid) => {
-        store.dispatch({ type: "networkJoined", ssid });
-        this.onAddress(mac, address);
-      },
+      onConfig: (listener) =>
+        store.subscribe(({ config }, before) => {
+          if (config && config !== before.config) listener(config);
+        }),
+      onJoined: (network) => this.moveTo(network),
     });
   }
 
+  /** The unit has said over Bluetooth that it is on this network. */
+  moveTo({ ssid, address }: UnitNetwork): void {
+    this.parts.store.dispatch({ type: "networkJoined", ssid });
+    this.onAddress(this.record.mac, address);
+  }
+
   /** Takes what a run of setup found. Throws a `StorageError` if the storage refuses. */
-  adopt(fields: Partial<UnitRecord>, config: Exchange<"getConfig">): void {
+  adopt(fields: Partial<UnitRecord>, config: ConfigRead, network: UnitNetwork | null): void {
     const { store, monitor } = this.parts;
-    store.commit({ type: "recordEdited", fields }, "record");
-    // The address in that config is from before the join.
-    store.dispatch({
-      type: "read",
-      config: { ...config, reply: { ...config.reply, address: null } },
-    });
+    store.commit({ type: "recordEdited", fields: { ...fields, ...network?.address } }, "record");
+    // That config may be from before the join.
+    const reply = { ...config.reply, ssid: null, address: null, ...network };
+    store.dispatch({ type: "read", config: { ...config, reply } });
     store.dispatch({ type: "pinLearnt", hasPin: true });
+    // It may be on a network all the same.
+    if (!network) store.dispatch({ type: "reloadAsked" });
     // Takes over setup's connection until a screen watches: its admission may be the only way in.
     if (!addressOf(store.state)) monitor.watch("listed")();
     monitor.retryBluetooth();

@@ -3,6 +3,7 @@ import { expect } from "vitest";
 import { newRig, PIN } from "./rig";
 
 export const HOME = ["Workshop", "relay-demo-1"];
+export const UNCONFIRMED = { kind: "unconfirmed", obstacle: null };
 
 const STEPS = ["scan", "pin", "wifi", "name"];
 
@@ -17,7 +18,7 @@ export async function setupAt(stopAt, controls = {}, rig = newRig()) {
   const found = () => setup.scan.state.get().units;
   const typePin = async (pin) => {
     await time.finish(setup.pinPrompter.submit(pin));
-    await time.until(() => pinPrompt() !== null || wifi()?.phase === "choosing");
+    await time.until(() => pinPrompt() !== null || step().problem || wifi()?.phase === "choosing");
   };
   const join = (ssid, password) => time.finish(setup.wifi.join(ssid, password));
 

@@ -1,49 +1,111 @@
-import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import type { SetupStep } from "@relay-control/unit-client";
+import {
+  MAX_UNIT_NAME_LENGTH,
+  validateName,
+  type SetupFlow,
+  type SetupStep,
+} from "@relay-control/unit-client";
 
+import { ActionButton } from "@/components/ui/action-button";
 import { Banner } from "@/components/ui/banner";
-import { Card, Divider } from "@/components/ui/card";
-import { ValueRow } from "@/components/ui/list-row";
-import { UnitNameForm } from "@/components/unit/unit-name-form";
-import { finishSetup } from "@/state/setup";
+import { Card } from "@/components/ui/card";
+import { LeaveGuard } from "@/components/ui/leave-guard";
+import { Page } from "@/components/ui/page";
+import { Toggle } from "@/components/ui/toggle";
+import { Typography } from "@/components/ui/typography";
+import { UnitNameField } from "@/components/unit/unit-name-field";
+import { LanReport } from "@/components/wifi/lan-report";
+import { goBack } from "@/lib/navigation";
 
-type NameStepProps = { subtitle: string; step: Extract<SetupStep, { name: "name" }> };
+export type SaveChoice = { unitId: string; copyFromId: string | null; addsAnother: boolean };
 
-function saveAndOpen(name: string): () => void {
-  const id = finishSetup(name);
-  return () => router.dismissTo(`/unit/${id}`);
+type NameStepProps = {
+  flow: SetupFlow;
+  step: Extract<SetupStep, { name: "name" }>;
+  subtitle: string;
+  name: string;
+  onChangeName(name: string): void;
+  onSaved(choice: SaveChoice): void;
+};
+
+type BluetoothOnlyProps = { savedIp: string | null; onChooseNetwork(): void };
+
+function BluetoothOnlyNote({ savedIp, onChooseNetwork }: BluetoothOnlyProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Banner tone="bluetooth" icon="bluetooth" text={t("setup.bluetoothOnly.title")}>
+      <Typography variant="small" tone="muted">
+        {t("setup.bluetoothOnly.clock")}{" "}
+        {savedIp === null
+          ? t("setup.bluetoothOnly.later")
+          : t("setup.bluetoothOnly.keepsAddress", { ip: savedIp })}
+      </Typography>
+      <ActionButton variant="secondary" label={t("wifi.choose")} onPress={onChooseNetwork} />
+    </Banner>
+  );
 }
 
-export function NameStep({
-  subtitle,
-  step: { unit, address, savedName, lan },
-}: NameStepProps): ReactNode {
+export function NameStep(props: NameStepProps): ReactNode {
+  const { flow, step, subtitle, name, onChangeName, onSaved } = props;
+  const { address, ssid, lan, saved, copy } = step;
   const { t } = useTranslation();
-  const lanState = lan === "checking" || lan === "reached" ? lan : "failed";
-  const isExplained = lan === "notLocal" || lan === "phoneOffWifi";
+  const [wasRefused, setWasRefused] = useState(false);
+  const [wantsCopy, setWantsCopy] = useState(copy?.isSuggested === true);
+  const canSave = validateName(name, MAX_UNIT_NAME_LENGTH) === null;
+  const copyFromId = copy && wantsCopy ? copy.sourceId : null;
+  const backToNetworks = (): void => flow.backToNetworks();
+
+  const save = (addsAnother: boolean): void => {
+    try {
+      onSaved({ unitId: flow.save(name), copyFromId, addsAnother });
+    } catch {
+      setWasRefused(true);
+    }
+  };
+  const footer = (
+    <>
+      <ActionButton label={t("common.save")} disabled={!canSave} onPress={() => save(false)} />
+      <ActionButton
+        variant="secondary"
+        label={t("setup.saveAndAdd")}
+        disabled={!canSave}
+        onPress={() => save(true)}
+      />
+    </>
+  );
   return (
-    <UnitNameForm
-      isSetup
-      title={t("setup.nameTitle")}
-      subtitle={subtitle}
-      initialName={savedName ?? unit.name ?? ""}
-      save={saveAndOpen}
-    >
-      <Card>
-        <ValueRow label={t("unitSettings.ip")} value={address?.ip ?? ""} />
-        <Divider />
-        <ValueRow label={t("link.wifi")} value={t(`setup.lan.${lanState}`)} />
-      </Card>
-      {lanState === "failed" && (
-        <Banner
-          tone="warning"
-          text={isExplained ? t(`wifiProblem.${lan}`) : t("link.lanBlocked")}
-        />
+    <Page title={t("setup.nameTitle")} subtitle={subtitle} onBack={goBack} footer={footer}>
+      <UnitNameField
+        unitId={saved?.id ?? null}
+        value={name}
+        wasRefused={wasRefused}
+        onChange={onChangeName}
+      />
+      {address && lan ? (
+        <LanReport network={{ address, ssid }} lan={lan} onChooseAnother={backToNetworks} />
+      ) : (
+        <BluetoothOnlyNote savedIp={saved?.ip ?? null} onChooseNetwork={backToNetworks} />
       )}
-      {savedName !== null && <Banner tone="muted" icon="info" text={t("setup.updatesRecord")} />}
-    </UnitNameForm>
+      {copy && (
+        <View className="gap-2">
+          <Card>
+            <Toggle
+              asRow
+              label={t("setup.copyFrom", { name: copy.sourceName })}
+              on={wantsCopy}
+              onChange={setWantsCopy}
+            />
+          </Card>
+          <Typography variant="small" tone="muted">
+            {t("setup.copyHint")}
+          </Typography>
+        </View>
+      )}
+      {saved && <Banner tone="muted" icon="info" text={t("setup.updatesRecord")} />}
+      <LeaveGuard variant="setup" enabled />
+    </Page>
   );
 }

@@ -1,44 +1,82 @@
-import type { ReactNode } from "react";
+import type { TFunction } from "i18next";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { SetupStep } from "@relay-control/unit-client";
+import type { RepeatOffer, SetupFlow, SetupStep } from "@relay-control/unit-client";
 
 import { KeypadPanel } from "@/components/pin/keypad-panel";
 import { NewPinEntry } from "@/components/pin/new-pin-entry";
 import { PinEntry, pinProblemText } from "@/components/pin/pin-entry";
 import { ActionButton } from "@/components/ui/action-button";
 import { EmptyState } from "@/components/ui/empty-state";
-import { chooseUnit, scanAgain, submitSetupPin, useSetupPrompt } from "@/state/setup";
+import { ConnectProblem } from "@/components/wifi/connect-problem";
+import { useReadable } from "@/hooks/use-readable";
+import { visibleSsid } from "@/lib/visible-ssid";
+
+type PinStepProps = {
+  flow: SetupFlow;
+  step: Extract<SetupStep, { name: "pin" }>;
+  unitName: string;
+};
+
+function offerText(t: TFunction, { unitName: name, network }: RepeatOffer): string {
+  if (network === null) return t("setup.same.pinOnly", { name });
+  if (network === "bluetoothOnly") return t("setup.same.bluetoothOnly", { name });
+  return t("setup.same.network", { name, ssid: visibleSsid(network.ssid) });
+}
 
 export function PinStep({
-  unit,
-  problem,
-}: Omit<Extract<SetupStep, { name: "pin" }>, "name">): ReactNode {
+  flow,
+  step: { unit, problem },
+  unitName: name,
+}: PinStepProps): ReactNode {
   const { t } = useTranslation();
-  const prompt = useSetupPrompt();
-  const name = unit.name ?? t("scan.unnamed");
+  const prompt = useReadable(flow.pinPrompter.prompt);
+  const offer = useReadable(flow.repeatOffer);
+  const [isTyping, setIsTyping] = useState(false);
+  const submit = (pin: string): void => void flow.pinPrompter.submit(pin);
 
   if (problem) {
     return (
-      <EmptyState
-        icon="bluetoothOff"
-        title={t("setup.notConnected", { name })}
-        text={t(`bluetooth.${problem.kind === "unreachable" ? problem.bluetooth : "away"}`)}
-      >
-        <ActionButton label={t("common.tryAgain")} onPress={() => chooseUnit(unit)} />
-        <ActionButton variant="secondary" label={t("setup.chooseAnother")} onPress={scanAgain} />
+      <ConnectProblem name={name} problem={problem} onRetry={() => void flow.choose(unit)}>
+        <ActionButton
+          variant="secondary"
+          label={t("setup.chooseAnother")}
+          onPress={() => flow.backToScan()}
+        />
+      </ConnectProblem>
+    );
+  }
+  if (!prompt) {
+    return <EmptyState title={t("setup.connecting", { name })} text={t("setup.pairingHint")} />;
+  }
+  const isFresh = prompt.purpose.type === "create";
+  if (offer && !isTyping && !prompt.problem && prompt.lockedUntil === null) {
+    return (
+      <EmptyState icon="keypad" title={t("setup.same.title", { name })} text={offerText(t, offer)}>
+        <ActionButton
+          label={t(offer.network ? "setup.same.both" : "setup.same.pin")}
+          busy={prompt.checking}
+          onPress={() => {
+            void flow.repeatPinAndNetwork().then(() => setIsTyping(true));
+          }}
+        />
+        <ActionButton
+          variant="secondary"
+          label={t(isFresh ? "setup.same.createOther" : "setup.same.enterOther")}
+          disabled={prompt.checking}
+          onPress={() => setIsTyping(true)}
+        />
       </EmptyState>
     );
   }
-  if (!prompt)
-    return <EmptyState title={t("setup.connecting", { name })} text={t("setup.pairingHint")} />;
-  if (prompt.purpose.type === "create") {
+  if (isFresh) {
     const error = prompt.problem && pinProblemText(t, prompt.problem);
-    return <NewPinEntry busy={prompt.checking} error={error} onChosen={submitSetupPin} />;
+    return <NewPinEntry key={prompt.id} busy={prompt.checking} error={error} onChosen={submit} />;
   }
   return (
     <KeypadPanel title={t("pin.enter")} text={t("pin.purpose.setup", { name })}>
-      <PinEntry prompt={prompt} onConfirm={submitSetupPin} />
+      <PinEntry key={prompt.id} prompt={prompt} onConfirm={submit} />
     </KeypadPanel>
   );
 }

@@ -2,18 +2,22 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import type { FoundUnit, ScanPhase } from "@relay-control/unit-client";
+import type { FoundUnit, ScanPhase, SetupFlow } from "@relay-control/unit-client";
 
 import { ActionButton } from "@/components/ui/action-button";
+import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
 import type { SvgIconName } from "@/components/ui/svg-icon";
 import { ListRow } from "@/components/ui/list-row";
 import { EmptyState } from "@/components/ui/empty-state";
+import { Page } from "@/components/ui/page";
 import { SignalBars } from "@/components/ui/signal-bars";
 import { Spinner } from "@/components/ui/spinner";
 import { Typography } from "@/components/ui/typography";
 import { SystemSettingsButton } from "@/components/unit/system-settings-button";
-import { chooseUnit, scanAgain, useScan } from "@/state/setup";
+import { useReadable } from "@/hooks/use-readable";
+import { goBack, goToDevices } from "@/lib/navigation";
+import { useUnit } from "@/state/units";
 
 type StoppedPhase = Exclude<ScanPhase, "starting" | "scanning">;
 
@@ -28,24 +32,29 @@ const STOPS: Record<StoppedPhase, { icon: SvgIconName; remedy?: "retry" | "setti
   locationOff: { icon: "location" },
 };
 
-function FoundRow({ unit }: { unit: FoundUnit }): ReactNode {
+function FoundRow({ unit, onPress }: { unit: FoundUnit; onPress(): void }): ReactNode {
   const { t } = useTranslation();
+  const { name, savedName, rssi } = unit;
+  // The advertised name is what is printed on the unit.
+  const detail = [t("scan.alreadyAdded"), name !== savedName && name].filter(Boolean).join(" · ");
   return (
     <Card testID="found-unit">
       <ListRow
-        icon="bluetooth"
-        title={unit.name ?? t("scan.unnamed")}
-        detail={unit.alreadyAdded ? t("scan.alreadyAdded") : undefined}
-        trailing={unit.rssi === null ? undefined : <SignalBars rssi={unit.rssi} />}
-        onPress={() => chooseUnit(unit)}
+        icon={savedName === null ? "bluetooth" : "check"}
+        tone={savedName === null ? "ink" : "muted"}
+        title={savedName ?? name ?? t("scan.unnamed")}
+        detail={savedName === null ? undefined : detail}
+        trailing={rssi === null ? undefined : <SignalBars rssi={rssi} />}
+        onPress={onPress}
       />
     </Card>
   );
 }
 
-export function ScanStep(): ReactNode {
+function ScanResults({ flow }: { flow: SetupFlow }): ReactNode {
   const { t } = useTranslation();
-  const { phase, units } = useScan();
+  const { phase, units } = useReadable(flow.scan.state);
+  const scanAgain = (): void => flow.backToScan();
   const isLooking = phase === "starting" || phase === "scanning";
 
   if (units.length > 0) {
@@ -55,7 +64,7 @@ export function ScanStep(): ReactNode {
           {t("scan.pick")}
         </Typography>
         {units.map((unit) => (
-          <FoundRow key={unit.id} unit={unit} />
+          <FoundRow key={unit.id} unit={unit} onPress={() => void flow.choose(unit)} />
         ))}
         {isLooking ? (
           <View className="flex-row items-center justify-center gap-2 py-4">
@@ -85,5 +94,29 @@ export function ScanStep(): ReactNode {
         <ActionButton icon="retry" label={t("scan.retry")} onPress={scanAgain} />
       )}
     </EmptyState>
+  );
+}
+
+function AddedBanner({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const name = useUnit(id, (unit) => unit.record.name);
+  return <Banner tone="good" icon="check" text={t("scan.added", { name })} />;
+}
+
+type ScanStepProps = {
+  flow: SetupFlow;
+  subtitle: string;
+  /** The unit that this run of setup saved last. */
+  addedId: string | null;
+};
+
+export function ScanStep({ flow, subtitle, addedId }: ScanStepProps): ReactNode {
+  const { t } = useTranslation();
+  const done = <ActionButton variant="secondary" label={t("common.done")} onPress={goToDevices} />;
+  return (
+    <Page title={t("devices.add")} subtitle={subtitle} onBack={goBack} footer={addedId && done}>
+      {addedId && <AddedBanner id={addedId} />}
+      <ScanResults flow={flow} />
+    </Page>
   );
 }

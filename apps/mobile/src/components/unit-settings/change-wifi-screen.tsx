@@ -1,33 +1,52 @@
-import { useEffect, type ReactNode } from "react";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { WifiJoin } from "@relay-control/unit-client";
+
+import { ActionButton } from "@/components/ui/action-button";
+import { LeaveGuard } from "@/components/ui/leave-guard";
+import { Page } from "@/components/ui/page";
 import { useUnitId } from "@/components/unit/unit-layout";
+import { LanReport } from "@/components/wifi/lan-report";
 import { WifiPage } from "@/components/wifi/wifi-page";
+import { useReadable } from "@/hooks/use-readable";
 import { goBackTo } from "@/lib/navigation";
-import { visibleSsid } from "@/lib/visible-ssid";
-import { showNotice } from "@/state/notice";
+import { useWifiChange } from "@/state/setup";
 import { useUnit } from "@/state/units";
-import { beginWifiChange, useWifiJoin } from "@/state/wifi";
+
+function ChangeWifi({ id, join }: { id: string; join: WifiJoin }): ReactNode {
+  const { t } = useTranslation();
+  const name = useUnit(id, (unit) => unit.record.name);
+  const { phase, current, lan } = useReadable(join.state);
+  const leave = (): void => goBackTo(`/unit/${id}/settings`);
+  const isOver = phase === "abandoned" || lan === "reached";
+  return (
+    <>
+      {current && lan ? (
+        <Page
+          title={t("wifi.title")}
+          subtitle={name}
+          onBack={leave}
+          footer={<ActionButton label={t("common.done")} onPress={leave} />}
+        >
+          <LanReport network={current} lan={lan} onChooseAnother={() => void join.rescan()} />
+        </Page>
+      ) : (
+        <WifiPage
+          join={join}
+          unitName={name}
+          subtitle={name}
+          onSetUpAgain={() => router.push("/setup")}
+        />
+      )}
+      <LeaveGuard variant="joining" enabled={phase === "joining"} leave={isOver ? leave : null} />
+    </>
+  );
+}
 
 export function ChangeWifiScreen(): ReactNode {
   const id = useUnitId();
-  const { t } = useTranslation();
-  const name = useUnit(id, (unit) => unit.record.name);
-  const wifi = useWifiJoin();
-  const isOver = wifi?.phase === "joined" || wifi?.phase === "abandoned";
-  const joinedSsid = wifi?.phase === "joined" ? wifi.currentSsid : null;
-
-  useEffect(() => beginWifiChange(id), [id]);
-  useEffect(() => {
-    if (joinedSsid !== null) {
-      showNotice({
-        screen: "unitSettings",
-        tone: "good",
-        text: t("wifi.current", { ssid: visibleSsid(joinedSsid) }),
-      });
-    }
-    if (isOver) goBackTo(`/unit/${id}/settings`);
-  }, [id, isOver, joinedSsid, t]);
-
-  return wifi && <WifiPage subtitle={name} wifi={wifi} />;
+  const join = useWifiChange(id);
+  return join && <ChangeWifi id={id} join={join} />;
 }

@@ -11,6 +11,8 @@ type NameFieldProps = {
   maxLength: number;
   onChange(name: string): void;
   onSubmit?: () => void;
+  /** For a suggested name, which typing replaces. */
+  selectsOnFocus?: boolean;
   /** Shown while the name itself is fine. */
   otherError?: string | null;
 };
@@ -22,6 +24,7 @@ export function NameField({
   maxLength,
   onChange,
   onSubmit,
+  selectsOnFocus,
   otherError,
 }: NameFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -32,6 +35,7 @@ export function NameField({
       value={value}
       error={problem ? t(`name.${problem}`, { max: maxLength }) : otherError}
       autoComplete="off"
+      selectTextOnFocus={selectsOnFocus}
       onChangeText={onChange}
       onSubmitEditing={onSubmit}
     />

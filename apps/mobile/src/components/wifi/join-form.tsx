@@ -13,14 +13,17 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Typography } from "@/components/ui/typography";
 import { VerbatimField } from "@/components/ui/verbatim-field";
 import { visibleSsid } from "@/lib/visible-ssid";
-import { joinNetwork } from "@/state/wifi";
 
 export type JoinTarget = WifiNetwork | "hidden";
 
-type JoinFormProps = { target: JoinTarget; disabled: boolean; onCancel(): void };
+type JoinFormProps = {
+  target: JoinTarget;
+  onJoin(ssid: string, password: string): void;
+  onCancel(): void;
+};
 
 /** The password lives in this component alone, and goes when it does. */
-export function JoinForm({ target, disabled, onCancel }: JoinFormProps): ReactNode {
+export function JoinForm({ target, onJoin, onCancel }: JoinFormProps): ReactNode {
   const { t } = useTranslation();
   const [typedSsid, setTypedSsid] = useState("");
   const [password, setPassword] = useState("");
@@ -30,11 +33,11 @@ export function JoinForm({ target, disabled, onCancel }: JoinFormProps): ReactNo
   const ssid = isHidden ? typedSsid : target.ssid;
   const nameProblem = validateSsid(ssid);
   const passwordProblem = validateWifiPassword(password, !isHidden && target.secured);
-  const isShown = (problem: string | null): boolean => problem === "tooLong" || wasTried;
+  const isShown = (problem: string | null): boolean => problem !== "empty" || wasTried;
 
   const join = (): void => {
     setWasTried(true);
-    if (!nameProblem && !passwordProblem) joinNetwork(ssid, password);
+    if (!nameProblem && !passwordProblem) onJoin(ssid, password);
   };
   const nameError =
     nameProblem && isShown(nameProblem)
@@ -78,7 +81,7 @@ export function JoinForm({ target, disabled, onCancel }: JoinFormProps): ReactNo
           }
         />
       )}
-      <ConfirmRow label={t("wifi.join")} disabled={disabled} onPress={join} onCancel={onCancel} />
+      <ConfirmRow label={t("wifi.join")} onPress={join} onCancel={onCancel} />
     </>
   );
 }

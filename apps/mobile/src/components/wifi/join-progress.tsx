@@ -2,16 +2,22 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import type { WifiJoinState } from "@relay-control/unit-client";
 import { WIFI_JOIN_DEADLINE_MS } from "@relay-control/unit-protocol";
 
 import { Announcement } from "@/components/ui/announcement";
 import { Typography } from "@/components/ui/typography";
 import { useSecondsLeft } from "@/hooks/use-seconds-left";
+import { obstacleText } from "@/lib/join-text";
 import { visibleSsid } from "@/lib/visible-ssid";
 
 const TOTAL_SEC = WIFI_JOIN_DEADLINE_MS / 1000;
 
-export function JoinProgress({ ssid, endsAt }: { ssid: string; endsAt: number }): ReactNode {
+export function JoinProgress({
+  ssid,
+  endsAt,
+  obstacle,
+}: NonNullable<WifiJoinState["attempt"]>): ReactNode {
   const { t } = useTranslation();
   const secondsLeft = useSecondsLeft(endsAt);
   const title = t("wifi.joining", { ssid: visibleSsid(ssid) });
@@ -35,6 +41,11 @@ export function JoinProgress({ ssid, endsAt }: { ssid: string; endsAt: number })
       <Typography variant="smallValue" tone="muted">
         {t("wifi.joiningFor", { seconds: secondsLeft })}
       </Typography>
+      {obstacle && (
+        <Announcement variant="small" tone="warning">
+          {obstacleText(t, obstacle)}
+        </Announcement>
+      )}
     </View>
   );
 }

@@ -1,14 +1,16 @@
 import { LegendList } from "@legendapp/list/react-native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
+import { Platform, View } from "react-native";
 
-import { networkKey } from "@relay-control/unit-client";
-import type { WifiNetwork } from "@relay-control/unit-protocol";
+import { networkKey, validateSsid } from "@relay-control/unit-client";
+import { MAX_SSID_BYTES, type WifiNetwork } from "@relay-control/unit-protocol";
 
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { SignalBars } from "@/components/ui/signal-bars";
+import { SvgIcon } from "@/components/ui/svg-icon";
+import { Typography } from "@/components/ui/typography";
 import { visibleSsid } from "@/lib/visible-ssid";
 
 const ROW_HEIGHT = 80;
@@ -25,6 +27,22 @@ function NetworkRow({
   onPick,
 }: { network: WifiNetwork } & Pick<NetworkListProps, "onPick">): ReactNode {
   const { t } = useTranslation();
+  const problem = validateSsid(network.ssid);
+  if (problem) {
+    return (
+      <Card testID="network" className="mb-2 flex-row items-center gap-3 px-4 py-3">
+        <SvgIcon name="wifiOff" tone="muted" />
+        <View className="flex-1 gap-0.5">
+          <Typography variant="strong" tone="muted">
+            {visibleSsid(network.ssid)}
+          </Typography>
+          <Typography variant="small" tone="muted">
+            {t(`wifi.ssid.${problem}`, { max: MAX_SSID_BYTES })}
+          </Typography>
+        </View>
+      </Card>
+    );
+  }
   return (
     <Card testID="network" className="mb-2">
       <ListRow

@@ -1,60 +1,44 @@
-import type { TFunction } from "i18next";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { networkKey, type WifiFailure, type WifiJoinState } from "@relay-control/unit-client";
+import { networkKey, type WifiJoin, type WifiJoinState } from "@relay-control/unit-client";
 
 import { ActionButton } from "@/components/ui/action-button";
 import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
-import { ListRow } from "@/components/ui/list-row";
-import { Page } from "@/components/ui/page";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
+import { ListRow } from "@/components/ui/list-row";
+import { Page } from "@/components/ui/page";
 import { Typography } from "@/components/ui/typography";
+import { UnreadableReply } from "@/components/unit/unreadable-reply";
+import { useReadable } from "@/hooks/use-readable";
+import { currentNetworkText, wifiFailureText } from "@/lib/join-text";
 import { goBack } from "@/lib/navigation";
-import { visibleSsid } from "@/lib/visible-ssid";
-import { keepCurrentNetwork, rescanNetworks } from "@/state/wifi";
 
+import { ConnectProblem } from "./connect-problem";
 import { JoinForm, type JoinTarget } from "./join-form";
 import { JoinProgress } from "./join-progress";
 import { NetworkList } from "./network-list";
 
-function failureText(t: TFunction, failure: WifiFailure, ssid = ""): string {
-  switch (failure.kind) {
-    case "WRONG_PASSWORD":
-    case "NOT_FOUND":
-    case "TIMEOUT":
-    case "unconfirmed":
-      return t(`wifi.failure.${failure.kind}`, { ssid: visibleSsid(ssid) });
-    case "busy":
-    case "refused":
-      return t(`outcome.${failure.kind}`);
-    default:
-      return t(`bluetooth.${failure.kind === "unreachable" ? failure.bluetooth : "away"}`);
-  }
-}
+type ListIntroProps = { wifi: WifiJoinState; onKeep(): void; children: ReactNode };
 
-function ListIntro({ wifi: { phase, networks, currentSsid } }: { wifi: WifiJoinState }): ReactNode {
+function ListIntro({ wifi, onKeep, children }: ListIntroProps): ReactNode {
   const { t } = useTranslation();
+  const { phase, networks, current } = wifi;
   const hint = phase === "scanning" ? "scanning" : networks.length > 0 ? "pick" : "none";
+  const isListAwaited = networks.length === 0 && phase === "scanning";
   return (
     <View className="gap-4 pb-2">
-      {currentSsid !== null && (
+      {current && (
         <Card className="gap-3 p-4">
-          <Typography variant="small">
-            {t("wifi.current", { ssid: visibleSsid(currentSsid) })}
-          </Typography>
-          <ActionButton
-            variant="secondary"
-            label={t("wifi.keep")}
-            disabled={phase === "joining"}
-            onPress={keepCurrentNetwork}
-          />
+          <Typography variant="small">{currentNetworkText(t, current.ssid)}</Typography>
+          <ActionButton variant="secondary" label={t("wifi.keep")} onPress={onKeep} />
         </Card>
       )}
-      {phase === "scanning" && networks.length === 0 ? (
+      {children}
+      {isListAwaited ? (
         <EmptyState title={t("wifi.scanning")} />
       ) : (
         <Typography variant="small" tone="muted">
@@ -65,63 +49,125 @@ function ListIntro({ wifi: { phase, networks, currentSsid } }: { wifi: WifiJoinS
   );
 }
 
-type WifiPageProps = { subtitle: string; wifi: WifiJoinState; children?: ReactNode };
+function FailureBanner({ wifi: { failure, attempt } }: { wifi: WifiJoinState }): ReactNode {
+  const { t } = useTranslation();
+  if (!failure) return null;
+  if (failure.kind === "notUnderstood") {
+    return (
+      <Banner tone="danger" text={t("link.notUnderstood")}>
+        <UnreadableReply operation={failure.operation} field={failure.field} />
+      </Banner>
+    );
+  }
+  const text = wifiFailureText(t, failure, attempt?.ssid);
+  const isOpen = failure.kind === "unconfirmed";
+  return (
+    <Banner
+      tone={isOpen ? "warning" : "danger"}
+      text={isOpen ? `${t("result.mark.unconfirmed")}. ${text}` : text}
+    />
+  );
+}
+
+type WifiPageProps = {
+  join: WifiJoin;
+  unitName: string;
+  subtitle: string;
+  /** The unit has lost its PIN. */
+  onSetUpAgain(): void;
+  /** Setup's own choices, above and below the networks. */
+  above?: ReactNode;
+  below?: ReactNode;
+};
 
 /** Setup's third step, which a unit's settings use again. The list stays through any failure. */
-export function WifiPage({ subtitle, wifi, children }: WifiPageProps): ReactNode {
+export function WifiPage(props: WifiPageProps): ReactNode {
+  const { join, unitName, subtitle, onSetUpAgain, above, below } = props;
   const { t } = useTranslation();
+  const wifi = useReadable(join.state);
   const [target, setTarget] = useState<JoinTarget | null>(null);
   const { phase, networks, attempt, failure } = wifi;
   const isJoining = phase === "joining";
+  const header = { title: t("wifi.title"), subtitle, onBack: goBack };
+  const rescan = (): void => void join.rescan();
+  const pick = (next: JoinTarget | null): void => {
+    join.dismissFailure();
+    setTarget(next);
+  };
 
-  const footer = (target || failure) && (
+  if (phase === "blocked" && failure) {
+    const onRetry = failure.kind === "needsSetup" ? onSetUpAgain : rescan;
+    return (
+      <Page {...header}>
+        <ConnectProblem name={unitName} problem={failure} onRetry={onRetry} />
+      </Page>
+    );
+  }
+  if (phase === "unlocking" || phase === "abandoned") {
+    return (
+      <Page {...header}>
+        <EmptyState
+          title={t("setup.connecting", { name: unitName })}
+          text={t("wifi.needsBluetooth")}
+        />
+      </Page>
+    );
+  }
+  // A join that was not picked from the list has no list to show yet.
+  if (isJoining && attempt && networks.length === 0 && !target) {
+    return (
+      <Page {...header}>
+        <View className="grow justify-center">
+          <JoinProgress {...attempt} />
+        </View>
+      </Page>
+    );
+  }
+  const footer = (target || failure || isJoining) && (
     <>
-      {failure && <Banner tone="danger" text={failureText(t, failure, attempt?.ssid)} />}
+      <FailureBanner wifi={wifi} />
       {isJoining && attempt && <JoinProgress {...attempt} />}
       {/* Hidden rather than removed, so that a mistyped password is there to mend. */}
-      <View className={isJoining ? "hidden" : "gap-3"}>
-        {target && (
+      {target && (
+        <View className={isJoining ? "hidden" : "gap-3"}>
           <JoinForm
             key={target === "hidden" ? target : networkKey(target)}
             target={target}
-            disabled={phase !== "choosing"}
-            onCancel={() => setTarget(null)}
+            onJoin={(ssid, password) => void join.join(ssid, password)}
+            onCancel={() => pick(null)}
           />
-        )}
-      </View>
+        </View>
+      )}
     </>
   );
-  const hiddenRow = (
-    <Card className="mb-4">
-      <ListRow icon="add" title={t("wifi.hidden")} onPress={() => setTarget("hidden")} />
-    </Card>
+  const rescanButton = (
+    <IconButton
+      icon="retry"
+      label={t("wifi.rescan")}
+      disabled={phase !== "choosing"}
+      onPress={rescan}
+    />
   );
   return (
-    <Page
-      title={t("wifi.title")}
-      subtitle={subtitle}
-      onBack={goBack}
-      corner={
-        <IconButton
-          icon="retry"
-          label={t("wifi.rescan")}
-          disabled={phase !== "choosing"}
-          onPress={rescanNetworks}
-        />
-      }
-      footer={footer}
-      readOnly={isJoining}
-      layout="list"
-    >
-      {phase !== "unlocking" && (
-        <NetworkList
-          networks={networks}
-          header={<ListIntro wifi={wifi} />}
-          footer={hiddenRow}
-          onPick={setTarget}
-        />
-      )}
-      {children}
+    <Page {...header} corner={rescanButton} footer={footer} readOnly={isJoining} layout="list">
+      <NetworkList
+        networks={networks}
+        header={
+          <ListIntro wifi={wifi} onKeep={() => join.keepCurrentNetwork()}>
+            {above}
+          </ListIntro>
+        }
+        footer={
+          // Until the list is there, a tap on these could land on one of its rows.
+          <View className={phase === "scanning" && networks.length === 0 ? "hidden" : "gap-2 pb-4"}>
+            <Card>
+              <ListRow icon="add" title={t("wifi.hidden")} onPress={() => pick("hidden")} />
+            </Card>
+            {below}
+          </View>
+        }
+        onPick={pick}
+      />
     </Page>
   );
 }

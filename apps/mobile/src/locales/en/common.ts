@@ -22,6 +22,7 @@ export const common = {
     channel: "Channel name",
     unit: "Unit name",
     empty: "Enter a name.",
+    taken: "Another unit has this name. The two will be hard to tell apart.",
     undecoded: "Remove the characters shown as �, which could not be read.",
     tooLong: "Use at most {{max}} characters. Some emoji count as several.",
   },
@@ -41,6 +42,18 @@ export const common = {
     saving: {
       title: "Still saving",
       text: "It goes on if you leave, and its result shows wherever you are. If it fails, your edits are lost.",
+      confirm: "Leave anyway",
+      cancel: "Wait",
+    },
+    joining: {
+      title: "Still joining",
+      text: "The unit may move to that network even if you leave. The result shows wherever you are.",
+      confirm: "Leave anyway",
+      cancel: "Wait",
+    },
+    setupJoining: {
+      title: "Leave setup while it joins?",
+      text: "The unit may still move to that network, and the result shows wherever you are. It keeps its PIN, but is not added to this phone.",
       confirm: "Leave anyway",
       cancel: "Wait",
     },

@@ -27,7 +27,7 @@ export const results = {
         what: "the reset",
       },
       changePin: { done: "The PIN is changed", failed: "PIN not changed", what: "the new PIN" },
-      changeWifi: { done: "Wi-Fi changed", failed: "Wi-Fi not changed", what: "the new network" },
+      changeWifi: { done: "On Wi-Fi", failed: "Wi-Fi not changed", what: "the new network" },
       connect: { done: "Connected", failed: "Not connected", what: "the PIN" },
       delete: { done: "Deleted", failed: "Not deleted", what: "the delete" },
     },

@@ -9,6 +9,12 @@ export const wifi = {
     open: "Open",
     hidden: "Hidden network",
     current: "The unit is on “{{ssid}}”.",
+    currentUnnamed: "The unit is on a network.",
+    notReachable:
+      "This phone can't reach it there, so it uses Bluetooth. Check that both are on the same network, and not a guest one.",
+    needsBluetooth: "Wi-Fi is changed over Bluetooth, so stay near the unit.",
+    choose: "Choose a network",
+    chooseAnother: "Choose another network",
     keep: "Keep current network",
     join: "Join",
     joinNamed: "Join “{{ssid}}”",
@@ -18,6 +24,7 @@ export const wifi = {
       label: "Network name",
       empty: "Enter the network's name.",
       tooLong: "A network name has at most {{max}} bytes.",
+      undecoded: "Can't be joined: its name is not valid text (UTF-8). Rename it on the router.",
     },
     password: {
       label: "Password",
@@ -31,7 +38,12 @@ export const wifi = {
       WRONG_PASSWORD: "Wrong password for “{{ssid}}”.",
       NOT_FOUND: "“{{ssid}}” was not found. Check the name, and that it is a 2.4 GHz network.",
       TIMEOUT: "Joining “{{ssid}}” timed out. Move the unit nearer the router and try again.",
-      unconfirmed: "Not confirmed: the unit did not report joining “{{ssid}}”. Try again.",
+      unconfirmed:
+        "The unit did not show that it joined “{{ssid}}”. Check the password, and try again.",
+      unknown: "The unit may have joined “{{ssid}}”.",
+      needsPin: "It wants its PIN before it will say. Scan again to enter it.",
+      noAddress: "The unit joined “{{ssid}}”, but has no address there yet. Check the router.",
+      needsSetup: "This unit needs to be set up again.",
     },
   },
 };

@@ -24,6 +24,7 @@ export const common: typeof english = {
     channel: "Nombre del canal",
     unit: "Nombre de la unidad",
     empty: "Escribe un nombre.",
+    taken: "Otra unidad tiene este nombre. Costará distinguirlas.",
     undecoded: "Quita los caracteres que aparecen como �, que no se pudieron leer.",
     tooLong: "Usa {{max}} caracteres como máximo. Algunos emojis cuentan como varios.",
   },
@@ -44,6 +45,18 @@ export const common: typeof english = {
       title: "Aún se está guardando",
       text: "Continúa si sales, y verás el resultado estés donde estés. Si falla, tus cambios se pierden.",
       confirm: "Salir igualmente",
+      cancel: "Esperar",
+    },
+    joining: {
+      title: "Aún se está conectando",
+      text: "La unidad puede pasar a esa red aunque salgas. El resultado aparece donde estés.",
+      confirm: "Salir de todos modos",
+      cancel: "Esperar",
+    },
+    setupJoining: {
+      title: "¿Salir mientras se conecta?",
+      text: "La unidad aún puede pasar a esa red, y el resultado aparece donde estés. Conserva su PIN, pero no se añade a este teléfono.",
+      confirm: "Salir de todos modos",
       cancel: "Esperar",
     },
     setup: {

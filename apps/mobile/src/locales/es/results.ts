@@ -37,7 +37,7 @@ export const results: typeof english = {
         failed: "El PIN no se cambió",
         what: "el PIN nuevo",
       },
-      changeWifi: { done: "Wi-Fi cambiado", failed: "El Wi-Fi no se cambió", what: "la red nueva" },
+      changeWifi: { done: "Con Wi-Fi", failed: "El Wi-Fi no se cambió", what: "la red nueva" },
       connect: { done: "Conectada", failed: "No se conectó", what: "el PIN" },
       delete: { done: "Eliminada", failed: "No se eliminó", what: "la eliminación" },
     },

@@ -11,6 +11,12 @@ export const wifi: typeof english = {
     open: "Abierta",
     hidden: "Red oculta",
     current: "La unidad está en «{{ssid}}».",
+    currentUnnamed: "La unidad está en una red.",
+    notReachable:
+      "Este teléfono no llega a ella ahí, así que usa Bluetooth. Comprueba que ambos están en la misma red, y que no es de invitados.",
+    needsBluetooth: "El Wi-Fi se cambia por Bluetooth, así que quédate cerca de la unidad.",
+    choose: "Elegir una red",
+    chooseAnother: "Elegir otra red",
     keep: "Mantener la red actual",
     join: "Conectar",
     joinNamed: "Conectar a «{{ssid}}»",
@@ -20,6 +26,7 @@ export const wifi: typeof english = {
       label: "Nombre de la red",
       empty: "Escribe el nombre de la red.",
       tooLong: "Un nombre de red tiene {{max}} bytes como máximo.",
+      undecoded: "No se puede usar: su nombre no es texto válido (UTF-8). Cámbialo en el router.",
     },
     password: {
       label: "Contraseña",
@@ -35,7 +42,12 @@ export const wifi: typeof english = {
       TIMEOUT:
         "Se agotó el tiempo al conectar a «{{ssid}}». Acerca la unidad al router y reinténtalo.",
       unconfirmed:
-        "Sin confirmar: la unidad no informó de haberse conectado a «{{ssid}}». Reinténtalo.",
+        "La unidad no mostró haberse conectado a «{{ssid}}». Revisa la contraseña y reinténtalo.",
+      unknown: "Puede que la unidad se haya conectado a «{{ssid}}».",
+      needsPin: "Pide su PIN antes de decirlo. Busca de nuevo para escribirlo.",
+      noAddress:
+        "La unidad se conectó a «{{ssid}}», pero aún no tiene dirección. Revisa el router.",
+      needsSetup: "Hay que configurar esta unidad de nuevo.",
     },
   },
 };
