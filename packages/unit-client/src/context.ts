@@ -57,6 +57,7 @@ export function createContext(platform: ClientPlatform): ClientContext {
     wallClock: platform.clock,
     lan: {
       clock,
+      foreground,
       log,
       network,
       allowLoopback,

@@ -90,3 +90,12 @@ test("a switch on a channel that is no longer Manual sends nothing", async () =>
   await phone.enterPin(PIN);
   expect([await outcome(switching), count("setManual")]).toEqual(["notManual", 0]);
 });
+
+test("a read that waited out a suspended app is made again before the write", async () => {
+  const { control, time, look, save, outcome, suspendFor } = await dashboard();
+  const saving = save(1, { name: "Pump" });
+  await time.pass(40);
+  await suspendFor(2000, () => control({ channels: { 1: { timeoutSec: 20 } } }));
+  expect(await outcome(saving)).toBe("done");
+  expect(look().channels[0]).toMatchObject({ name: "Pump", timeoutSec: 20 });
+});

@@ -181,11 +181,18 @@ export class BluetoothTransport implements Transport, PoolMember {
     options: TurnOptions,
     onSend?: OnSend,
   ): Promise<Exchange<Op>> {
-    const { clock, log } = this.host;
+    const { clock, foreground, log } = this.host;
     const isFirstRead = isRead(request) && !connection.hasAnswered;
     try {
       const { session } = this;
-      return await connection.send<Op>(request, { ...options, clock, log, session, onSend });
+      return await connection.send<Op>(request, {
+        ...options,
+        clock,
+        foreground,
+        log,
+        session,
+        onSend,
+      });
     } catch (error) {
       if (!(error instanceof HangUpError)) throw error;
       this.hangUps.add();

@@ -15,7 +15,7 @@ import {
 import type { CancelScope } from "../async/cancel-scope";
 import type { Priority } from "../async/serial-queue";
 import type { Session } from "../auth/session";
-import type { LogEntry } from "../platform";
+import type { Foreground, LogEntry } from "../platform";
 
 export type LinkKind = "wifi" | "bluetooth";
 
@@ -57,6 +57,7 @@ export interface Transport {
 
 export type ExchangeOptions = TurnOptions & {
   clock: Clock;
+  foreground: Foreground;
   log(entry: LogEntry): void;
   session: Session;
   kind: LinkKind;
@@ -67,8 +68,23 @@ export type ExchangeOptions = TurnOptions & {
 
 let requestsSent = 0;
 
-/** One request and its reply, with all that they mean for the session. */
+/**
+ * One request and its reply. A suspended app gets a reply long after it came, and a write must not
+ * build on so old a read: one that spans a change of foreground is made again.
+ */
 export async function exchange<Op extends Operation>(
+  link: UnitLink,
+  request: RequestOf<Op>,
+  options: ExchangeOptions,
+): Promise<Exchange<Op>> {
+  let mayBeOld = false;
+  const stopListening = options.foreground.onChange(() => (mayBeOld = isRead(request)));
+  const exchanged = await exchangeOnce<Op>(link, request, options).finally(stopListening);
+  return mayBeOld ? exchange<Op>(link, request, options) : exchanged;
+}
+
+/** With all that the reply means for the session. */
+async function exchangeOnce<Op extends Operation>(
   link: UnitLink,
   request: RequestOf<Op>,
   { clock, log, session, scope, mac, kind, readsWithToken, onSend }: ExchangeOptions,

@@ -34,7 +34,10 @@ const LATE_FACTOR = 1.5;
 const LATE_MARGIN_MS = 400;
 const SLOWNESS_DECAY = 0.997;
 
-export type Lan = Pick<ClientPlatform, "clock" | "log" | "network" | "allowLoopback"> & {
+export type Lan = Pick<
+  ClientPlatform,
+  "clock" | "foreground" | "log" | "network" | "allowLoopback"
+> & {
   linkTo: HttpLinks;
   /** One queue per address, since two saved units can point at the same one. */
   queueFor(addressKey: string): SerialQueue;
@@ -138,7 +141,7 @@ export class WifiTransport implements Transport {
     request: RequestOf<Op>,
     onSend?: OnSend,
   ): Promise<Exchange<Op>> {
-    const { clock, log, linkTo, network } = this.lan;
+    const { clock, foreground, log, linkTo, network } = this.lan;
     const startedAt = clock.now();
     const report = (problem: WifiProblem): void => {
       // A request that sat out a suspended app says nothing about now.
@@ -149,7 +152,7 @@ export class WifiTransport implements Transport {
     const stopTimer = clock.after(lateMs, () => report("late"));
     const session = this.options.session();
     try {
-      const options = { ...target, clock, log, session, kind: "wifi", onSend } as const;
+      const options = { ...target, clock, foreground, log, session, kind: "wifi", onSend } as const;
       const exchanged = await exchange<Op>(linkTo(target.address), request, options);
       const tookMs = isRead(request) ? exchanged.receivedAt - startedAt : 0;
       this.slowestRecentMs = Math.max(tookMs, this.slowestRecentMs * SLOWNESS_DECAY);
