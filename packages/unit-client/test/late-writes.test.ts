@@ -1,5 +1,7 @@
 import { expect, test } from "vitest";
 
+import { NO_SCHEDULE } from "@relay-control/unit-protocol";
+
 import { dashboard, manual, recordMoves } from "./support/rig";
 
 const late = (op, delayMs = 10_000) => ({ mishapNext: { op, kind: "lateRequest", delayMs } });
@@ -149,4 +151,62 @@ test("a change seen long after is told of, and not undone", async () => {
   await suspendFor(600_000);
   await time.pass(5000);
   expect([look().relays[0], summary(results).at(-1)]).toEqual([true, "lateWrite overwritten"]);
+});
+
+test("an On that lands while the channel is being renamed is switched off again", async () => {
+  const { control, time, unit, look, save, outcome, results } = await pump();
+  control(late("setManual"));
+  void unit.channels.switchManual(1, true);
+  await time.pass(500);
+  await outcome(unit.channels.switchManual(1, false));
+  await time.until(() => look().relays[0]);
+  void save(1, { name: "Well" });
+  await time.pass(3000);
+  expect([look().relays[0], look().channels[0].name]).toEqual([false, "Well"]);
+  expect(summary(results).slice(-2)).toEqual(["save done", "repeatOff done"]);
+});
+
+test("a late write that leaves the toggle alone sends no Off that never went out", async () => {
+  const { control, time, unit, look, save, outcome, results } = await pump({
+    channels: { 1: manual(true) },
+  });
+  control(late("setChannel", 20_000));
+  expect(await outcome(save(1, { name: "Well" }))).toBe("unconfirmed");
+  const busy = { failNext: { op: "setManual", err: "BUSY" } };
+  control(busy);
+  control(busy);
+  expect(await outcome(unit.channels.switchManual(1, false))).toBe("busy");
+  await time.pass(30_000);
+  expect([look().relays[0], summary(results)]).toEqual([true, ["save done", "switch busy"]]);
+});
+
+test("a tap whose write is out stays unconfirmed when the next tap is refused", async () => {
+  const { control, time, unit, outcome } = await pump();
+  control(late("setManual"));
+  const first = unit.channels.switchManual(1, true);
+  await time.pass(500);
+  control({ channels: { 1: { mode: "AC_OFF" } } });
+  expect(await outcome(unit.channels.switchManual(1, false))).toBe("notManual");
+  expect(await outcome(first)).toBe("unconfirmed");
+});
+
+test.each([
+  ["a switch", (unit) => unit.channels.switchManual(1, false)],
+  ["Stop now", (unit) => unit.channels.hold(1, false)],
+])("%s is not done if its toggle shows on a channel that has left Manual", async (_, act) => {
+  const { control, time, unit, look, outcome } = await pump({ channels: { 1: manual(true) } });
+  control(late("setManual", 1000));
+  const action = act(unit);
+  await time.pass(500);
+  control({ channels: { 1: { mode: "ALWAYS" } } });
+  expect([await outcome(action), look().relays[0]]).toEqual(["partial", true]);
+});
+
+test("a save that was lost is not done because someone made part of it", async () => {
+  const { control, time, save, outcome } = await pump();
+  control({ mishapNext: { op: "setChannel", kind: "lostRequest" } });
+  const saving = save(1, { timeoutSec: 9, days: 31 });
+  await time.pass(500);
+  control({ channels: { 1: { timeoutSec: 9, schedule: { ...NO_SCHEDULE, days: 96 } } } });
+  expect(await outcome(saving)).toBe("partial");
 });

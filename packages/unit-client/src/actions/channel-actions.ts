@@ -2,8 +2,10 @@ import {
   applyChanges,
   CHANNEL_INDEXES,
   channelAt,
+  isEmpty,
   planSave,
   targetOf,
+  unmetChanges,
   type ChannelChanges,
   type SavePreview,
 } from "@relay-control/unit-protocol";
@@ -17,7 +19,7 @@ import { planChanges, planOf, planSwitch, RESET_PLAN } from "./channel-plans";
 import { ChannelRunner, type ChannelTask } from "./channel-runner";
 import { HoldActions } from "./hold-actions";
 import { PendingChange } from "./pending-change";
-import { changedNothing, isSwitchingOff, type ActionLabel, type ActionResult } from "./result";
+import { changedNothing, type ActionLabel, type ActionResult } from "./result";
 import { WriteLog, type LateWrite } from "./write-log";
 
 /** `shown` is the preview that the user saw, or null if there was none to show. */
@@ -56,10 +58,13 @@ export class ChannelActions {
     const asked =
       changes.name === undefined ? changes : { ...changes, name: tidyName(changes.name) };
     const task = this.taskFor({ index, changes: asked, shown });
-    const [change] = await this.runner.run({ label }, [task]);
+    const keepsMode = changes.mode === undefined && changes.manualOn === undefined;
+    const [change] = await this.runner.run({ label, keepsMode }, [task]);
     // By its new name, if it has that now.
     const saved = { ...label, channel: this.runner.nameOf(index) };
-    return this.runner.publish(saved, change!, { asked });
+    const result = this.runner.publish(saved, change!, { asked });
+    if (!changedNothing(result.outcome)) this.holds.takeEdit(index, asked);
+    return result;
   }
 
   /** A later tap on the same switch takes this one's place, and they share its result. */
@@ -134,8 +139,8 @@ export class ChannelActions {
     tap.scope.cancel();
     if (tap.next) {
       const last = await tap.next;
-      // A tap that was cancelled at its PIN says nothing of the one that went out before it.
-      return last.outcome === "cancelled" && change.hasBegun ? runner.publish(label, change) : last;
+      // A tap that changed nothing says nothing of the one that went out before it.
+      return changedNothing(last.outcome) && change.hasBegun ? runner.publish(label, change) : last;
     }
     this.taps.delete(index);
     const outcome = change.ending!.outcome;
@@ -143,11 +148,13 @@ export class ChannelActions {
     if (!changedNothing(outcome) || isTakenBack) return runner.publish(label, change);
 
     // It never went out, but an earlier tap may have, and then nobody knows how the load is.
-    writeLog.noteAsked(index, { mode: "MANUAL", manualOn: tap.on });
+    const asked = { mode: "MANUAL", manualOn: tap.on } as const;
+    writeLog.noteAsked(index, asked);
     if (!writeLog.mayUndo(index)) return runner.publish(label, change);
     const result = runner.publish(label, change, { outcome: "unconfirmed" });
     writeLog.settleLater(result, ({ reply }) => {
-      const isAsAsked = channelAt(reply.channels, index)?.manualOn === tap.on;
+      const config = channelAt(reply.channels, index);
+      const isAsAsked = config && isEmpty(unmetChanges(config, asked));
       return isAsAsked && !writeLog.mayUndo(index) ? "done" : undefined;
     });
     return result;
@@ -162,15 +169,12 @@ export class ChannelActions {
     const isOn =
       (ac !== "LOST" && targetOf(config, true)) || (ac !== "PRESENT" && targetOf(config, false));
     const wantsOff = asked.mode === "MANUAL" && asked.manualOn === false;
-    // Whatever else is under way on the channel is a newer word than that Off.
-    const running = this.runner.labelOn(index);
-    const isAskedAnew = running !== undefined && !isSwitchingOff(running);
-    if (!isOn || !wantsOff || !isRecent || isAskedAnew) {
+    if (!isOn || !wantsOff || !isRecent || this.runner.mayWantOn(index)) {
       const label = { type: "lateWrite", channel } as const;
       return void context.results.add(store.state.saved.record, label, { outcome: "overwritten" });
     }
     const plan: ChannelTask["plan"] = (current) =>
-      planOf(current, planSave(current, applyChanges(current, asked)));
+      planOf(current, planSave(current, applyChanges(current, asked)), asked);
     void this.tap({ type: "repeatOff", channel }, { index, plan }, false);
   }
 }

@@ -3,11 +3,11 @@ import {
   afterWrite,
   applyChanges,
   behavesAlike,
-  behaviourOf,
   CHANNEL_COUNT,
   channelAt,
   factorySettings,
   isAsPreviewed,
+  isBlankSchedule,
   isEmpty,
   planSave,
   requestSchema,
@@ -45,8 +45,20 @@ function plannedWrite(before: ChannelConfig, request: ChannelWrite): PlannedWrit
   };
 }
 
-/** The plan to send these writes to a channel that is as `current` now. */
-export function planOf(current: ChannelConfig, requests: ChannelWrite[]): Plan | Outcome {
+/** Done only if the unit has all that was asked, also what needed no write when it was planned. */
+function outcomeOf(config: ChannelConfig, asked: ChannelChanges): Outcome {
+  const { name, days, start, end, ...unmet } = unmetChanges(config, asked);
+  const lacksHours = (days ?? start ?? end) !== undefined && !isBlankSchedule(config.schedule);
+  if (lacksHours || !isEmpty(unmet)) return "partial";
+  return name === undefined ? "done" : "nameNotKept";
+}
+
+/** The plan to get `asked` by sending these writes to a channel that is as `current` now. */
+export function planOf(
+  current: ChannelConfig,
+  requests: ChannelWrite[],
+  asked: ChannelChanges,
+): Plan | Outcome {
   if (!requests.every((request) => requestSchema.safeParse(request).success)) return "invalid";
   let final = current;
   const writes = requests.map((request) => {
@@ -54,16 +66,12 @@ export function planOf(current: ChannelConfig, requests: ChannelWrite[]): Plan |
     final = afterWrite(before, request);
     return plannedWrite(before, request);
   });
-  const effect = unmetChanges(current, behaviourOf(final));
-  // Entering Manual stands or falls with the toggle, also if that was as wanted already.
-  if (effect.mode === "MANUAL") effect.manualOn = final.manualOn;
+  // Manual and its toggle stand or fall together, whichever of them was asked for.
+  const setsLoad = final.mode === "MANUAL" && ("mode" in asked || "manualOn" in asked);
+  const whole = setsLoad ? { ...asked, mode: final.mode, manualOn: final.manualOn } : asked;
   return {
     writes,
-    outcome({ channels }) {
-      const config = channelAt(channels, current.index) ?? current;
-      if (!isEmpty(unmetChanges(config, effect))) return "partial";
-      return final.name === current.name || config.name === final.name ? "done" : "nameNotKept";
-    },
+    outcome: ({ channels }) => outcomeOf(channelAt(channels, current.index) ?? current, whole),
   };
 }
 
@@ -75,7 +83,7 @@ export function planChanges(
   reading: ChannelReading | null,
 ): Plan | Outcome {
   const wanted = applyChanges(current, changes);
-  const plan = planOf(current, planSave(current, wanted));
+  const plan = planOf(current, planSave(current, wanted), changes);
   return plan === "invalid" || isAsPreviewed(shown, current, wanted, reading)
     ? plan
     : "previewChanged";
@@ -84,7 +92,7 @@ export function planChanges(
 /** Sent even if the unit shows it already, since an earlier tap may be on its way there. */
 export function planSwitch(current: ChannelConfig, on: boolean): Plan | Outcome {
   if (current.mode !== "MANUAL") return "notManual";
-  return planOf(current, [setManual(current, on)]);
+  return planOf(current, [setManual(current, on)], { manualOn: on });
 }
 
 /** Only what the spec says of a reset: the rest is the firmware's own choice. */

@@ -27,12 +27,16 @@ export type ChannelTask = Pick<ChangeOptions, "beforeWrite"> & {
   hasPreview?: boolean;
 };
 
-export type ChannelRequest = Pick<ActionRequest, "label" | "scope">;
+export type ChannelRequest = Pick<ActionRequest, "label" | "scope"> & {
+  /** It changes neither the mode nor the toggle. */
+  keepsMode?: boolean;
+};
 
 /** Runs changes to channels: it marks their tiles meanwhile, and turns each into a result. */
 export class ChannelRunner {
   /** By channel, the request that its tile shows. */
   private readonly shown = new Map<number, ChannelRequest>();
+  private readonly running = new Set<ActionRequest & ChannelRequest>();
 
   constructor(
     private readonly unit: UnitParts,
@@ -45,9 +49,11 @@ export class ChannelRunner {
     return { index, name: config?.name ?? factoryName(index) };
   }
 
-  /** The latest action on the channel that has no result yet. */
-  labelOn(index: number): ActionLabel | undefined {
-    return this.shown.get(index)?.label;
+  /** Whether an action that has no result yet may want the channel other than Manual and off. */
+  mayWantOn(index: number): boolean {
+    return [...this.running].some(
+      ({ keys, label, keepsMode }) => keys.includes(index) && !keepsMode && !isSwitchingOff(label),
+    );
   }
 
   /** Resolves with a change for each task, all of them ended. */
@@ -67,7 +73,10 @@ export class ChannelRunner {
     return this.runChanges({ ...request, keys, needs: "token" }, changes).then(() => changes);
   }
 
-  async runChanges(request: ActionRequest, changes: PendingChange[]): Promise<void> {
+  async runChanges(
+    request: ActionRequest & ChannelRequest,
+    changes: PendingChange[],
+  ): Promise<void> {
     const { unit, writeLog } = this;
     const { label, keys } = request;
     const goesFirst = isSwitchingOff(label);
@@ -80,6 +89,7 @@ export class ChannelRunner {
       }
     };
     for (const index of keys) this.shown.set(index, request);
+    this.running.add(request);
     mark(false);
     const onPrompt = (): void => mark(false);
     const ending = await this.queue.run({ ...request, onPrompt }, async (action) => {
@@ -89,6 +99,7 @@ export class ChannelRunner {
       return { outcome: "unreachable" };
     });
     for (const change of changes) change.stop(ending);
+    this.running.delete(request);
     mark(null);
     if (changes.some(({ sent }) => sent)) {
       unit.store.dispatch({ type: "reloadAsked" });

@@ -1,4 +1,6 @@
 import {
+  applyChanges,
+  behaviourOf,
   channelAt,
   fieldsOf,
   heldConfig,
@@ -42,12 +44,16 @@ export class HoldActions {
     const task: ChannelTask = {
       index,
       plan(current) {
-        const held = heldConfig(current, on, store.state.status?.reply.time ?? null);
+        const normal = applyChanges(current, restoreOf(store.state, index) ?? {});
+        const { name: _name, ...fields } = fieldsOf(normal);
+        // A hold that stopped halfway has left the channel without its timeout.
+        const { timeoutSource, timeoutSec } = normal;
+        const time = store.state.status?.reply.time ?? null;
+        const held = heldConfig({ ...current, timeoutSource, timeoutSec }, on, time);
         const writes = planHold(current, held);
-        const { name: _name, ...fields } = fieldsOf(current);
         const changesSettings = writes.some(({ op }) => op === "setChannel");
-        restore = changesSettings ? { ...fields, ...restoreOf(store.state, index) } : null;
-        return planOf(current, writes);
+        restore = changesSettings ? fields : null;
+        return planOf(current, writes, behaviourOf(held));
       },
       beforeWrite: () => restore && store.commit({ type: "holdWritten", index, restore }, "holds"),
     };
@@ -73,6 +79,11 @@ export class HoldActions {
     const result = this.runner.publish(label, change!);
     this.dropIfReplaced(index, result);
     return result;
+  }
+
+  /** What the user saves during a hold is the new normal, also where it looks like the hold's own. */
+  takeEdit(index: number, changes: ChannelChanges): void {
+    this.unit.store.dispatch({ type: "holdEdited", index, fields: Object.keys(changes) });
   }
 
   /** For an action that sets the whole channel, after which there is nothing to go back to. */

@@ -72,6 +72,11 @@ function askedBy(request: UnitRequest, config: ChannelConfig): ChannelChanges {
   return setsLoad ? { ...changes, mode: after.mode, manualOn: after.manualOn } : changes;
 }
 
+/** Whether the write, on a channel that has these changes, takes any of them back. */
+function undoes(request: UnitRequest, config: ChannelConfig, changes: ChannelChanges): boolean {
+  return !isEmpty(unmetChanges(effectOf(request, applyChanges(config, changes)), changes));
+}
+
 /** Whether the channels went from not showing the write to showing it. */
 function hasJustLanded(
   request: UnitRequest,
@@ -143,8 +148,7 @@ export class WriteLog {
     const config = channelAt(channelsOf(this.unit.store.state), index);
     return [...this.writes].some(({ request, newer }) => {
       const asked = newer.get(index);
-      if (!config || !asked) return false;
-      return !isEmpty(unmetChanges(effectOf(request, applyChanges(config, asked)), asked));
+      return config && asked && undoes(request, config, asked);
     });
   }
 
@@ -214,7 +218,7 @@ export class WriteLog {
       );
       const byAnyone = atSending && lastSeen && changesBetween(atSending, lastSeen);
       const asked = newer.get(config.index) ?? {};
-      if (isEmpty(unmetChanges(config, { ...byAnyone, ...asked }))) return [];
+      if (!undoes(request, config, unmetChanges(config, { ...byAnyone, ...asked }))) return [];
       return [{ config, asked, isRecent: ageMs < LATE_WRITE_MS + 2 * LAST_LOOK_MS }];
     });
     // What looks like it may be a newer write of ours, with this one still to come.

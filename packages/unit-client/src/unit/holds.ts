@@ -2,6 +2,9 @@ import {
   applyChanges,
   behavesAlike,
   channelAt,
+  fieldsOf,
+  isBlankSchedule,
+  NO_TIMEOUT,
   unmetChanges,
   type ChannelConfig,
 } from "@relay-control/unit-protocol";
@@ -18,9 +21,34 @@ export function isHeld({ restore }: Hold, config: ChannelConfig): boolean {
   return config.mode === "MANUAL" && !behavesAlike(config, normal);
 }
 
+export function withoutFields(hold: Hold, fields: string[]): Hold {
+  const kept = Object.entries(hold.restore).filter(([field]) => !fields.includes(field));
+  return { ...hold, restore: Object.fromEntries(kept) };
+}
+
+/** Forgets each field that holds neither its own value nor the hold's: somebody has edited it. */
+function withoutEdits(hold: Hold, config: ChannelConfig): Hold {
+  const fields = fieldsOf(config);
+  const { manualOn, days, start, end } = fields;
+  const leftByHold = {
+    ...NO_TIMEOUT,
+    ...(isBlankSchedule(config.schedule) && { days, start, end }),
+    mode: "MANUAL",
+    scheduleEnabled: false,
+    manualOn,
+  };
+  // Hours that have outlasted the schedule's switch are safe on the unit.
+  const { restore } = config.schedule.enabled
+    ? hold
+    : withoutFields(hold, ["days", "start", "end"]);
+  const isEdited = (field: string): boolean =>
+    [leftByHold, restore].every((one) => Reflect.get(one, field) !== Reflect.get(fields, field));
+  return withoutFields(hold, Object.keys(fields).filter(isEdited));
+}
+
 /**
- * Once no write of the hold can land, it forgets the fields that are back on the unit already, so
- * that it never restores over a later edit. With nothing left, it is gone.
+ * Once no write of the hold can land, it forgets the fields that are back on the unit already.
+ * With nothing left, it is gone.
  */
 export function settleHold(hold: Hold, channels: ChannelConfig[]): Hold[] {
   const config = channelAt(channels, hold.index);
@@ -35,10 +63,12 @@ export function holdsAfterConfig(
   channels: ChannelConfig[],
   wallNow: number,
 ): Hold[] {
-  return holds.flatMap((hold) => {
-    const mode = channelAt(channels, hold.index)?.mode ?? "MANUAL";
-    const formerMode = channelAt(before, hold.index)?.mode ?? mode;
-    if (mode !== "MANUAL" && mode !== formerMode) return [];
+  return holds.flatMap((stored) => {
+    const config = channelAt(channels, stored.index);
+    if (!config) return [stored];
+    const formerMode = channelAt(before, stored.index)?.mode ?? config.mode;
+    if (config.mode !== "MANUAL" && config.mode !== formerMode) return [];
+    const hold = withoutEdits(stored, config);
     const mayLand =
       hold.writtenAt !== null && Math.abs(wallNow - hold.writtenAt) < SETTLED_AFTER_MS;
     return mayLand ? [hold] : settleHold(hold, channels);

@@ -13,7 +13,7 @@ import type { SavedUnit, UnitRecord } from "../storage/unit-records";
 import type { WifiProblem } from "../errors";
 import type { Exchange } from "../transport/transport";
 import { trackCountdown } from "./countdown";
-import { holdsAfterConfig, settleHold } from "./holds";
+import { holdsAfterConfig, settleHold, withoutFields } from "./holds";
 import { afterAnswer, afterExpiry, afterMiss, afterWaking, NOT_YET_HEARD } from "./liveness";
 import type { BluetoothStatus } from "./snapshot";
 import {
@@ -97,6 +97,12 @@ export function reduce(state: UnitState, event: UnitEvent, time: EventTime): Uni
       const others = saved.holds.filter((hold) => hold.index !== index);
       return withSaved(state, { holds: [...others, { index, restore, writtenAt: time.wallNow }] });
     }
+    case "holdEdited":
+      return withSaved(state, {
+        holds: saved.holds.map((hold) =>
+          hold.index === event.index ? withoutFields(hold, event.fields) : hold,
+        ),
+      });
     case "holdSettled":
       return withSaved(state, {
         holds: saved.holds.flatMap((hold) =>

@@ -67,6 +67,7 @@ export type UnitEvent =
   | { type: "recordEdited"; fields: Partial<UnitRecord> }
   | { type: "activityChanged"; index: number; activity: ChannelActivity | null }
   | { type: "holdWritten"; index: number; restore: SavedUnit["holds"][number]["restore"] }
+  | { type: "holdEdited"; index: number; fields: string[] }
   | { type: "holdSettled" | "holdDropped"; index: number };
 
 /** When an event happened: `now` on the client's steady clock, `wallNow` on the phone's own. */

@@ -4,6 +4,9 @@ import { afterWrite, holdsWrite, setChannel, setManual, type ChannelWrite } from
 import { gateAt } from "./schedule";
 import type { WallTime } from "./wall-time";
 
+/** What lets a contact move at once. */
+export const NO_TIMEOUT = { timeoutSource: "VIRTUAL", timeoutSec: 0 } as const;
+
 /** The settings that keep a load on or off. `time` is null if the unit's clock is unknown. */
 export function heldConfig(
   current: ChannelConfig,
@@ -22,7 +25,7 @@ export function heldConfig(
  * with no timeout, then the timeout again. None of them moves the contact the other way.
  */
 export function planHold(current: ChannelConfig, held: ChannelConfig): ChannelWrite[] {
-  const undelayed = applyChanges(held, { timeoutSource: "VIRTUAL", timeoutSec: 0 });
+  const undelayed = applyChanges(held, NO_TIMEOUT);
   const steps = [
     setManual(current, held.manualOn),
     setChannel(current, effectiveTimeoutSec(held) > 0 ? undelayed : held),

@@ -1,3 +1,4 @@
+import { dequal } from "dequal/lite";
 import * as z from "zod/mini";
 
 import { intBetween } from "./fields";
@@ -29,6 +30,12 @@ export function validateSchedule(schedule: Schedule): ScheduleError | null {
   if (!schedule.enabled) return null;
   if (schedule.days === 0) return "noDays";
   return schedule.start === schedule.end ? "startIsEnd" : null;
+}
+
+/** Whether it is disabled, with days and hours that firmware may put in place of the user's. */
+export function isBlankSchedule(schedule: Schedule): boolean {
+  const isUnusable = validateSchedule({ ...schedule, enabled: true }) !== null;
+  return !schedule.enabled && (isUnusable || dequal(schedule, NO_SCHEDULE));
 }
 
 export const scheduleSchema = scheduleFieldsSchema.check(
