@@ -34,6 +34,7 @@ export class AppProcess {
     };
     const scan: typeof links.radio.scan = (onFound, onFault) => {
       if (!this.isInSetup) checkScanLimit(phone, this.scanStarts);
+      phone.run.trace?.(`${phone.name} scans`);
       this.scanStarts.push(phone.run.now());
       return links.radio.scan(onFound, onFault);
     };

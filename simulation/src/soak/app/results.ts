@@ -1,5 +1,6 @@
 import { type ActionResult, type RelayClient } from "@relay-control/unit-client";
 
+import { checkNotice } from "../checks/late-write-checker";
 import { describe, type Outcome, type TrackedAction } from "../records/tracked-action";
 import type { TrackedPhone } from "../records/tracked-phone";
 import type { TrackedUnit } from "../records/tracked-unit";
@@ -59,6 +60,8 @@ export class ResultReader {
     phone.run.trace?.(
       `${phone.name} tells of ${action.type} on ${unit.name}/${index}: ${result.outcome}`,
     );
-    phone.notices.push({ at: phone.run.now(), unit, index });
+    const notice = { at: phone.run.now(), unit, index };
+    phone.notices.push(notice);
+    checkNotice(phone, notice);
   }
 }

@@ -4,7 +4,7 @@ import { UnitTaps } from "../app/unit-taps";
 import type { TrackedUnit } from "../records/tracked-unit";
 import { LATEST_DELIVERY_MS, type RunContext } from "../run-context";
 import type { User } from "../users/user";
-import { WATCH_MS } from "./last-word-checker";
+import { WATCH_MS } from "./late-write-checker";
 
 const WIFI_RECOVERY_MS = 10_000;
 /** Scans are rationed, so a unit that returns is found only by the next. */

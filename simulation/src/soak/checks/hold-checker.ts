@@ -1,22 +1,22 @@
 import type { ChannelView } from "@relay-control/unit-client";
 import {
   behavesAlike,
-  changesBetween,
   fieldsOf,
   isEmpty,
+  NO_TIMEOUT,
   unmetChanges,
 } from "@relay-control/unit-protocol";
 
 import type { Exchange } from "../records/exchange";
-import { describe, type TrackedAction } from "../records/tracked-action";
+import { describe, isDone, type TrackedAction } from "../records/tracked-action";
 import { TrackedHold } from "../records/tracked-hold";
 import type { TrackedPhone } from "../records/tracked-phone";
 import { isSameSettings, type Landing } from "../records/tracked-unit";
-import { NO_TIMEOUT } from "../users/goals";
+import { changesOf } from "../users/goals";
 import { lostRace, stateAtRead } from "./write-checker";
 
-/** All that a hold leaves on a channel. Any other value is somebody's own. */
-const LEFT_BY_HOLD = { mode: "MANUAL", scheduleEnabled: false, ...NO_TIMEOUT } as const;
+/** All that a hold leaves on a channel, besides Manual and its toggle. Any other value is somebody's own. */
+const LEFT_BY_HOLD = { scheduleEnabled: false, ...NO_TIMEOUT } as const;
 
 /** What a faulty storage would not take or give, no app can remember. */
 function mayHaveForgotten(phone: TrackedPhone, since: number): boolean {
@@ -34,7 +34,7 @@ export function trackHold(exchange: Exchange): void {
     let hold = phone.holdOn(unit, index!);
     if (!read) continue;
     const isShown = Boolean(phone.view(unit)?.channels[index! - 1]!.hold);
-    if (kind === "hold" && !(hold && (isShown || hold.actions.has(action)))) {
+    if (kind === "hold" && !(hold?.overAt === null && (isShown || hold.actions.has(action)))) {
       hold = new TrackedHold(unit, index!, read);
       phone.holds.push(hold);
     }
@@ -43,27 +43,40 @@ export function trackHold(exchange: Exchange): void {
   }
 }
 
-/** "Back to normal" undoes what the hold did, and never what someone else has done since. */
+/** Whether the write was for a save of this field that its phone calls done. */
+function isSaveOf(write: Exchange | null | undefined, field: string): boolean {
+  const isSave = (action: TrackedAction): boolean => {
+    const { goal } = action;
+    return goal.kind === "save" && isDone(action) && field in changesOf(goal, goal.index!);
+  };
+  return Boolean(write?.actions.length && write.actions.every(isSave));
+}
+
+/** "Back to normal" undoes what the hold did, and never what anyone has saved since. */
 export function checkRestore(landing: Landing): void {
-  const { exchange, before, after } = landing;
-  const { phone, unit, actions } = exchange;
+  const { phone, unit, actions } = landing.exchange;
   if (actions.length === 0 || actions.some(({ goal }) => goal.kind !== "release")) return;
   const index = actions[0]!.goal.index!;
-  if (lostRace(landing, index)) return;
-  const was = before.configs[index - 1]!;
-  const { manualOn: _toggle, ...replaced } = changesBetween(after.configs[index - 1]!, was);
-  const isLeftByHold = ([field, value]: [string, unknown]): boolean =>
-    Reflect.get(LEFT_BY_HOLD, field) === value;
-  if (Object.entries(replaced).every(isLeftByHold)) return;
+  const history = unit.changesTo(index);
+  const restore = history.pop();
+  if (restore?.state.cause !== landing.exchange || lostRace(landing, index)) return;
+  const isSomebodys = ([field, value]: [string, unknown]): boolean => {
+    if (field === "mode" || field === "manualOn") return field === "mode" && value !== "MANUAL";
+    if (Reflect.get(LEFT_BY_HOLD, field) !== value) return true;
+    const setter = history.filter(({ changes }) => field in changes).at(-1)?.state.cause;
+    return setter?.phone === phone && isSaveOf(setter, field);
+  };
+  const lost = Object.entries(restore.replaced).filter(isSomebodys);
+  if (lost.length === 0) return;
   const event = `${phone.name} restored ${unit.name}, channel ${index}`;
-  phone.run.report("hold", `${event} over somebody's ${JSON.stringify(replaced)}`);
+  phone.run.report("hold", `${event} over somebody's ${lost.join(" and ")}`);
 }
 
 /** A hold leaves the timeout, days and hours on the unit, and its release leaves all as it was. */
 export function checkNothingIsLost(action: TrackedAction): void {
   const { phone, unit, goal, outcome } = action;
   const hold = goal.index === undefined ? undefined : phone.holdOn(unit, goal.index);
-  if (outcome !== "done" || !hold?.actions.has(action) || hold.foreignChanges.length > 0) return;
+  if (outcome !== "done" || !hold?.actions.has(action) || !hold.isUndisturbed) return;
   if (mayHaveForgotten(phone, hold.origin.from)) return;
   const { mode, manualOn, scheduleEnabled, ...kept } = fieldsOf(hold.normal);
   const restored = {
@@ -88,12 +101,14 @@ export function checkHoldIsShown(phone: TrackedPhone, hold: TrackedHold, view: C
   }
   if (!view.config) return;
   if (view.config.mode !== "MANUAL") {
-    if (hold.shownAt !== null && view.isLive) hold.overAt ??= run.now();
+    if (hold.shownAt !== null) hold.overAt ??= run.now();
     return;
   }
+  const isReleased = [...hold.actions].some((one) => one.goal.kind === "release" && isDone(one));
+  if (hold.overAt !== null || isReleased) return;
   const config = unit.config(index);
   const isLeftToRestore = !behavesAlike({ ...normal, manualOn: config.manualOn }, config);
   if (!isLeftToRestore || !isSameSettings(config, view.config)) return;
-  if (hold.foreignChanges.length > 0 || mayHaveForgotten(phone, hold.origin.from)) return;
+  if (!hold.isUndisturbed || mayHaveForgotten(phone, hold.origin.from)) return;
   run.report("hold", `${event} as normal, though its hold stands`);
 }

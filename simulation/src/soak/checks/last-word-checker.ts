@@ -1,129 +1,110 @@
-import { changesBetween, fieldsOf, type ChannelFields } from "@relay-control/unit-protocol";
-import { isAnswered, isGranted, type Exchange } from "../records/exchange";
-import { describe, isDone, promisesNoChange, type TrackedAction } from "../records/tracked-action";
-import type { TrackedUnit, UnitState } from "../records/tracked-unit";
-import { changesOf, toSendOffAgain } from "../users/goals";
+import {
+  CHANNEL_INDEXES,
+  POLL_INTERVAL_MS,
+  type ChannelFields,
+} from "@relay-control/unit-protocol";
 
-/** How long the app looks out for a write that got no answer. */
-export const WATCH_MS = 60_000;
-/** Time enough to read a unit that can be reached, and to say what it holds. */
-const NOTICE_MS = 8000;
+import { isGranted, type Exchange } from "../records/exchange";
+import { describe, isDone, type TrackedAction } from "../records/tracked-action";
+import type { ChannelChange, TrackedUnit } from "../records/tracked-unit";
+import { changesOf } from "../users/goals";
+import { WATCH_MS } from "./late-write-checker";
 
-/** A write from an older action that undid a field of a newer one on the same phone. */
+/** To act on a read that has come. */
+const REACTION_MS = 500;
+const ONE_POLL_MS = POLL_INTERVAL_MS + 2 * REACTION_MS;
+
+/** A write of an older action that undid a field of a newer one, which the phone calls done. */
 type Reversal = {
-  state: UnitState;
+  change: ChannelChange;
   write: Exchange;
   index: number;
   field: keyof ChannelFields;
   newer: TrackedAction;
 };
 
-function reversalsIn(unit: TrackedUnit, state: UnitState, before: UnitState): Reversal[] {
-  const write = state.cause;
+function reversalsIn(change: ChannelChange, index: number): Reversal[] {
+  const { from, cause: write } = change.state;
   if (!write || write.actions.length === 0) return [];
   const order = Math.max(...write.actions.map((action) => action.order));
-  return state.configs.flatMap((config, at) => {
-    const index = at + 1;
-    const undone = Object.entries(changesBetween(config, before.configs[at]!));
-    return undone.flatMap(([key, value]) => {
-      const field = key as keyof ChannelFields;
-      const newer = write.phone.actions
-        .filter((action) => action.unit === unit && action.order > order)
-        .filter(({ askedAt, goal }) => askedAt <= state.from && field in changesOf(goal, index))
-        .filter((action) => isDone(action) && action.metAt! <= state.from)
-        .at(-1);
-      const isUndone = newer && changesOf(newer.goal, index)[field] === value;
-      return isUndone ? [{ state, write, index, field, newer }] : [];
-    });
+  return (Object.keys(change.replaced) as Reversal["field"][]).flatMap((field) => {
+    const newer = write.phone.actions
+      .filter((action) => action.unit === write.unit && action.order > order)
+      .filter(({ goal }) => field in changesOf(goal, index))
+      .filter((action) => isDone(action) && action.metAt !== null && action.metAt <= from)
+      .at(-1);
+    const isUndone = newer && changesOf(newer.goal, index)[field] === change.replaced[field];
+    return isUndone ? [{ change, write, index, field, newer }] : [];
   });
 }
 
-function reversalsOn(unit: TrackedUnit): Reversal[] {
-  return unit.states.slice(1).flatMap((state, at) => reversalsIn(unit, state, unit.states[at]!));
+/** Until something else changed the field, or its user asked for it anew. */
+function stoodUntil({ change, write: { phone, unit }, index, field, newer }: Reversal): number {
+  const next = unit
+    .changesTo(index)
+    .find(({ place, replaced }) => place > change.place && field in replaced);
+  const nextWord = phone.actions
+    .slice(newer.order + 1)
+    .filter((action) => action.unit === unit && action.goal.kind !== "offAgain")
+    .find(({ goal }) => goal.kind === "delete" || field in changesOf(goal, index));
+  return Math.min(next?.state.from ?? Infinity, nextWord?.askedAt ?? Infinity, phone.run.now());
 }
 
-/**
- * The one write that needs no running action: the user's Off, sent again since a write of theirs
- * that got no answer may have landed on it. Gives the action that stands for it, if this is one.
- */
-export function offAgainFor({ phone, unit, request, startedAt }: Exchange): TrackedAction[] {
-  if (request.op !== "setManual" && request.op !== "setChannel") return [];
-  const { ch: index } = request;
-  const words = phone.actions.filter(
-    (action) => action.unit === unit && action.goal.kind !== "offAgain" && isOn(action, index),
-  );
-  const standing = words.filter(
-    (action) => action.requests.length > 0 || !promisesNoChange(action),
-  );
-  const lastOff = standing.filter(({ goal }) => changesOf(goal, index).manualOn === false).at(-1);
-  const unanswered = words
-    .filter(({ order }) => order < (lastOff?.order ?? 0))
-    .flatMap(({ requests }) => requests)
-    .filter((write) => !isAnswered(write) && startedAt - write.sentAt < WATCH_MS + 2 * NOTICE_MS);
-  if (unanswered.length === 0) return [];
-
-  const newer = words.filter(({ order }) => order > unanswered[0]!.actions[0]!.order);
-  const fields = newer.flatMap(({ goal }) => [changesOf(goal, index), ...(goal.sideEffects ?? [])]);
-  const goal = toSendOffAgain(index, fields);
-  if (!goal.covers(request)) return [];
-  const isEarlierRepeat = (one: Exchange): boolean =>
-    one.request.op === request.op &&
-    one.sentAt > unanswered[0]!.sentAt &&
-    one.actions.some((action) => action.goal.name === goal.name && action.unit === unit) &&
-    isGranted(one);
-  if (phone.exchanges.filter(isEarlierRepeat).length >= unanswered.length) return [];
-  const action = phone.begin(unit, goal);
-  phone.tell(action, "unknown");
-  return [action];
+/** Another phone made the same change meanwhile, so the write looked as if it had landed. */
+function seemedLanded({ change, write, index, field }: Reversal): boolean {
+  return write.unit.changesTo(index).some(({ place, state, changes }) => {
+    const isMeanwhile = state.from > write.sentAt && place < change.place;
+    const isSame = changes[field] === change.changes[field];
+    return isMeanwhile && isSame && state.cause?.phone !== write.phone;
+  });
 }
 
-function isOn({ goal }: TrackedAction, index: number): boolean {
-  return goal.index === index || goal.kind === "reset";
-}
-
-/** Whether the phone read the reversal, or would have by asking. */
-function couldSee({ write, state }: Reversal, until: number): boolean {
+/** Whether the launch that sent the write read the reversal, or would have by asking. */
+function couldSee({ write, change: { state } }: Reversal, until: number): boolean {
   const { phone, unit, startedAt } = write;
-  const seenBy = Math.min(until, startedAt + WATCH_MS) - NOTICE_MS;
-  if (phone.interruptionsIn(startedAt, seenBy + NOTICE_MS, ["relaunch"]).length > 0) return false;
-  const read = phone.lastRead(unit, "getConfig", seenBy);
-  if (read && isGranted(read) && read.handled.at > state.from) return true;
-  return state.from <= seenBy && phone.hadGoodWifi(unit, state.from, state.from + NOTICE_MS);
+  const watchedUntil = Math.min(until, startedAt + WATCH_MS);
+  if (phone.interruptionsIn(startedAt, watchedUntil, ["relaunch"]).length > 0) return false;
+  const read = phone.lastRead(unit, "getConfig", watchedUntil - REACTION_MS);
+  if (read && read.handled.at > state.from) return true;
+  const seenBy = state.from + ONE_POLL_MS;
+  return seenBy <= watchedUntil && phone.hadGoodWifi(unit, state.from, seenBy);
+}
+
+/** The user's Off is sent again, unless it can't be or they have asked for something else. */
+function checkOffIsRepeated({ write, change, index, field, newer }: Reversal, until: number): void {
+  const { phone, unit } = write;
+  const { from, configs, acPresent } = change.state;
+  const dueAt = from + ONE_POLL_MS;
+  const isPumpStarted = field === "manualOn" && unit.headsOn(configs[index - 1]!, acPresent);
+  if (newer.goal.on !== false || !isPumpStarted || until < dueAt) return;
+  const since = phone.actions.slice(newer.order + 1).filter((action) => action.unit === unit);
+  // The token that sent the Off must still be good, also by the phone's clock.
+  const sinceOff = phone.exchanges.filter((one) => one.unit === unit && one.sentAt > newer.askedAt);
+  const wasRefused = sinceOff.some(({ sentAt, handled }) => sentAt < dueAt && handled?.reply.err);
+  const hasToken = newer.requests.some(isGranted) && !wasRefused;
+  const isClockTrue = phone.interruptionsIn(0, dueAt, ["clock"]).length === 0;
+  const isEasy = hasToken && isClockTrue && phone.hadGoodWifi(unit, from, dueAt);
+  if (!isEasy || since.some(({ askedAt }) => askedAt <= dueAt)) return;
+  phone.run.report("lastWord", `${describe(newer)} was undone at ${from} ms, and not sent again`);
 }
 
 /** Once all is quiet: each setting is as its last user asked, or that user has been told. */
 export function checkLastWords(unit: TrackedUnit): void {
-  for (const reversal of reversalsOn(unit)) {
-    const { state, write, index, field, newer } = reversal;
+  const reversals = CHANNEL_INDEXES.flatMap((index) =>
+    unit.changesTo(index).flatMap((change) => reversalsIn(change, index)),
+  );
+  for (const reversal of reversals) {
+    const { change, write, index, newer } = reversal;
     const { phone } = write;
-    const valueIn = ({ configs }: UnitState): unknown => fieldsOf(configs[index - 1]!)[field];
-    const later = unit.states.slice(unit.states.indexOf(state));
-    const next = later.find((one) => valueIn(one) !== valueIn(state));
-    const nextWord = phone.actions.find(
-      (action) =>
-        action.unit === unit &&
-        action.order > newer.order &&
-        (action.goal.kind === "delete" || field in changesOf(action.goal, index)),
-    );
-    const until = Math.min(next?.from ?? Infinity, nextWord?.askedAt ?? Infinity, phone.run.now());
-    const wasTold = phone.notices.some(
-      (notice) => notice.unit === unit && notice.at >= state.from && notice.index === index,
-    );
-    // If another phone made the same change meanwhile, the write looked as if it had landed.
-    const seemedLanded = unit.states.some(
-      (one, at) =>
-        one.from > write.sentAt &&
-        one.from < state.from &&
-        one.cause?.phone !== phone &&
-        valueIn(one) === valueIn(state) &&
-        valueIn(unit.states[at - 1]!) !== valueIn(state),
-    );
-    if (wasTold || seemedLanded || until - state.from < NOTICE_MS || !couldSee(reversal, until))
+    const { from } = change.state;
+    const until = stoodUntil(reversal);
+    const isFleeting = until - Math.max(from, newer.toldAt) < ONE_POLL_MS;
+    if (isFleeting || seemedLanded(reversal) || !couldSee(reversal, until)) continue;
+    checkOffIsRepeated(reversal, until);
+    if (phone.notices.some((one) => one.unit === unit && one.index === index && one.at >= from)) {
       continue;
-    const undoer = write.actions[0]!.goal.name;
-    phone.run.report(
-      "lastWord",
-      `${describe(newer)} was undone by "${undoer}" at ${state.from} ms, unannounced`,
-    );
+    }
+    const event = `${describe(newer)} was undone by "${write.actions[0]!.goal.name}"`;
+    phone.run.report("lastWord", `${event} at ${from} ms, unannounced`);
   }
 }

@@ -86,7 +86,13 @@ export function checkOutcome(action: TrackedAction, isFirst: boolean): void {
   }
   const hasLongHeldIt =
     goal.unmet(unit).length === 0 && phone.run.now() - unit.state.from > ONE_WRITE_MS;
-  if (outcome === "missing" && goal.kind !== "release" && hasLongHeldIt && !isSuperseded(action)) {
+  if (
+    outcome === "missing" &&
+    goal.kind !== "release" &&
+    goal.kind !== "hold" &&
+    hasLongHeldIt &&
+    !isSuperseded(action)
+  ) {
     phone.run.report("outcome", `${event}, and yet the unit has it`);
   }
   if (isFirst) checkNothingIsLost(action);

@@ -7,8 +7,12 @@ const SCAN_WINDOW_MS = 30_000;
 
 /** For a scan that no user asked for. `earlier` are the starts of this launch's scans so far. */
 export function checkScanLimit(phone: TrackedPhone, earlier: number[]): void {
-  const sinceMs = phone.run.now() - (earlier.at(-MOST_SCANS) ?? -Infinity);
-  if (sinceMs < SCAN_WINDOW_MS) phone.run.report("radio", `${phone.name} scanned too often`);
+  const now = phone.run.now();
+  const since = earlier.at(-MOST_SCANS) ?? -Infinity;
+  // With no timer left running between scans, the app has only the phone's clock to count by.
+  if (now - since >= SCAN_WINDOW_MS || phone.interruptionsIn(since, now, ["clock"]).length > 0)
+    return;
+  phone.run.report("radio", `${phone.name} scanned too often`);
 }
 
 export function checkConnections({ name, run, device }: TrackedPhone): void {

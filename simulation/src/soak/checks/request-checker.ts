@@ -4,7 +4,7 @@ import { isAnswered, isGranted, type Exchange } from "../records/exchange";
 import type { TrackedAction } from "../records/tracked-action";
 import type { Landing, TrackedUnit } from "../records/tracked-unit";
 import { trackHold } from "./hold-checker";
-import { offAgainFor } from "./last-word-checker";
+import { offAgainFor } from "./late-write-checker";
 
 /** A reply proves whose an address is for this long, which covers the pause after `BUSY`. */
 const PROOF_MS = 1500;

@@ -46,6 +46,11 @@ export function isGranted(exchange: Exchange): exchange is Answered {
   return isAnswered(exchange) && !("err" in exchange.handled.reply);
 }
 
+/** As far as the phone could tell, it was still on its way when something newer was sent. */
+export function wasOverdue(exchange: Exchange): boolean {
+  return !isAnswered(exchange) || exchange.handled.isLate;
+}
+
 /** Nothing went wrong with it, at least by `time`. */
 export function wentWell(exchange: Exchange, time: number): boolean {
   if (!exchange.answer)

@@ -34,6 +34,8 @@ export type TrackedAction = {
   /** When the last of them was met, a name aside. */
   metAt: number | null;
   endedAt: number | null;
+  /** When it got its latest outcome. */
+  toldAt: number;
   /** The latest, since a later read may settle it. */
   outcome: Outcome | null;
 };

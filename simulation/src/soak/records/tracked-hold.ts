@@ -23,14 +23,13 @@ export class TrackedHold {
     return this.origin.configs[this.index - 1]!;
   }
 
-  /** The states since `origin` in which anything but this hold's actions changed the channel. */
-  get foreignChanges(): UnitState[] {
-    const { unit, index } = this;
-    const since = unit.states.slice(unit.states.indexOf(this.origin));
-    return since.slice(1).filter((state, at) => {
-      const isOurs = state.cause?.actions.every((action) => this.actions.has(action));
-      const isAsked = state.cause !== null && state.cause.actions.length > 0;
-      return !(isOurs && isAsked) && state.configs[index - 1] !== since[at]!.configs[index - 1];
+  /** Whether nothing but this hold's actions has changed the channel since `origin`. */
+  get isUndisturbed(): boolean {
+    const { unit, index, origin } = this;
+    const since = unit.states.slice(unit.states.indexOf(origin));
+    return since.every(({ configs, cause }, at) => {
+      if (at === 0 || configs[index - 1] === since[at - 1]!.configs[index - 1]) return true;
+      return cause?.actions.length && cause.actions.every((action) => this.actions.has(action));
     });
   }
 }

@@ -61,6 +61,7 @@ export class TrackedPhone {
       unmet: goal.unmet(unit),
       metAt: null,
       endedAt: null,
+      toldAt: Infinity,
       outcome: null,
     };
     this.run.trace?.(`${describe(action)} begins`);
@@ -76,6 +77,7 @@ export class TrackedPhone {
     const isFirst = this.running.delete(action);
     this.run.trace?.(`${describe(action)} ${isFirst ? "ends" : "is now"} ${outcome}`);
     action.outcome = outcome;
+    action.toldAt = this.run.now();
     action.endedAt ??= this.run.now();
     this.onOutcome(action, isFirst);
   }

@@ -1,8 +1,10 @@
 import { isDeepStrictEqual } from "node:util";
 
 import {
+  changesBetween,
   gateAt,
   targetOf,
+  type ChannelChanges,
   type ChannelConfig,
   type ChannelSettings,
   type UnitRequest,
@@ -20,6 +22,15 @@ export type UnitState = {
   acPresent: boolean;
   /** The request that brought it about. Null if a fault did. */
   cause: Exchange | null;
+};
+
+/** One step in a channel's history. `place` is that of `state` among the unit's states. */
+export type ChannelChange = {
+  place: number;
+  state: UnitState;
+  changes: ChannelChanges;
+  /** What those fields were before. */
+  replaced: ChannelChanges;
 };
 
 /** A request that a unit has just dealt with. */
@@ -85,8 +96,13 @@ export class TrackedUnit {
     return this.state.configs[index - 1]!;
   }
 
-  statesSince(time: number): UnitState[] {
-    return this.states.filter(({ until }) => until >= time);
+  /** Oldest first. A turned knob counts, though it changes no field. */
+  changesTo(index: number): ChannelChange[] {
+    return this.states.flatMap((state, place) => {
+      const [was, is] = [this.states[place - 1]?.configs[index - 1], state.configs[index - 1]!];
+      if (!was || was === is) return [];
+      return { place, state, changes: changesBetween(was, is), replaced: changesBetween(is, was) };
+    });
   }
 
   /** Where these settings take the load, once any timeout is over. */

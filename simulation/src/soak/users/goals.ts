@@ -2,6 +2,7 @@ import {
   behaviourOf,
   factorySettings,
   isEmpty,
+  NO_TIMEOUT,
   unmetChanges,
   type ChannelChanges,
   type SavePreview,
@@ -31,8 +32,6 @@ export type Goal = {
   /** Names the parts of it that the unit does not hold now. */
   unmet(unit: TrackedUnit): string[];
 };
-
-export const NO_TIMEOUT = { timeoutSource: "VIRTUAL", timeoutSec: 0 } as const;
 
 export function changesOf(goal: Goal, index: number): ChannelChanges {
   return goal.changes?.(index) ?? {};

@@ -1,0 +1,65 @@
+// What the app may do and say about a write that got no answer, and may land at any time.
+import { changesChannels, isGranted, wasOverdue, type Exchange } from "../records/exchange";
+import { promisesNoChange, type TrackedAction } from "../records/tracked-action";
+import type { Notice, TrackedPhone } from "../records/tracked-phone";
+import { changesOf, toSendOffAgain } from "../users/goals";
+
+/** How long the app looks out for such a write. */
+export const WATCH_MS = 60_000;
+/** For the last read of that time, and the Off that may follow it. */
+const LAST_LOOK_MS = 16_000;
+
+/** All that the user has asked of the channel, but for what was refused with nothing sent. */
+function wordsOn({ phone, unit }: Exchange, index: number): TrackedAction[] {
+  return phone.actions.filter((action) => {
+    const { kind, index: asked } = action.goal;
+    const isOnChannel = action.unit === unit && (asked === index || kind === "reset");
+    const stands = action.requests.length > 0 || !promisesNoChange(action);
+    return isOnChannel && kind !== "offAgain" && stands;
+  });
+}
+
+/**
+ * The one write that needs no running action is the user's Off, once more for each older write of
+ * theirs that may have landed on it. Gives an action to stand for it, if this is one.
+ */
+export function offAgainFor(exchange: Exchange): TrackedAction[] {
+  const { phone, unit, request, startedAt } = exchange;
+  if (!("ch" in request)) return [];
+  const index = request.ch;
+  const words = wordsOn(exchange, index);
+  const lastOff = words.filter(({ goal }) => changesOf(goal, index).manualOn === false).at(-1);
+  const overdue = words
+    .filter(({ order }) => order < (lastOff?.order ?? 0))
+    .flatMap(({ requests }) => requests)
+    .filter((write) => wasOverdue(write) && startedAt - write.sentAt < WATCH_MS + LAST_LOOK_MS);
+  const [oldest] = overdue;
+  if (!oldest) return [];
+
+  const newer = words.filter(({ order }) => order > oldest.actions[0]!.order);
+  const fields = newer.flatMap(({ goal }) => [changesOf(goal, index), ...(goal.sideEffects ?? [])]);
+  const goal = toSendOffAgain(index, fields);
+  const repeats = phone.actions
+    .filter((action) => action.unit === unit && action.goal.name === goal.name)
+    .flatMap(({ requests }) => requests)
+    .filter((one) => one.request.op === request.op && one.sentAt > oldest.sentAt && isGranted(one));
+  if (!goal.covers(request) || repeats.length >= overdue.length) return [];
+  const action = phone.begin(unit, goal);
+  phone.tell(action, "unknown");
+  return [action];
+}
+
+/** A warning of a late write is true, or else another phone has made it look so. */
+export function checkNotice(phone: TrackedPhone, { unit, index }: Notice): void {
+  const changes = unit.changesTo(index);
+  const mayHaveLanded = (write: Exchange): boolean =>
+    write.unit === unit &&
+    changesChannels(write.request) &&
+    wasOverdue(write) &&
+    changes.some(({ state: { from, cause } }) =>
+      cause?.phone === phone ? cause === write : from > write.sentAt,
+    );
+  if (phone.lastExchange(mayHaveLanded)) return;
+  const event = `${phone.name} told of a late write on ${unit.name}, channel ${index}`;
+  phone.run.report("outcome", `${event}, where none landed`);
+}
