@@ -1,7 +1,10 @@
 import { factorySettings } from "@relay-control/unit-protocol";
 
 import type { App } from "./support/app";
+import { pauseClock } from "./support/clock";
 import { expect, test } from "./support/fixtures";
+import { holdRequest } from "./support/hold-request";
+import { countTaps } from "./support/taps";
 
 const NIGHTS = { enabled: true, days: 31, start: "22:00", end: "06:00" };
 const LAYOUT = {
@@ -31,9 +34,7 @@ test("a dead unit's six channels reach its replacement in five taps and the PIN"
   await app.addUnit({ channels: LAYOUT, knobSec: { 4: 90 } });
   await app.addUnit({ ...NOON, knobSec: { 4: 15 } }, 2, "Spare");
   app.control({ wifi: "down", bluetooth: "away" });
-  let taps = 0;
-  await page.exposeFunction("countTap", () => (taps += 1));
-  await page.addInitScript("addEventListener('pointerup', () => countTap(), true)");
+  const taps = await countTaps(page);
   await app.open();
 
   await app.press(/Spare/);
@@ -48,7 +49,7 @@ test("a dead unit's six channels reach its replacement in five taps and the PIN"
   await expect(row(app, 5)).toContainText("turns Fan off now");
   await app.press(/^Copy/);
   await expect(app.sheet).toContainText("Barn");
-  await expect.poll(() => taps).toBe(5);
+  expect(await taps()).toBe(5);
   await app.typePin();
 
   await expect(app.tile(1)).toContainText("Well pump");
@@ -125,4 +126,22 @@ test("nothing is copied if the preview no longer holds after the PIN", async ({ 
   await expect(row(app, 1)).toContainText("Not copied");
   await expect(row(app, 1)).toContainText("turns Siren on now");
   expect(app.unit(2).received).not.toContain("setChannel");
+});
+
+test("a copy that ends after the user has left shows its result, and moves nobody", async ({
+  app,
+  page,
+}) => {
+  await page.clock.install();
+  await app.addUnit({ channels: { 1: LAYOUT[1] } });
+  await app.addUnit({}, 2, "Spare");
+  await openPreview(app);
+  const write = await holdRequest(page, "setChannel");
+  await pauseClock(page);
+  for (const name of [/^Copy/, "Back", "Back"]) await app.pressWhilePaused(name);
+  write.release();
+
+  await expect(app.results).toHaveText("6 of 6 channels copied from Barn · Spare");
+  await page.clock.runFor(1000);
+  await expect(app.text(app.unit(2).mac)).toBeVisible();
 });

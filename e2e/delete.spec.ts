@@ -1,6 +1,7 @@
 import { PIN, type App } from "./support/app";
 import { pauseClock } from "./support/clock";
 import { expect, test } from "./support/fixtures";
+import { holdRequest } from "./support/hold-request";
 
 /** From the Dashboard, up to the button. */
 async function openDelete(app: App, typedName = "Barn") {
@@ -92,30 +93,21 @@ test("Back during a delete asks first, and its end leaves another unit's editor 
   await app.addUnit({}, 2, "Yard");
   await app.addUnit();
   await openDelete(app);
-  const sent = new Promise<() => Promise<void>>((hold) => {
-    void page.route("**/rpc", (route) =>
-      route.request().postData()?.includes("factoryForget")
-        ? hold(() => route.continue())
-        : route.continue(),
-    );
-  });
-  // The app's clock moves only this far for each tap, so the held request never times out.
-  const tap = async (name: string | RegExp) => {
-    await app.press(name);
-    await page.clock.runFor(360);
-  };
+  const forget = await holdRequest(page, "factoryForget");
   await app.press("Delete unit");
   for (const digit of PIN) await app.press(digit);
+  // The taps that follow take less of the app's time than a request may.
   await pauseClock(page);
-  await tap("Confirm");
-  const letThrough = await sent;
+  const sent = page.waitForRequest((request) => request.postDataJSON()?.op === "factoryForget");
+  await app.pressWhilePaused("Confirm");
+  await sent;
   await page.clock.runFor(360);
-  await tap("Back");
+  await app.pressWhilePaused("Back");
   await expect(app.sheet).toContainText("Still deleting");
-  for (const name of ["Leave anyway", "Back", "Back", /Yard/]) await tap(name);
+  for (const name of ["Leave anyway", "Back", "Back", /Yard/]) await app.pressWhilePaused(name);
   await app.edit(1);
   await app.field("Channel name").fill("Gate");
-  await letThrough();
+  forget.release();
 
   await expect(page.getByTestId("result")).toContainText("Deleted · Barn");
   await page.clock.runFor(1000);

@@ -56,6 +56,11 @@ export class App {
   press(name: string | RegExp) {
     return this.button(name).click();
   }
+  /** With the clock paused, moves it just past the guard against double taps. */
+  async pressWhilePaused(name: string | RegExp) {
+    await this.press(name);
+    await this.page.clock.runFor(360);
+  }
   choose(name: string) {
     return this.page.getByRole("radio", { name, exact: true }).click();
   }
