@@ -18,7 +18,10 @@ test("acceptance 11: reset returns all six channels to their defaults", async ({
   for (const channel of [1, 2, 3, 4, 5, 6]) {
     await expect(app.tile(channel)).toContainText("AC ON");
     await expect(app.tile(channel)).not.toContainText(/18:00|45 s/);
-    expect(app.unit().channels[channel - 1]).toMatchObject(factorySettings(channel));
+    expect(app.unit().channels[channel - 1]).toMatchObject({
+      ...factorySettings(channel),
+      schedule: { enabled: false },
+    });
   }
 });
 

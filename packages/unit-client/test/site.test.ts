@@ -37,6 +37,7 @@ test("without a token, rows are marked nearby by a scan alone, for as long as th
   killRouter();
   await time.pass(12_000);
   expect(rows().map(({ isNearby }) => isNearby)).toEqual([true, true, false]);
+  expect(rows().map(({ isReachable }) => isReachable)).toEqual([true, true, false]);
   control({ bluetooth: "away" }, 1);
   await time.until(() => !rows()[0].isNearby, 12_000);
   await time.pass(600_000);
