@@ -45,6 +45,11 @@ export type Failure =
   | ({ kind: "notUnderstood" } & UnreadableField)
   | { kind: "noAnswer" | "busy" | "refused" | "appError" };
 
+/** Whether a request that ended in this error certainly changed nothing. */
+export function hadNoEffect(error: unknown): boolean {
+  return error instanceof RefusedError || error instanceof NotDeliveredError;
+}
+
 export function bluetoothProblemOf(error: unknown): BluetoothProblem {
   if (error instanceof NotDeliveredError) return error.bluetoothProblem;
   const kind = error instanceof LinkError ? error.kind : null;

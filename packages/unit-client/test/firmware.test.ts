@@ -141,3 +141,35 @@ test("a whole reply that is not JSON is not understood", async () => {
   await time.until(() => view().connection === "notUnderstood", 3100);
   expect(view().unreadable).toEqual({ operation: "status", field: "(reply)" });
 });
+
+test.each(["standard", "bare"])(
+  "a knob that wavers on %s firmware adds no polls",
+  async (firmware) => {
+    const { control, tap, time, count, shown } = await dashboard({
+      firmware,
+      channels: { 1: { timeoutSource: "KNOB" } },
+    });
+    let requests = 0;
+    tap.fetch = (_, send) => {
+      control({ knobSec: { 1: 44 + ((requests += 1) % 3) } });
+      return send();
+    };
+    await time.pass(60_000);
+    expect([count("status"), distinct(shown.map(({ channels }) => channels[0].isLive))]).toEqual([
+      20,
+      [true],
+    ]);
+  },
+);
+
+test.each([true, false])(
+  "any refusal before auth offers the PIN, with a token: %s",
+  async (token) => {
+    const { control, time, view, shown, count } = await dashboard({ token });
+    control({ wifi: "down" });
+    for (let n = 0; n < 50; n += 1) control({ failNext: { op: "status", err: "INVALID" } });
+    await time.pass(120_000);
+    expect([view().remedy, count("status")]).toEqual(["enterPin", 1]);
+    expect(shown.map(({ bluetooth }) => bluetooth)).not.toContain("away");
+  },
+);

@@ -205,3 +205,59 @@ test("a second hold puts back the timeout that the first left off", async () => 
   expect(await outcome(unit.channels.hold(1, true))).toBe("done");
   expect([look().relays[0], look().channels[0].timeoutSec]).toEqual([true, 120]);
 });
+
+test("a scheduled Manual load that is run and then stopped gets its switch back", async () => {
+  const { unit, outcome, look } = await dashboard({
+    time: NOON,
+    channels: { 1: manual(true, { schedule: NIGHTS }) },
+  });
+  const [before] = look().channels;
+  await outcome(unit.channels.hold(1, true));
+  await outcome(unit.channels.hold(1, false));
+  await outcome(release(unit));
+  expect(look().channels[0]).toEqual(before);
+});
+
+test("each of a hold's writes may meet BUSY once", async () => {
+  const { control, tap, unit, outcome, look } = await dashboard(PUMP);
+  let writes = 0;
+  tap.fetch = ({ op }, send) => {
+    if (op === "setChannel" && (writes += 1) % 2 === 1) control({ failNext: { op, err: "BUSY" } });
+    return send();
+  };
+  expect([await outcome(unit.channels.hold(1, false)), look().channels[0].timeoutSec]).toEqual([
+    "done",
+    120,
+  ]);
+});
+
+test("a token that is about to end is renewed before the first write", async () => {
+  const { time, unit, prompt, count } = await dashboard(PUMP);
+  await time.pass(unit.parts.bluetooth().session.tokenLeftMs - 150);
+  void unit.channels.hold(1, false);
+  await time.until(() => prompt() !== null);
+  expect(count("setChannel")).toBe(0);
+});
+
+test("Stop now does not wait out an unconfirmed save on its channel", async () => {
+  const { control, time, save, unit, look, outcome } = await dashboard(PUMP);
+  control({ mishapNext: { op: "setChannel", kind: "notApplied" } });
+  const saving = save(1, { timeoutSec: 100 });
+  await time.pass(500);
+  void unit.channels.hold(1, false);
+  expect(await time.until(() => !look().relays[0])).toBeLessThan(200);
+  expect(await outcome(saving)).toBe("unconfirmed");
+});
+
+test("holds that the storage refused to read at launch are not lost", async () => {
+  const rig = await dashboard(PUMP);
+  const { storage } = rig.phone;
+  await rig.outcome(rig.unit.channels.hold(1, false));
+  storage.read = (key) => {
+    if (!key.startsWith("holds/")) return storage.entries.get(key);
+    delete storage.read;
+    throw new Error("I/O error");
+  };
+  const { relaunched, heldAtLaunch } = await relaunch(rig);
+  expect([heldAtLaunch, relaunched.snapshot.get().channels[0].hold?.on]).toEqual([null, false]);
+});

@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 
 import { NO_SCHEDULE } from "@relay-control/unit-protocol";
 
+import { previewRelease } from "../src";
 import { dashboard, manual, recordMoves } from "./support/rig";
 
 const late = (op, delayMs = 10_000) => ({ mishapNext: { op, kind: "lateRequest", delayMs } });
@@ -209,4 +210,67 @@ test("a save that was lost is not done because someone made part of it", async (
   await time.pass(500);
   control({ channels: { 1: { timeoutSec: 9, schedule: { ...NO_SCHEDULE, days: 96 } } } });
   expect(await outcome(saving)).toBe("partial");
+});
+
+test.each([
+  [
+    "is refused twice",
+    ({ control }) => [1, 2].forEach(() => control({ failNext: { op: "setManual", err: "BUSY" } })),
+  ],
+  ["finds no link", ({ control }) => control({ wifi: "down" })],
+])("a further On that %s leaves the Off as the last word", async (_, arrange) => {
+  const rig = await pump();
+  const { control, time, unit, outcome, look, results } = rig;
+  control(late("setManual", 30_000));
+  await outcome(unit.channels.switchManual(1, true));
+  await outcome(unit.channels.switchManual(1, false));
+  arrange(rig);
+  await outcome(unit.channels.switchManual(1, true));
+  control({ wifi: "up" });
+  await time.pass(40_000);
+  expect([look().relays[0], summary(results).at(-1)]).toEqual([false, "repeatOff done"]);
+});
+
+test("a late On under another phone's new mode leaves that mode alone", async () => {
+  const { control, time, unit, outcome, look, results } = await pump({ ac: "LOST" });
+  control(late("setManual", 25_000));
+  await outcome(unit.channels.switchManual(1, true));
+  await outcome(unit.channels.switchManual(1, false));
+  control({ channels: { 1: { mode: "AC_OFF" } } });
+  const moves = recordMoves(look);
+  await time.pass(70_000);
+  expect([look().relays[0], moves(), results().length]).toEqual([true, [], 2]);
+});
+
+const SCHEDULED = {
+  time: "2026-03-02T12:00:00",
+  channels: {
+    1: { timeoutSec: 120, schedule: { enabled: true, days: 31, start: "08:00", end: "18:00" } },
+  },
+  advanceSec: 120,
+};
+
+test("a late rename that ends a hold has the load held off again", async () => {
+  const { control, time, unit, save, outcome, tile, results } = await pump(SCHEDULED);
+  control(late("setChannel", 20_000));
+  await outcome(save(1, { name: "Pump" }));
+  await outcome(unit.channels.hold(1, false));
+  await time.pass(90_000);
+  expect(tile(1)).toMatchObject({
+    isOn: false,
+    hold: { normal: { mode: "AC_ON", ...SCHEDULED.channels[1] } },
+  });
+  expect(summary(results)).toEqual(["save done", "hold done", "repeatOff done"]);
+});
+
+test("a hold's write that lands after Back to normal can be undone in the same way", async () => {
+  const { control, time, unit, outcome, look, view } = await dashboard(SCHEDULED);
+  const release = () => outcome(unit.channels.release(1, previewRelease(view(), 1)));
+  const [before] = look().channels;
+  control(late("setChannel", 25_000));
+  await outcome(unit.channels.hold(1, false));
+  await release();
+  await time.pass(90_000);
+  expect(look().channels[0].mode).toBe("MANUAL");
+  expect([await release(), look().channels[0]]).toEqual(["done", before]);
 });

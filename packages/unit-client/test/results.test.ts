@@ -126,3 +126,21 @@ test("setting the phone's clock back does not lengthen a lock", async () => {
   await phone.enterPin(PIN);
   expect(await outcome(saving)).toBe("done");
 });
+
+test.each(["standard", "minimal"])(
+  "an Off goes between the channels of a copy on %s firmware",
+  async (firmware) => {
+    const { control, time, unit, look, count } = await dashboard({ firmware, ...THREE });
+    control({ httpDelayMs: 2000, bluetooth: "away" });
+    const shown = { kind: "stays", on: true };
+    const copying = unit.channels.copy(
+      "Barn",
+      [4, 5, 6].map((index) => ({ index, changes: { timeoutSec: 9 }, shown })),
+    );
+    await time.until(() => count("setChannel") === 1);
+    void unit.channels.switchManual(3, false);
+    await time.until(() => !look().relays[2]);
+    expect(count("setChannel")).toBe(1);
+    expect(await time.finish(copying)).toMatchObject(Array(3).fill({ outcome: "done" }));
+  },
+);

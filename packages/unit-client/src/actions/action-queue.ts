@@ -7,6 +7,9 @@ import { ActionError, endingOf, type ActionLabel, type Ending } from "./result";
 /** What has not gone out when the app has been away this long never will. */
 const BACKGROUND_LIMIT_MS = 10_000;
 
+/** A token that ended between two writes would leave a change half done behind a PIN sheet. */
+const TOKEN_MARGIN_MS = 3000;
+
 /** The key of the actions on a unit's PIN. A channel's key is its index. */
 export const PIN_KEY = 0;
 
@@ -55,7 +58,7 @@ export class ActionQueue {
         scope.onCancel(monitor.watch("open"));
         scope.onCancel(bluetooth().hold());
         await scope.race(earlier);
-        const hasToken = bluetooth().session.token !== undefined;
+        const hasToken = bluetooth().session.tokenLeftMs > TOKEN_MARGIN_MS;
         if (request.needs === "freshPin") await action.askPin();
         if (request.needs === "token" && !hasToken) await this.renew(action, request.label, false);
         return job(action);

@@ -1,26 +1,20 @@
 import {
-  applyChanges,
   CHANNEL_INDEXES,
-  channelAt,
-  isEmpty,
-  planSave,
-  targetOf,
-  unmetChanges,
   type ChannelChanges,
   type SavePreview,
 } from "@relay-control/unit-protocol";
 
-import type { CancelScope } from "../async/cancel-scope";
 import { tidyName } from "../names";
 import { readingOf } from "../unit/select-snapshot";
 import type { UnitParts } from "../unit/unit-parts";
 import type { ActionQueue } from "./action-queue";
-import { planChanges, planOf, planSwitch, RESET_PLAN } from "./channel-plans";
+import { planChanges, RESET_PLAN } from "./channel-plans";
 import { ChannelRunner, type ChannelTask } from "./channel-runner";
 import { HoldActions } from "./hold-actions";
 import { PendingChange } from "./pending-change";
-import { changedNothing, type ActionLabel, type ActionResult } from "./result";
-import { WriteLog, type LateWrite } from "./write-log";
+import { changedNothing, type ActionResult } from "./result";
+import { SwitchActions } from "./switch-actions";
+import { WriteLog } from "./write-log";
 
 /** `shown` is the preview that the user saw, or null if there was none to show. */
 export type PreviewedChanges = {
@@ -29,23 +23,21 @@ export type PreviewedChanges = {
   shown: SavePreview | null;
 };
 
-type Tap = { on: boolean; scope: CancelScope; next?: Promise<ActionResult> };
-
 /** What a user can do to a unit's channels. None of these rejects: each ends in a result. */
 export class ChannelActions {
   readonly writeLog: WriteLog;
   private readonly runner: ChannelRunner;
   private readonly holds: HoldActions;
-  /** By channel, the tap on its switch that has no result yet. */
-  private readonly taps = new Map<number, Tap>();
+  private readonly switches: SwitchActions;
 
   constructor(
     private readonly unit: UnitParts,
     queue: ActionQueue,
   ) {
-    this.writeLog = new WriteLog(unit, (late) => this.takeLateWrite(late));
+    this.writeLog = new WriteLog(unit, (late) => this.switches.takeLateWrite(late));
     this.runner = new ChannelRunner(unit, queue, this.writeLog);
     this.holds = new HoldActions(unit, this.runner, this.writeLog);
+    this.switches = new SwitchActions(unit, this.runner, this.writeLog, this.holds);
   }
 
   /** Writes only the given fields, merged onto the config as it is just before the write. */
@@ -69,9 +61,7 @@ export class ChannelActions {
 
   /** A later tap on the same switch takes this one's place, and they share its result. */
   switchManual(index: number, on: boolean): Promise<ActionResult> {
-    const label = { type: "switch", channel: this.runner.nameOf(index), on } as const;
-    const task: ChannelTask = { index, plan: (current) => planSwitch(current, on) };
-    return this.tap(label, task, on);
+    return this.switches.tap(index, on);
   }
 
   /** "Stop now" and "Run now": moves the contact at once, and keeps it so until `release`. */
@@ -120,61 +110,5 @@ export class ChannelActions {
         return planChanges(current, changes, shown, readingOf(this.unit.store.state, index));
       },
     };
-  }
-
-  private tap(label: ActionLabel, task: ChannelTask, on: boolean): Promise<ActionResult> {
-    const former = this.taps.get(task.index);
-    const tap: Tap = { on, scope: this.unit.scope.child() };
-    this.taps.set(task.index, tap);
-    const result = this.runTap(label, task, tap);
-    if (former) former.next = result;
-    former?.scope.cancel();
-    return result;
-  }
-
-  private async runTap(label: ActionLabel, task: ChannelTask, tap: Tap): Promise<ActionResult> {
-    const { runner, writeLog } = this;
-    const { index } = task;
-    const change = (await runner.run({ label, scope: tap.scope }, [task]))[0]!;
-    tap.scope.cancel();
-    if (tap.next) {
-      const last = await tap.next;
-      // A tap that changed nothing says nothing of the one that went out before it.
-      return changedNothing(last.outcome) && change.hasBegun ? runner.publish(label, change) : last;
-    }
-    this.taps.delete(index);
-    const outcome = change.ending!.outcome;
-    const isTakenBack = outcome === "cancelled" || outcome === "notManual";
-    if (!changedNothing(outcome) || isTakenBack) return runner.publish(label, change);
-
-    // It never went out, but an earlier tap may have, and then nobody knows how the load is.
-    const asked = { mode: "MANUAL", manualOn: tap.on } as const;
-    writeLog.noteAsked(index, asked);
-    if (!writeLog.mayUndo(index)) return runner.publish(label, change);
-    const result = runner.publish(label, change, { outcome: "unconfirmed" });
-    writeLog.settleLater(result, ({ reply }) => {
-      const config = channelAt(reply.channels, index);
-      const isAsAsked = config && isEmpty(unmetChanges(config, asked));
-      return isAsAsked && !writeLog.mayUndo(index) ? "done" : undefined;
-    });
-    return result;
-  }
-
-  /** The app never closes a relay by itself, so an Off is all that it sends again. */
-  private takeLateWrite({ config, asked, isRecent }: LateWrite): void {
-    const { context, store } = this.unit;
-    const { index } = config;
-    const channel = this.runner.nameOf(index);
-    const ac = store.state.status?.reply.ac;
-    const isOn =
-      (ac !== "LOST" && targetOf(config, true)) || (ac !== "PRESENT" && targetOf(config, false));
-    const wantsOff = asked.mode === "MANUAL" && asked.manualOn === false;
-    if (!isOn || !wantsOff || !isRecent || this.runner.mayWantOn(index)) {
-      const label = { type: "lateWrite", channel } as const;
-      return void context.results.add(store.state.saved.record, label, { outcome: "overwritten" });
-    }
-    const plan: ChannelTask["plan"] = (current) =>
-      planOf(current, planSave(current, applyChanges(current, asked)), asked);
-    void this.tap({ type: "repeatOff", channel }, { index, plan }, false);
   }
 }

@@ -1,4 +1,5 @@
 import {
+  CHANNEL_INDEXES,
   channelAt,
   factoryName,
   type ChannelChanges,
@@ -11,6 +12,7 @@ import type { ActionQueue, ActionRequest } from "./action-queue";
 import { writeAndConfirm } from "./confirmed-write";
 import { PendingChange, type ChangeOptions, type Plan } from "./pending-change";
 import {
+  hasTaken,
   isSwitchingOff,
   type ActionLabel,
   type ActionResult,
@@ -88,13 +90,19 @@ export class ChannelRunner {
         unit.store.dispatch({ type: "activityChanged", index, activity });
       }
     };
+    const isOffWaiting = (): boolean =>
+      keys.some((key) => {
+        const latest = this.shown.get(key) ?? request;
+        return latest !== request && isSwitchingOff(latest.label);
+      });
     for (const index of keys) this.shown.set(index, request);
     this.running.add(request);
     mark(false);
     const onPrompt = (): void => mark(false);
     const ending = await this.queue.run({ ...request, onPrompt }, async (action) => {
       const onSending = (): void => mark(true);
-      await writeAndConfirm({ unit, writeLog, action, goesFirst, onSending }, changes);
+      const options = { unit, writeLog, action, goesFirst, onSending, isOffWaiting };
+      await writeAndConfirm(options, changes);
       // For any change that was still waiting its turn when the time to confirm another ran out.
       return { outcome: "unreachable" };
     });
@@ -116,12 +124,12 @@ export class ChannelRunner {
     const { context, store } = this.unit;
     const { writeLog } = this;
     const ending = { ...change.stop({ outcome: "cancelled" }), ...fields };
-    const index = label.channel?.index ?? 0;
-    const hasTaken = ending.outcome === "done" || ending.outcome === "nameNotKept";
-    if (hasTaken && asked) writeLog.noteAsked(index, asked);
-    const mayBeUndone = hasTaken && writeLog.mayUndo(index);
+    const indexes = label.channel ? [label.channel.index] : CHANNEL_INDEXES;
+    const isTaken = hasTaken(ending.outcome);
+    if (isTaken && asked) for (const index of indexes) writeLog.noteAsked(index, asked);
+    const mayBeUndone = isTaken && indexes.some((index) => writeLog.mayUndo(index));
     const result = context.results.add(store.state.saved.record, label, { ...ending, mayBeUndone });
-    if (mayBeUndone) writeLog.clearWarningLater(result, index);
+    if (mayBeUndone) writeLog.clearWarningLater(result, indexes);
     if (change.sent) {
       writeLog.settleLater(result, (config) => {
         change.check(config);

@@ -3,11 +3,10 @@ import {
   CONFIRM_DEADLINE_MS,
   isRefusal,
   POLL_INTERVAL_MS,
-  RefusedError,
 } from "@relay-control/unit-protocol";
 
 import { CancelledError, type CancelScope } from "../async/cancel-scope";
-import { isUnexpected, NotDeliveredError } from "../errors";
+import { hadNoEffect, isUnexpected, NotDeliveredError } from "../errors";
 import type { Turn } from "../transport/transport";
 import { readConfig, readStatusAndConfig } from "../unit/read-unit";
 import { readingOf } from "../unit/select-snapshot";
@@ -20,7 +19,7 @@ import type { LoggedWrite, WriteLog } from "./write-log";
 const READ_AGAIN_MS = 750;
 /** On a link that is slower, the read-back must not wait behind a status. */
 const QUICK_REPLY_MS = 1000;
-const FRESH_STATUS_MS = 2 * POLL_INTERVAL_MS + 1000;
+const FRESH_STATUS_MS = POLL_INTERVAL_MS + 200;
 
 export type ConfirmedWriteOptions = {
   unit: UnitParts;
@@ -28,6 +27,8 @@ export type ConfirmedWriteOptions = {
   action: Action;
   /** It switches a load off, and so goes ahead of all else that waits for the link. */
   goesFirst?: boolean;
+  /** A later action on the same channel waits to switch its load off. */
+  isOffWaiting?(): boolean;
   onSending?(): void;
 };
 
@@ -40,6 +41,8 @@ class ConfirmedWrite {
   /** The last round's writes were all acknowledged quickly, and may have moved a contact. */
   private isStatusDue = false;
   private pauseMs = 0;
+  /** The last round ended with writes out, and neither confirmed nor sent any. */
+  private isStalled = false;
   private hasTriedBluetooth = false;
   private hasMetOtherUnit = false;
   private readonly startedAt: number;
@@ -70,8 +73,7 @@ class ConfirmedWrite {
     // Anybody's read will do, so a write never waits behind our other actions to be confirmed.
     scope.onCancel(
       unit.store.subscribe(({ config }, before) => {
-        if (!config || config === before.config) return;
-        for (const change of this.changes) change.check(config);
+        if (config && config !== before.config) this.changes.forEach((one) => one.check(config));
         this.review();
       }),
     );
@@ -88,13 +90,17 @@ class ConfirmedWrite {
           this.round(turn),
         )
         .catch((error: unknown) => this.takeError(error));
+      this.isStalled = this.open.every(
+        ({ sent }) => sent && (this.pauseMs > 0 || sent.answer === "none"),
+      );
       this.review();
       scope.throwIfCancelled();
     }
   }
 
   private review(): void {
-    if (this.open.length === 0) this.scope.cancel();
+    const mustGiveWay = this.isStalled && this.options.isOffWaiting?.();
+    if (this.open.length === 0 || mustGiveWay) this.scope.cancel();
     else if (!this.isAwaiting) this.scope.setDeadline(Infinity);
   }
 
@@ -113,7 +119,7 @@ class ConfirmedWrite {
     this.isStatusDue = false;
     this.options.onSending?.();
     await (withStatus ? readStatusAndConfig(turn, store, true) : readConfig(turn, store));
-    if (this.open.some((change) => this.lacksReading(change))) {
+    if (this.open.some((change) => this.lacksReading(change, roundStartedAt))) {
       await readStatusAndConfig(turn, store);
     }
     this.scope.throwIfCancelled();
@@ -133,6 +139,8 @@ class ConfirmedWrite {
     let isQuick = true;
     for (const { change, write } of due) {
       if (!write) continue;
+      // Between the channels of a copy. The rest are planned again in the next round.
+      if (this.isAwaiting && turn.waitingPriority() === "first") break;
       const sentAt = this.now;
       await this.send(turn, change, write, deadlineMs);
       isQuick &&= this.now - sentAt < QUICK_REPLY_MS;
@@ -142,11 +150,14 @@ class ConfirmedWrite {
   }
 
   /** A preview is judged on the state as it is after the PIN, and under the settings just read. */
-  private lacksReading({ hasBegun, options: { readsChannel } }: PendingChange): boolean {
+  private lacksReading(
+    { hasBegun, options: { readsChannel } }: PendingChange,
+    at: number,
+  ): boolean {
     if (hasBegun || readsChannel === undefined) return false;
     const { state } = this.options.unit.store;
-    const oldestUsable = this.options.action.pin ? this.startedAt : this.now - FRESH_STATUS_MS;
-    return !readingOf(state, readsChannel) || (state.status?.sentAt ?? 0) < oldestUsable;
+    const oldestUsable = this.options.action.pin ? this.startedAt : at - FRESH_STATUS_MS;
+    return !readingOf(state, readsChannel) || (state.status?.receivedAt ?? 0) < oldestUsable;
   }
 
   private async send(
@@ -162,6 +173,7 @@ class ConfirmedWrite {
       await turn.send(write.request, (request) => {
         change.options.beforeWrite?.();
         this.pauseMs = 0;
+        this.isStalled = false;
         logged = this.options.writeLog.add(write.request, former !== null);
         sent = change.sent = { ...request, answer: "awaited", isResent: former !== null };
         if (!former) this.scope.setDeadline(deadlineMs);
@@ -170,7 +182,7 @@ class ConfirmedWrite {
       logged?.acknowledge();
     } catch (error) {
       if (sent) sent.answer = "none";
-      if (!(error instanceof RefusedError || error instanceof NotDeliveredError)) throw error;
+      if (!hadNoEffect(error)) throw error;
       logged?.forget();
       if (change.sent === sent) change.sent = former && { ...former, isResent: true };
       const needsPin = isRefusal(error, "BAD_TOKEN") || isRefusal(error, "LOCKED");

@@ -1,12 +1,14 @@
 import {
-  applyChanges,
   behaviourOf,
   channelAt,
   fieldsOf,
   heldConfig,
   planHold,
   type ChannelChanges,
+  type ChannelConfig,
+  type ChannelFields,
   type SavePreview,
+  type UnitRequest,
 } from "@relay-control/unit-protocol";
 
 import { isHeld } from "../unit/holds";
@@ -15,18 +17,26 @@ import type { UnitParts } from "../unit/unit-parts";
 import { channelsOf, type UnitState } from "../unit/unit-state";
 import { planChanges, planOf } from "./channel-plans";
 import type { ChannelRunner, ChannelTask } from "./channel-runner";
-import type { ActionResult } from "./result";
-import type { WriteLog } from "./write-log";
+import { hasTaken, type ActionResult } from "./result";
+import type { LateWrite, WriteLog } from "./write-log";
 
 /** What "Back to normal" would write. Undefined unless the channel is held. */
-function restoreOf(state: UnitState, index: number): ChannelChanges | undefined {
+export function restoreOf(state: UnitState, index: number): ChannelChanges | undefined {
   const hold = channelAt(state.saved.holds, index);
   const config = channelAt(channelsOf(state), index);
   return hold && config && isHeld(hold, config) ? hold.restore : undefined;
 }
 
+/** All but the name of the channel as it is when it is not held. */
+function normalFields(state: UnitState, config: ChannelConfig): Omit<ChannelFields, "name"> {
+  const { name: _name, ...fields } = fieldsOf(config);
+  return { ...fields, ...restoreOf(state, config.index) };
+}
+
 /** Holds a load on or off in Manual, and remembers on the phone how to put the channel back. */
 export class HoldActions {
+  private readonly ownWrites = new WeakSet<UnitRequest>();
+
   constructor(
     private readonly unit: UnitParts,
     private readonly runner: ChannelRunner,
@@ -38,28 +48,38 @@ export class HoldActions {
   }
 
   async hold(index: number, on: boolean): Promise<ActionResult> {
-    const { store } = this.unit;
     const label = { type: "hold", channel: this.runner.nameOf(index), on } as const;
+    const [change] = await this.runner.run({ label }, [this.taskFor(index, on)]);
+    if (!this.writeLog.mayLand(index)) this.unit.store.dispatch({ type: "holdSettled", index });
+    return this.runner.publish(label, change!, { asked: { mode: "MANUAL", manualOn: on } });
+  }
+
+  taskFor(index: number, on: boolean): ChannelTask {
+    const { store } = this.unit;
     let restore: ChannelChanges | null = null;
-    const task: ChannelTask = {
+    return {
       index,
-      plan(current) {
-        const normal = applyChanges(current, restoreOf(store.state, index) ?? {});
-        const { name: _name, ...fields } = fieldsOf(normal);
+      plan: (current) => {
+        const fields = normalFields(store.state, current);
         // A hold that stopped halfway has left the channel without its timeout.
-        const { timeoutSource, timeoutSec } = normal;
+        const { timeoutSource, timeoutSec } = fields;
         const time = store.state.status?.reply.time ?? null;
         const held = heldConfig({ ...current, timeoutSource, timeoutSec }, on, time);
         const writes = planHold(current, held);
         const changesSettings = writes.some(({ op }) => op === "setChannel");
-        restore = changesSettings ? fields : null;
+        restore = changesSettings || restoreOf(store.state, index) ? fields : null;
+        for (const write of writes) this.ownWrites.add(write);
         return planOf(current, writes, behaviourOf(held));
       },
       beforeWrite: () => restore && store.commit({ type: "holdWritten", index, restore }, "holds"),
     };
-    const [change] = await this.runner.run({ label }, [task]);
-    if (!this.writeLog.mayLand(index)) store.dispatch({ type: "holdSettled", index });
-    return this.runner.publish(label, change!, { asked: { mode: "MANUAL", manualOn: on } });
+  }
+
+  /** A hold's write that lands late holds the channel anew, so that there is a way back from it. */
+  takeLateWrite({ request, earlier, lastSeen }: LateWrite): void {
+    if (request.op !== "setChannel" || !this.ownWrites.has(request)) return;
+    const restore = normalFields(earlier, lastSeen);
+    this.unit.store.dispatch({ type: "holdWritten", index: lastSeen.index, restore });
   }
 
   async release(index: number, shown: SavePreview | null): Promise<ActionResult> {
@@ -88,8 +108,7 @@ export class HoldActions {
 
   /** For an action that sets the whole channel, after which there is nothing to go back to. */
   dropIfReplaced(index: number, { outcome }: ActionResult): void {
-    if (outcome !== "done" && outcome !== "nameNotKept") return;
-    this.unit.store.dispatch({ type: "holdDropped", index });
+    if (hasTaken(outcome)) this.unit.store.dispatch({ type: "holdDropped", index });
   }
 
   private tellOfEndedHolds(state: UnitState, before: UnitState): void {

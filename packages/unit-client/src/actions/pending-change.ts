@@ -81,6 +81,7 @@ export class PendingChange {
 
   confirm(config: ConfigReply): void {
     this.sent = null;
+    this.timesBusy = 0;
     this.landed += 1;
     if (this.plan && !this.write) this.ending = { outcome: this.plan.outcome(config) };
     else if (this.ending) this.ending = { outcome: "partial" };

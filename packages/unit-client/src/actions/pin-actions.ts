@@ -1,13 +1,12 @@
 import {
   CHANNEL_INDEXES,
   isRefusal,
-  RefusedError,
   type Operation,
   type RequestOf,
 } from "@relay-control/unit-protocol";
 
 import type { UnitAuth } from "../auth/unit-auth";
-import { isUnexpected, NotDeliveredError } from "../errors";
+import { hadNoEffect, isUnexpected, NotDeliveredError } from "../errors";
 import type { OnSend } from "../transport/transport";
 import { readConfig } from "../unit/read-unit";
 import type { UnitParts } from "../unit/unit-parts";
@@ -151,8 +150,7 @@ export class PinActions {
     const isAcknowledged = await this.send(action, request, onSend).then(
       () => true,
       (error: unknown) => {
-        const didNothing = error instanceof RefusedError || error instanceof NotDeliveredError;
-        if (didNothing) progress.mayHaveChanged = false;
+        if (hadNoEffect(error)) progress.mayHaveChanged = false;
         if (!progress.mayHaveChanged || isUnexpected(error)) throw error;
         return false;
       },

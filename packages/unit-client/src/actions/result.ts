@@ -91,6 +91,11 @@ export function isSwitchingOff(label: ActionLabel): boolean {
   return label.type === "repeatOff" || ("on" in label && !label.on);
 }
 
+/** The unit has all of it that bears on the load. */
+export function hasTaken(outcome: Outcome): boolean {
+  return outcome === "done" || outcome === "nameNotKept";
+}
+
 export function changedNothing(outcome: Outcome): boolean {
   return UNCHANGED_OUTCOMES.some((unchanged) => unchanged === outcome);
 }

@@ -1,17 +1,11 @@
 import {
-  afterWrite,
-  applyChanges,
-  behavesAlike,
-  CHANNEL_INDEXES,
   changesBetween,
   channelAt,
-  factorySettings,
-  isEmpty,
   POLL_INTERVAL_MS,
   unmetChanges,
+  type Cancel,
   type ChannelChanges,
   type ChannelConfig,
-  type ChannelMode,
   type UnitRequest,
 } from "@relay-control/unit-protocol";
 
@@ -21,6 +15,7 @@ import { LATE_WRITE_MS } from "../unit/holds";
 import type { UnitParts } from "../unit/unit-parts";
 import { channelsOf, type UnitState } from "../unit/unit-state";
 import type { ActionResult, Outcome } from "./result";
+import { askedBy, effectOf, hasJustLanded, indexesOf, undoes } from "./write-effects";
 
 /** Long enough for one more poll. */
 const LAST_LOOK_MS = POLL_INTERVAL_MS + 1000;
@@ -28,13 +23,15 @@ const LAST_LOOK_MS = POLL_INTERVAL_MS + 1000;
 /** Something to keep reading the unit for. The first read after `endedAt` is the last word on it. */
 type Watch = { scope: CancelScope; endedAt: number };
 
+type Ask = { index: number; changes: ChannelChanges };
+
 type Write = Watch & {
   request: UnitRequest;
   sentAt: number;
   /** Its channels as they were when it went out. */
   before: ChannelConfig[];
-  /** What the user has asked of each of them since. */
-  newer: Map<number, ChannelChanges>;
+  /** What the user has asked of them since, oldest first. */
+  newer: Set<Ask>;
   /** It went out twice, so seeing it land does not mean that it is no longer on its way. */
   hasTwin: boolean;
 };
@@ -44,51 +41,24 @@ type OpenResult = Watch & {
   settle(config: Exchange<"getConfig">): Outcome | undefined;
 };
 
+/** `forget` is for a write that certainly did nothing, and so is nobody's last word. */
 export type LoggedWrite = { acknowledge(): void; forget(): void };
 
 /** A write that landed after newer changes to its channel, and undid some of them. */
 export type LateWrite = {
+  request: UnitRequest;
+  /** The unit as it was last seen before, and the channel then and now. */
+  earlier: UnitState;
+  lastSeen: ChannelConfig;
   config: ChannelConfig;
   asked: ChannelChanges;
   /** False if it was seen too late to be told from somebody's own change. */
   isRecent: boolean;
 };
 
-function effectOf(request: UnitRequest, config: ChannelConfig): ChannelConfig {
-  if (request.op === "setChannel" || request.op === "setManual") return afterWrite(config, request);
-  return request.op === "resetChannels" ? { ...config, ...factorySettings(config.index) } : config;
-}
-
-function indexesOf(request: UnitRequest): readonly number[] {
-  if ("ch" in request) return [request.ch];
-  return request.op === "resetChannels" ? CHANNEL_INDEXES : [];
-}
-
-/** What a write asks for. Entering Manual, or using its switch, asks for the mode and the toggle. */
-function askedBy(request: UnitRequest, config: ChannelConfig): ChannelChanges {
-  const after = effectOf(request, config);
-  const changes = changesBetween(config, after);
-  const setsLoad = after.mode === "MANUAL" && (request.op === "setManual" || "mode" in changes);
-  return setsLoad ? { ...changes, mode: after.mode, manualOn: after.manualOn } : changes;
-}
-
-/** Whether the write, on a channel that has these changes, takes any of them back. */
-function undoes(request: UnitRequest, config: ChannelConfig, changes: ChannelChanges): boolean {
-  return !isEmpty(unmetChanges(effectOf(request, applyChanges(config, changes)), changes));
-}
-
-/** Whether the channels went from not showing the write to showing it. */
-function hasJustLanded(
-  request: UnitRequest,
-  before: ChannelConfig[],
-  now: ChannelConfig[],
-): boolean {
-  const exactly = (config: ChannelConfig): boolean =>
-    isEmpty(changesBetween(config, effectOf(request, config)));
-  // Firmware may drop a name or blank a schedule.
-  const inEffect = (config: ChannelConfig): boolean =>
-    request.op !== "setManual" && behavesAlike(config, effectOf(request, config));
-  return [exactly, inEffect].some((shows) => now.every(shows) && !before.every(shows));
+function askedSince({ newer }: Write, index: number): ChannelChanges {
+  const asks = [...newer].filter((ask) => ask.index === index);
+  return Object.assign({}, ...asks.map(({ changes }) => changes));
 }
 
 /**
@@ -98,8 +68,8 @@ function hasJustLanded(
 export class WriteLog {
   private readonly writes = new Set<Write>();
   private readonly openResults = new Set<OpenResult>();
-  private readonly warnings = new Map<ActionResult, number>();
-  private readonly modesWritten = new Map<number, ChannelMode>();
+  private readonly warnings = new Map<ActionResult, readonly number[]>();
+  private outUntilLastRead: UnitRequest[] = [];
 
   constructor(
     private readonly unit: UnitParts,
@@ -114,29 +84,35 @@ export class WriteLog {
   add(request: UnitRequest, isResend: boolean): LoggedWrite {
     const { clock } = this.unit.context;
     const before = this.configsOf(request, this.unit.store.state);
-    for (const config of before) {
-      this.noteAsked(config.index, askedBy(request, config));
-      this.modesWritten.set(config.index, effectOf(request, config).mode);
-    }
+    const takeBack = before.map((config) => this.noteAsked(config.index, askedBy(request, config)));
     for (const earlier of this.writes) earlier.hasTwin ||= isResend && earlier.request === request;
-    const fields = { request, sentAt: clock.now(), before, newer: new Map(), hasTwin: false };
+    const fields = { request, sentAt: clock.now(), before, newer: new Set<Ask>(), hasTwin: false };
     const write = this.watch(this.writes, fields);
     return {
       acknowledge: () => void (write.endedAt = clock.now()),
-      forget: () => write.scope.cancel(),
+      forget() {
+        write.scope.cancel();
+        for (const undo of takeBack) undo();
+      },
     };
   }
 
   /** The user's latest word on a channel, which every write still on its way is older than. */
-  noteAsked(index: number, changes: ChannelChanges): void {
-    for (const { before, newer } of this.writes) {
-      if (channelAt(before, index)) newer.set(index, { ...newer.get(index), ...changes });
-    }
+  noteAsked(index: number, changes: ChannelChanges): Cancel {
+    const ask = { index, changes };
+    const older = [...this.writes].filter(({ before }) => channelAt(before, index));
+    for (const { newer } of older) newer.add(ask);
+    return () => older.forEach(({ newer }) => newer.delete(ask));
   }
 
-  /** Whether this phone's last write to the channel left it in this mode. */
-  wroteMode({ index, mode }: ChannelConfig): boolean {
-    return this.modesWritten.get(index) === mode;
+  /** Whether a write of ours that was out until the last read sets the channel's present mode. */
+  wroteMode(config: ChannelConfig): boolean {
+    const { index, mode } = config;
+    return this.outUntilLastRead.some(
+      (request) =>
+        indexesOf(request).includes(index) &&
+        effectOf(request, { ...config, mode: "MANUAL" }).mode === mode,
+    );
   }
 
   mayLand(index: number): boolean {
@@ -146,15 +122,14 @@ export class WriteLog {
   /** Whether a write that may still land would undo what the user has asked since. */
   mayUndo(index: number): boolean {
     const config = channelAt(channelsOf(this.unit.store.state), index);
-    return [...this.writes].some(({ request, newer }) => {
-      const asked = newer.get(index);
-      return config && asked && undoes(request, config, asked);
-    });
+    return [...this.writes].some(
+      (write) => config && undoes(write.request, config, askedSince(write, index)),
+    );
   }
 
   /** Takes the result's warning back once nothing can undo it. */
-  clearWarningLater(result: ActionResult, index: number): void {
-    this.warnings.set(result, index);
+  clearWarningLater(result: ActionResult, indexes: readonly number[]): void {
+    this.warnings.set(result, indexes);
   }
 
   /** Updates an open result once `settle` gives another outcome for a later config. */
@@ -188,6 +163,7 @@ export class WriteLog {
     const { results } = this.unit.context;
     // A status comes alone only when its `rev` vouches for the config.
     const lookedAt = Math.max(config.sentAt, status?.sentAt ?? 0);
+    this.outUntilLastRead = [...this.writes].map(({ request }) => request);
     for (const write of Array.from(this.writes)) {
       this.checkLanding(write, state, before);
       if (lookedAt >= write.endedAt) write.scope.cancel();
@@ -199,8 +175,8 @@ export class WriteLog {
       else if (outcome === "unconfirmed") results.update(result, { outcome: "missing" });
       scope.cancel();
     }
-    for (const [result, index] of this.warnings) {
-      if (this.mayUndo(index)) continue;
+    for (const [result, indexes] of this.warnings) {
+      if (indexes.some((index) => this.mayUndo(index))) continue;
       this.warnings.delete(result);
       results.update(result, { mayBeUndone: false });
     }
@@ -212,14 +188,16 @@ export class WriteLog {
     const now = this.configsOf(request, state);
     if (!hasJustLanded(request, formerly, now)) return;
     const ageMs = this.unit.context.clock.now() - write.sentAt;
+    const isRecent = ageMs < LATE_WRITE_MS + 2 * LAST_LOOK_MS;
     const undone = now.flatMap((config): LateWrite[] => {
-      const [atSending, lastSeen] = [write.before, formerly].map((all) =>
-        channelAt(all, config.index),
-      );
-      const byAnyone = atSending && lastSeen && changesBetween(atSending, lastSeen);
-      const asked = newer.get(config.index) ?? {};
-      if (!undoes(request, config, unmetChanges(config, { ...byAnyone, ...asked }))) return [];
-      return [{ config, asked, isRecent: ageMs < LATE_WRITE_MS + 2 * LAST_LOOK_MS }];
+      const lastSeen = channelAt(formerly, config.index) ?? config;
+      const byAnyone = changesBetween(channelAt(write.before, config.index) ?? lastSeen, lastSeen);
+      const asked = askedSince(write, config.index);
+      // Outside Manual the toggle is out of sight, and moves nothing.
+      const isHarmless = request.op === "setManual" && config.mode !== "MANUAL";
+      const lost = unmetChanges(config, { ...byAnyone, ...asked });
+      if (isHarmless || !undoes(request, config, lost)) return [];
+      return [{ request, earlier, lastSeen, config, asked, isRecent }];
     });
     // What looks like it may be a newer write of ours, with this one still to come.
     if (undone.length > 0 || (newer.size === 0 && !write.hasTwin)) write.scope.cancel();

@@ -15,8 +15,9 @@ export class SerialQueue {
 
   constructor(private readonly clock: Clock) {}
 
-  get isUserWaiting(): boolean {
-    return this.next !== undefined && this.next.priority !== "routine";
+  /** Of the job that would run next. */
+  get waitingPriority(): Priority | undefined {
+    return this.next?.priority;
   }
 
   /** A job whose scope ends before its turn never runs. One that has started keeps the queue. */

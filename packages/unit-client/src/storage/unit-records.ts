@@ -69,6 +69,7 @@ export const EMPTY_CACHE: ChannelCache = { rev: null, channels: [] };
 /** The saved units in the phone's storage, under three keys each. */
 export class UnitRecords {
   private readonly storage: VersionedStorage;
+  private readonly unloadedHolds = new Set<string>();
 
   constructor(platform: Pick<ClientPlatform, "storage" | "log">) {
     this.storage = new VersionedStorage(platform);
@@ -88,6 +89,11 @@ export class UnitRecords {
     }
     found.units.sort((a, b) => Date.parse(a.record.addedAt) - Date.parse(b.record.addedAt));
     return found;
+  }
+
+  /** The unit's holds, if the storage refused to read them before and does so now. */
+  retryHolds(id: string): Hold[] | null {
+    return this.unloadedHolds.has(id) ? this.loadHolds(id) : null;
   }
 
   /** Throws a `StorageError` if the storage refuses. */
@@ -110,11 +116,17 @@ export class UnitRecords {
 
   private loadRest(record: UnitRecord): SavedUnit {
     const cache = this.storage.read(KEY_PREFIXES.cache + record.id, cacheSchema);
-    const holds = this.storage.read(KEY_PREFIXES.holds + record.id, z.array(holdSchema));
     return {
       record,
       cache: typeof cache === "string" ? EMPTY_CACHE : cache.data,
-      holds: typeof holds === "string" ? [] : holds.data,
+      holds: this.loadHolds(record.id) ?? [],
     };
+  }
+
+  private loadHolds(id: string): Hold[] | null {
+    const entry = this.storage.read(KEY_PREFIXES.holds + id, z.array(holdSchema));
+    if (entry === "unavailable") this.unloadedHolds.add(id);
+    else this.unloadedHolds.delete(id);
+    return typeof entry === "string" ? null : entry.data;
   }
 }

@@ -9,7 +9,7 @@ export const STORAGE_FORMAT = 1;
 
 const envelopeSchema = z.object({ format: z.int().check(z.gte(1)), data: z.optional(z.unknown()) });
 
-export type StoredEntry<Data> = { data: Data } | "missing" | "damaged" | "newer";
+export type StoredEntry<Data> = { data: Data } | "missing" | "unavailable" | "damaged" | "newer";
 
 /** The phone's storage refused a change, which is in the log. */
 export class StorageError extends ExpectedError {
@@ -28,13 +28,13 @@ export class VersionedStorage {
     return keys.filter((key) => key.startsWith(prefix));
   }
 
-  /** A key that the storage refuses to read counts as damaged. */
+  /** `unavailable` means that the storage refused, which may pass. */
   read<Data>(key: string, schema: z.ZodMiniType<Data>): StoredEntry<Data> {
     let text: string | undefined;
     try {
       text = this.guarded("read", () => this.platform.storage.read(key));
     } catch {
-      return "damaged";
+      return "unavailable";
     }
     if (text === undefined) return "missing";
     const { data: envelope } = envelopeSchema.safeParse(parseJson(text));

@@ -8,7 +8,7 @@ import {
 } from "@relay-control/unit-protocol";
 
 import type { CancelScope } from "../async/cancel-scope";
-import { SerialQueue } from "../async/serial-queue";
+import { SerialQueue, type Priority } from "../async/serial-queue";
 import { Session } from "../auth/session";
 import { BluetoothLink } from "../links/bluetooth-link";
 import type { ClientPlatform } from "../platform";
@@ -124,11 +124,11 @@ export class BluetoothTransport implements Transport, PoolMember {
         if (isRead(request)) options.scope.throwIfCancelled();
         return exchanged;
       };
-      const isUserWaiting = (): boolean => this.queue.isUserWaiting;
+      const waitingPriority = (): Priority | undefined => this.queue.waitingPriority;
       return job({
         link: "bluetooth",
         hasReadConfig: connection.hasReadConfig,
-        isUserWaiting,
+        waitingPriority,
         send,
       });
     });

@@ -39,7 +39,8 @@ export type Turn = {
   link: LinkKind;
   /** A config has named our unit on this link since the link last failed or opened. */
   hasReadConfig: boolean;
-  isUserWaiting(): boolean;
+  /** Of the most urgent work that waits for the link. */
+  waitingPriority(): Priority | undefined;
   send<Op extends Operation>(request: RequestOf<Op>, onSend?: OnSend): Promise<Exchange<Op>>;
 };
 

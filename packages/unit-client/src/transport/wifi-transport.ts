@@ -107,7 +107,7 @@ export class WifiTransport implements Transport {
       });
     };
     const hasReadConfig = dequal(this.configReadAt, target.address);
-    return { link: "wifi", hasReadConfig, isUserWaiting: () => queue.isUserWaiting, send };
+    return { link: "wifi", hasReadConfig, waitingPriority: () => queue.waitingPriority, send };
   }
 
   private async prove(target: Target): Promise<void> {

@@ -53,6 +53,10 @@ export async function readStatusAndConfig(
   return config;
 }
 
+function isUserWaiting(turn: Turn): boolean {
+  return (turn.waitingPriority() ?? "routine") !== "routine";
+}
+
 /**
  * One poll: the status, and the config whenever there is reason to read it. False if it gave way
  * to a user before it was through, and should be run again.
@@ -69,10 +73,10 @@ export async function pollUnit(
     store.dispatch({ type: "read", status });
     const isOld = status.sentAt - (state.config?.sentAt ?? -Infinity) >= configEveryMs;
     if (!isOld && turn.hasReadConfig && !state.isReloadDue && state.hasPin) return true;
-    if (turn.isUserWaiting()) return false;
+    if (isUserWaiting(turn)) return false;
     await readConfig(turn, store);
   } else {
-    if (turn.isUserWaiting()) return false;
+    if (isUserWaiting(turn)) return false;
     store.dispatch({ type: "read", status, config: await read(turn, store, "getConfig") });
   }
   return true;

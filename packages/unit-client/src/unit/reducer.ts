@@ -2,7 +2,6 @@
 import {
   behavesAlike,
   channelAt,
-  effectiveTimeoutSec,
   localWallTime,
   MINUTE_MS,
   type ChannelConfig,
@@ -97,6 +96,10 @@ export function reduce(state: UnitState, event: UnitEvent, time: EventTime): Uni
       const others = saved.holds.filter((hold) => hold.index !== index);
       return withSaved(state, { holds: [...others, { index, restore, writtenAt: time.wallNow }] });
     }
+    case "holdsLoaded": {
+      const unknown = event.holds.filter(({ index }) => !channelAt(saved.holds, index));
+      return withSaved(state, { holds: [...saved.holds, ...unknown] });
+    }
     case "holdEdited":
       return withSaved(state, {
         holds: saved.holds.map((hold) =>
@@ -155,12 +158,11 @@ function withStatus(state: UnitState, { status }: UnitRead, time: EventTime): Un
   };
 }
 
+/** A knob is left out: its reading can waver from one reply to the next. */
 function changedChannels(before: ChannelConfig[], { reply }: Exchange<"getConfig">): number[] {
   const hasChanged = (config: ChannelConfig): boolean => {
     const former = channelAt(before, config.index);
-    if (!former) return false;
-    const isAsLong = effectiveTimeoutSec(former) === effectiveTimeoutSec(config);
-    return !isAsLong || !behavesAlike(former, config);
+    return former !== undefined && !behavesAlike(former, config);
   };
   return reply.channels.filter(hasChanged).map(({ index }) => index);
 }

@@ -68,6 +68,7 @@ export type UnitEvent =
   | { type: "activityChanged"; index: number; activity: ChannelActivity | null }
   | { type: "holdWritten"; index: number; restore: SavedUnit["holds"][number]["restore"] }
   | { type: "holdEdited"; index: number; fields: string[] }
+  | { type: "holdsLoaded"; holds: SavedUnit["holds"] }
   | { type: "holdSettled" | "holdDropped"; index: number };
 
 /** When an event happened: `now` on the client's steady clock, `wallNow` on the phone's own. */

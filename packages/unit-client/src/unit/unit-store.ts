@@ -50,6 +50,10 @@ export class UnitStore {
 
   /** The unit is the authority on all of this, so a full disk does not stop control of it. */
   dispatch(event: UnitEvent): void {
+    // Every hold starts with a read, so none is written over those that could not be loaded.
+    const holds =
+      event.type === "read" && this.context.records.retryHolds(this.current.saved.record.id);
+    if (holds) this.dispatch({ type: "holdsLoaded", holds });
     this.advance(this.reduced(event));
   }
 
