@@ -1,11 +1,14 @@
+import type { App } from "./support/app";
 import { expect, test } from "./support/fixtures";
+import { saveUnits, unitRow } from "./support/saved-units";
 
-test.beforeEach(async ({ app, page }) => {
-  await page.clock.install();
+async function openPump(app: App) {
+  await app.page.clock.install();
   await app.addUnitAndRelaunch({ frozen: true, channels: { 1: { name: "Pump", mode: "MANUAL" } } });
-});
+}
 
 test("setting the phone's clock back does not lengthen a lock", async ({ app, page }) => {
+  await openPump(app);
   await app.tile(1).getByRole("switch").click();
   app.control({ failNext: { op: "auth", err: "LOCKED" } });
   await app.typePin();
@@ -19,6 +22,7 @@ test("setting the phone's clock back does not lengthen a lock", async ({ app, pa
 });
 
 test("the sheet drops its change after a minute in the background", async ({ app, page }) => {
+  await openPump(app);
   const spendAway = async (ms: number) => {
     const show = (state: string) =>
       page.evaluate((value) => {
@@ -40,4 +44,25 @@ test("the sheet drops its change after a minute in the background", async ({ app
 
   await app.tile(1).getByRole("switch").click();
   await expect(app.sheet.getByLabel("0 digits entered")).toBeVisible();
+});
+
+test("a unit that refuses the shared PIN can be skipped, and no digit carries over", async ({
+  app,
+}) => {
+  await saveUnits(app, ["Barn", "Gate"]);
+  app.control({ pin: "1111" }, 1);
+  app.control({ pin: "2222" }, 2);
+  app.standIn.site.lan.set({ router: false });
+  await app.open();
+  for (const name of ["Barn", "Gate"]) await expect(unitRow(app, name)).toContainText("Nearby");
+  await app.press("Check nearby units");
+  await app.typePin("2222");
+  await expect(app.sheet).toContainText(/Check this unit · Barn.*Wrong PIN/);
+  await app.press("1");
+  await app.press("Skip");
+  await expect(app.sheet).toContainText("Gate");
+  await expect(app.sheet.getByLabel("0 digits entered")).toBeVisible();
+  await app.typePin("2222");
+  await expect(unitRow(app, "Gate")).toContainText("AC present");
+  expect(app.unit(1).triesLeft).toBe(4);
 });
