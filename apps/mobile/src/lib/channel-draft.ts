@@ -1,6 +1,7 @@
 import { tidyName, validateName, type NameError } from "@relay-control/unit-client";
 import {
   applyChanges,
+  changesBetween,
   fieldsOf,
   isEmpty,
   MAX_CHANNEL_NAME_LENGTH,
@@ -84,6 +85,24 @@ export function withChange(
     values: { ...values, ...change },
     originals: { ...pick(saved, (field) => field in change), ...originals },
   };
+}
+
+/**
+ * Choosing another mode ends a hold, so it also brings back what the hold had lifted, such as the
+ * schedule. Choosing Manual again takes that back.
+ */
+export function withHeldFields(
+  change: FormChange,
+  draft: ChannelDraft,
+  config: ChannelConfig,
+  normal: ChannelSettings,
+): FormChange {
+  const isManual = change.mode === "MANUAL";
+  if (!change.mode || isManual === (draft.values.mode === "MANUAL")) return change;
+  const { manualOn: _manualOn, ...fields } = isManual
+    ? changesBetween(normal, config)
+    : changesBetween(config, normal);
+  return { ...toFormChange(fields), ...change };
 }
 
 export function draftOf(

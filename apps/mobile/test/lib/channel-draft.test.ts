@@ -10,6 +10,7 @@ import {
   parseTimeout,
   settleEdits,
   withChange,
+  withHeldFields,
 } from "@/lib/channel-draft";
 
 const saved: ChannelConfig = { ...factorySettings(1), index: 1, knobSec: 5, timeoutSec: 30 };
@@ -116,4 +117,21 @@ test("a save carries only the user's last word on a field, and leaves what the f
     expect(formValuesOf({ ...saved, ...settings }, values.name)).toEqual(values);
   });
   fc.assert(property, { seed: 1 });
+});
+
+test("another mode on a held channel brings its schedule back, and Manual takes that back", () => {
+  const normal = applyChanges(saved, { scheduleEnabled: true });
+  const held = applyChanges(saved, { mode: "MANUAL", manualOn: true });
+  const form = formValuesOf(held, held.name);
+  let edits = NO_EDITS;
+  const choose = (mode) => {
+    edits = withChange(
+      form,
+      edits,
+      withHeldFields({ mode }, draftOf(held, form, edits), held, normal),
+    );
+    return draftOf(held, form, edits).changes;
+  };
+  expect(choose("ALWAYS")).toEqual({ mode: "ALWAYS", scheduleEnabled: true });
+  expect(choose("MANUAL")).toEqual({});
 });

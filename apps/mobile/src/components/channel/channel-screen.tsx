@@ -13,7 +13,13 @@ import { Page } from "@/components/ui/page";
 import { FieldError, TextField } from "@/components/ui/text-field";
 import { LinkBanner } from "@/components/unit/link-banner";
 import { useTimeFormat } from "@/hooks/use-time-format";
-import { draftOf, settleEdits, withChange, type FormChange } from "@/lib/channel-draft";
+import {
+  draftOf,
+  settleEdits,
+  withChange,
+  withHeldFields,
+  type FormChange,
+} from "@/lib/channel-draft";
 import { scheduleSummary } from "@/lib/channel-text";
 import { goBackTo } from "@/lib/navigation";
 import { beginEditing, updateEdits, useChannelEdits, type ChannelRef } from "@/state/channel-edits";
@@ -31,6 +37,7 @@ function ChannelForm({ id, channel, config }: ConfigProps): ReactNode {
   const { t } = useTranslation();
   const format = useTimeFormat();
   const unitName = useUnit(id, (unit) => unit.record.name);
+  const hold = useUnit(id, (unit) => unit.channels[channel - 1]?.hold);
   const saved = useSavedValues(config);
   const draft = draftOf(config, saved, useChannelEdits({ id, channel }));
   const save = useChannelSave({ id, channel });
@@ -43,8 +50,10 @@ function ChannelForm({ id, channel, config }: ConfigProps): ReactNode {
   );
   useEffect(() => settle(), [config]);
 
-  const edit = (change: FormChange): void =>
-    updateEdits({ id, channel }, (edits) => withChange(saved, edits, change));
+  const edit = (change: FormChange): void => {
+    const whole = hold ? withHeldFields(change, draft, config, hold.normal) : change;
+    updateEdits({ id, channel }, (edits) => withChange(saved, edits, whole));
+  };
   const back = (): void => goBackTo(`/unit/${id}`);
 
   return (
