@@ -10,7 +10,7 @@ export const dashboard: typeof english = {
     ON: "Encendido",
     OFF: "Apagado",
     PENDING: "Pendiente",
-    UNKNOWN: "Desconocido",
+    UNKNOWN: "Sin datos",
   },
   dashboard: {
     lastKnown: "Último dato",
