@@ -1,4 +1,6 @@
 // What the app may do and say about a write that got no answer, and may land at any time.
+import type { ChannelChanges } from "@relay-control/unit-protocol";
+
 import { changesChannels, isGranted, wasOverdue, type Exchange } from "../records/exchange";
 import { promisesNoChange, type TrackedAction } from "../records/tracked-action";
 import type { Notice, TrackedPhone } from "../records/tracked-phone";
@@ -19,6 +21,11 @@ function wordsOn({ phone, unit }: Exchange, index: number): TrackedAction[] {
   });
 }
 
+/** A save of Manual with its toggle left off is an Off too. */
+function mayBeOff({ mode, manualOn }: ChannelChanges): boolean {
+  return manualOn === false || (mode === "MANUAL" && !manualOn);
+}
+
 /**
  * The one write that needs no running action is the user's Off, once more for each older write of
  * theirs that may have landed on it. Gives an action to stand for it, if this is one.
@@ -28,7 +35,7 @@ export function offAgainFor(exchange: Exchange): TrackedAction[] {
   if (!("ch" in request)) return [];
   const index = request.ch;
   const words = wordsOn(exchange, index);
-  const lastOff = words.filter(({ goal }) => changesOf(goal, index).manualOn === false).at(-1);
+  const lastOff = words.filter(({ goal }) => mayBeOff(changesOf(goal, index))).at(-1);
   const overdue = words
     .filter(({ order }) => order < (lastOff?.order ?? 0))
     .flatMap(({ requests }) => requests)

@@ -46,9 +46,12 @@ export function isGranted(exchange: Exchange): exchange is Answered {
   return isAnswered(exchange) && !("err" in exchange.handled.reply);
 }
 
-/** As far as the phone could tell, it was still on its way when something newer was sent. */
-export function wasOverdue(exchange: Exchange): boolean {
-  return !isAnswered(exchange) || exchange.handled.isLate;
+/** It got no answer, or the phone sent a newer write while it was still on its way. */
+export function wasOverdue(write: Exchange): boolean {
+  if (!isAnswered(write)) return true;
+  const isNewer = ({ request, startedAt }: Exchange): boolean =>
+    changesChannels(request) && startedAt > write.startedAt && startedAt < write.answer.at;
+  return write.phone.lastExchange((one) => one.unit === write.unit && isNewer(one)) !== undefined;
 }
 
 /** Nothing went wrong with it, at least by `time`. */
