@@ -261,3 +261,11 @@ test("holds that the storage refused to read at launch are not lost", async () =
   const { relaunched, heldAtLaunch } = await relaunch(rig);
   expect([heldAtLaunch, relaunched.snapshot.get().channels[0].hold?.on]).toEqual([null, false]);
 });
+
+test("a hold outlasts a save of another mode that never lands", async () => {
+  const { control, unit, tile, save, outcome } = await dashboard(PUMP);
+  await outcome(unit.channels.hold(1, false));
+  control({ mishapNext: { op: "setChannel", kind: "notApplied" } });
+  expect(await outcome(save(1, { mode: "ALWAYS" }))).toBe("unconfirmed");
+  expect(tile(1).hold).toMatchObject({ on: false, normal: { mode: "AC_ON" } });
+});

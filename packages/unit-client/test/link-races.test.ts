@@ -150,3 +150,23 @@ test("advice on guest networks is only for a unit that has power and never answe
   control({ ac: "LOST" });
   await time.until(() => relaunched.snapshot.get().wifiHint === null, 3500);
 });
+
+test("a status from before a break is not live, though the phone's clock was set back", async () => {
+  const { time, phoneClock, unit, leave, view } = await dashboard();
+  leave();
+  await time.pass(20_000);
+  phoneClock.offsetMs = -3_600_000;
+  unit.watch("open");
+  expect(view().connection).toBe("checking");
+});
+
+test("the status after a write is not live for another channel that changed just after it", async () => {
+  const { control, unit, tap, shown, outcome } = await dashboard({
+    channels: { 1: manual(false), 2: manual(false) },
+  });
+  tap.fetch = (request, send) =>
+    send().finally(() => request.op === "status" && control({ channels: { 2: manual(true) } }));
+  await outcome(unit.channels.switchManual(1, true));
+  const second = shown.map(({ channels }) => channels[1]).find(({ config }) => config.manualOn);
+  expect(second).toMatchObject({ state: "OFF", isLive: false });
+});

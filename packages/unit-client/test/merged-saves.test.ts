@@ -99,3 +99,25 @@ test("a read that waited out a suspended app is made again before the write", as
   expect(await outcome(saving)).toBe("done");
   expect(look().channels[0]).toMatchObject({ name: "Pump", timeoutSec: 20 });
 });
+
+test("a write does not go again over hours that someone has changed meanwhile", async () => {
+  const { control, time, look, save, outcome } = await dashboard();
+  control({ mishapNext: { op: "setChannel", kind: "lostRequest" } });
+  const saving = save(1, { timeoutSec: 9 });
+  await time.pass(200);
+  const schedule = { ...look().channels[0].schedule, end: "21:00" };
+  control({ channels: { 1: { schedule } } });
+  expect(await outcome(saving)).toBe("unconfirmed");
+  expect(look().channels[0]).toMatchObject({ timeoutSec: 0, schedule });
+});
+
+test("a write does not go again once a power cut has made its preview untrue", async () => {
+  const { control, time, look, save, outcome } = await dashboard({
+    channels: { 1: manual(false) },
+  });
+  control({ mishapNext: { op: "setChannel", kind: "lostRequest" } });
+  const saving = save(1, { mode: "AC_OFF" });
+  await time.pass(200);
+  control({ ac: "LOST" });
+  expect([await outcome(saving), look().relays[0]]).toEqual(["unconfirmed", false]);
+});

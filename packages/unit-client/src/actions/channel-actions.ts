@@ -12,7 +12,7 @@ import { planChanges, RESET_PLAN } from "./channel-plans";
 import { ChannelRunner, type ChannelTask } from "./channel-runner";
 import { HoldActions } from "./hold-actions";
 import { PendingChange } from "./pending-change";
-import { changedNothing, type ActionResult } from "./result";
+import type { ActionResult } from "./result";
 import { SwitchActions } from "./switch-actions";
 import { WriteLog } from "./write-log";
 
@@ -55,7 +55,7 @@ export class ChannelActions {
     // By its new name, if it has that now.
     const saved = { ...label, channel: this.runner.nameOf(index) };
     const result = this.runner.publish(saved, change!, { asked });
-    if (!changedNothing(result.outcome)) this.holds.takeEdit(index, asked);
+    this.holds.takeEdit(index, asked, result);
     return result;
   }
 

@@ -6,6 +6,7 @@ import {
   CHANNEL_COUNT,
   channelAt,
   factorySettings,
+  fieldsOf,
   isAsPreviewed,
   isBlankSchedule,
   isEmpty,
@@ -25,7 +26,19 @@ import {
 import type { Plan, PlannedWrite } from "./pending-change";
 import type { Outcome } from "./result";
 
-function plannedWrite(before: ChannelConfig, request: ChannelWrite): PlannedWrite {
+/** What a config lacks after a write, but for a disabled schedule's hours, which it may blank. */
+function unmetOn(config: ChannelConfig, changes: ChannelChanges): ChannelChanges {
+  const unmet = unmetChanges(config, changes);
+  const { days: _days, start: _start, end: _end, ...rest } = unmet;
+  return isBlankSchedule(config.schedule) ? rest : unmet;
+}
+
+/** `before` is the channel as the plan expects it. With `followsSettings`, after a `setChannel`. */
+function plannedWrite(
+  before: ChannelConfig,
+  request: ChannelWrite,
+  followsSettings: boolean,
+): PlannedWrite {
   const on = ({ channels }: ConfigReply, check: (config: ChannelConfig) => boolean): boolean => {
     const config = channelAt(channels, before.index);
     return config !== undefined && check(config);
@@ -33,9 +46,13 @@ function plannedWrite(before: ChannelConfig, request: ChannelWrite): PlannedWrit
   return {
     request,
     isUnseen: request.op === "setManual" && before.mode !== "MANUAL",
-    // The toggle counts in any mode, since the next write may be the one that enters Manual.
+    // Also what does not bear on the load: the write would put it back, or may enter Manual with it.
     isSafeOn: (reply) =>
-      on(reply, (config) => behavesAlike(config, before) && config.manualOn === before.manualOn),
+      on(reply, (config) => {
+        const { name: _name, ...expected } = fieldsOf(before);
+        const unmet = (followsSettings ? unmetOn : unmetChanges)(config, expected);
+        return isEmpty(unmet);
+      }),
     // Firmware may take a save and not its name, which the outcome then says.
     isShownBy: (reply, isAcknowledged) =>
       on(reply, (config) => {
@@ -47,9 +64,8 @@ function plannedWrite(before: ChannelConfig, request: ChannelWrite): PlannedWrit
 
 /** Done only if the unit has all that was asked, also what needed no write when it was planned. */
 function outcomeOf(config: ChannelConfig, asked: ChannelChanges): Outcome {
-  const { name, days, start, end, ...unmet } = unmetChanges(config, asked);
-  const lacksHours = (days ?? start ?? end) !== undefined && !isBlankSchedule(config.schedule);
-  if (lacksHours || !isEmpty(unmet)) return "partial";
+  const { name, ...unmet } = unmetOn(config, asked);
+  if (!isEmpty(unmet)) return "partial";
   return name === undefined ? "done" : "nameNotKept";
 }
 
@@ -61,10 +77,10 @@ export function planOf(
 ): Plan | Outcome {
   if (!requests.every((request) => requestSchema.safeParse(request).success)) return "invalid";
   let final = current;
-  const writes = requests.map((request) => {
+  const writes = requests.map((request, position) => {
     const before = final;
     final = afterWrite(before, request);
-    return plannedWrite(before, request);
+    return plannedWrite(before, request, requests[position - 1]?.op === "setChannel");
   });
   // Manual and its toggle stand or fall together, whichever of them was asked for.
   const setsLoad = final.mode === "MANUAL" && ("mode" in asked || "manualOn" in asked);

@@ -14,6 +14,7 @@ import type { UnitParts } from "../unit/unit-parts";
 import type { Action } from "./action-queue";
 import type { PendingChange, PlannedWrite, SentWrite } from "./pending-change";
 import { endingOf } from "./result";
+import { indexesOf } from "./write-effects";
 import type { LoggedWrite, WriteLog } from "./write-log";
 
 const READ_AGAIN_MS = 750;
@@ -38,8 +39,8 @@ export type ConfirmedWriteOptions = {
  * acknowledgement alone proves nothing.
  */
 class ConfirmedWrite {
-  /** The last round's writes were all acknowledged quickly, and may have moved a contact. */
-  private isStatusDue = false;
+  /** The channels whose contacts the last round may have moved, if it was acknowledged quickly. */
+  private written: number[] = [];
   private pauseMs = 0;
   /** The last round ended with writes out, and neither confirmed nor sent any. */
   private isStalled = false;
@@ -115,10 +116,11 @@ class ConfirmedWrite {
   private async round(turn: Turn): Promise<void> {
     const { store } = this.options.unit;
     const roundStartedAt = this.now;
-    const withStatus = this.isStatusDue;
-    this.isStatusDue = false;
+    const written = this.written.splice(0);
     this.options.onSending?.();
-    await (withStatus ? readStatusAndConfig(turn, store, true) : readConfig(turn, store));
+    await (written.length > 0
+      ? readStatusAndConfig(turn, store, written)
+      : readConfig(turn, store));
     if (this.open.some((change) => this.lacksReading(change, roundStartedAt))) {
       await readStatusAndConfig(turn, store);
     }
@@ -145,8 +147,9 @@ class ConfirmedWrite {
       await this.send(turn, change, write, deadlineMs);
       isQuick &&= this.now - sentAt < QUICK_REPLY_MS;
     }
-    this.isStatusDue =
-      isQuick && due.some(({ change, write }) => change.sent && write && !write.isUnseen);
+    this.written = due.flatMap(({ change, write }) =>
+      isQuick && change.sent && write && !write.isUnseen ? indexesOf(write.request) : [],
+    );
   }
 
   /** A preview is judged on the state as it is after the PIN, and under the settings just read. */

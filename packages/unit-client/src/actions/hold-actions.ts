@@ -102,7 +102,8 @@ export class HoldActions {
   }
 
   /** What the user saves during a hold is the new normal, also where it looks like the hold's own. */
-  takeEdit(index: number, changes: ChannelChanges): void {
+  takeEdit(index: number, changes: ChannelChanges, result: ActionResult): void {
+    if (!hasTaken(result.outcome)) return;
     this.unit.store.dispatch({ type: "holdEdited", index, fields: Object.keys(changes) });
   }
 

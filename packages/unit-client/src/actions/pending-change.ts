@@ -61,7 +61,10 @@ export class PendingChange {
     if (this.ending) return undefined;
     if (this.sent) {
       const isDue = this.mayResend && link === "bluetooth" && this.write?.isSafeOn(config);
-      return isDue ? this.write : undefined;
+      // The mains may have changed since, and with it what the preview promised.
+      const isStillWanted =
+        isDue && (this.landed > 0 || typeof this.options.plan(config) !== "string");
+      return isStillWanted ? this.write : undefined;
     }
     if (this.landed === 0) {
       const plan = this.options.plan(config);

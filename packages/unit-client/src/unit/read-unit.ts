@@ -45,11 +45,11 @@ export async function readConfig(turn: Turn, store: UnitStore): Promise<Exchange
 export async function readStatusAndConfig(
   turn: Turn,
   store: UnitStore,
-  followsWrites = false,
+  written: readonly number[] = [],
 ): Promise<Exchange<"getConfig">> {
   const status = await readStatus(turn, store);
   const config = await read(turn, store, "getConfig");
-  store.dispatch({ type: "read", status, config, followsWrites });
+  store.dispatch({ type: "read", status, config, written });
   return config;
 }
 

@@ -168,7 +168,7 @@ function changedChannels(before: ChannelConfig[], { reply }: Exchange<"getConfig
 }
 
 function withConfig(state: UnitState, read: UnitRead, time: EventTime): UnitState {
-  const { config, followsWrites } = read;
+  const { config, written = [] } = read;
   if (!config || config.order < (state.config?.order ?? 0)) return state;
   const { rev, channels, firmware, hasPin, ssid } = config.reply;
   const { record, holds } = state.saved;
@@ -179,8 +179,10 @@ function withConfig(state: UnitState, read: UnitRead, time: EventTime): UnitStat
     holds: holdsAfterConfig(holds, before, channels, time.wallNow),
   });
   const { status } = state;
-  const doesStatusFit = !status || followsWrites || isRevisionCurrent(next, status.reply);
-  const changed = doesStatusFit ? [] : changedChannels(before, config);
+  const doesStatusFit = !status || isRevisionCurrent(next, status.reply);
+  const changed = doesStatusFit
+    ? []
+    : changedChannels(before, config).filter((index) => !written.includes(index));
   return {
     ...next,
     config,

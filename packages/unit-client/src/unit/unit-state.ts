@@ -47,8 +47,8 @@ export type UnitRead = {
   status?: Exchange<"status">;
   /** Read after the status, if there are both. */
   config?: Exchange<"getConfig">;
-  /** The status was taken after our writes were acknowledged, so it shows their effect. */
-  followsWrites?: boolean;
+  /** The channels whose writes were acknowledged before the status, so that it shows their effect. */
+  written?: readonly number[];
 };
 
 export type UnitEvent =

@@ -1,4 +1,4 @@
-import type { Cancel } from "@relay-control/unit-protocol";
+import { POLL_INTERVAL_MS, type Cancel } from "@relay-control/unit-protocol";
 
 import type { CancelScope } from "../async/cancel-scope";
 import { Store, type Readable } from "../async/store";
@@ -14,6 +14,12 @@ import type { UnitEvent, UnitState } from "./unit-state";
 type Listener = (state: UnitState, before: UnitState) => void;
 
 const SAVED_PARTS = ["record", "cache", "holds"] as const;
+
+/** When the status stops being live. Unwatched, it has only a short break left in it. */
+function expiryOf({ liveness, watchLevel }: UnitState): number | null {
+  if (liveness.verdict !== "live") return null;
+  return liveness.heardAt + (watchLevel === "none" ? POLL_INTERVAL_MS : LIVE_FOR_MS);
+}
 
 /** Holds one unit's state: it runs each event through the reducer, stores and publishes. */
 export class UnitStore {
@@ -82,9 +88,8 @@ export class UnitStore {
     for (const part of next.saved === before.saved ? [] : SAVED_PARTS) {
       if (next.saved[part] !== this.written[part]) tryToStore(() => this.write(next.saved, part));
     }
-    if (next.liveness !== before.liveness || next.watchLevel !== before.watchLevel) {
-      this.timeExpiry();
-    }
+    // Timed once for each status: the clock may be set back meanwhile, and a timer is not.
+    if (expiryOf(next) !== expiryOf(before)) this.timeExpiry();
     // A listener may dispatch in turn, and each must still hear of every step in order.
     if (this.unannounced.push([next, before]) > 1) return;
     try {
@@ -98,10 +103,10 @@ export class UnitStore {
   }
 
   private timeExpiry(): void {
-    const { liveness, watchLevel } = this.current;
+    const expiresAt = expiryOf(this.current);
     this.stopExpiry?.();
-    if (liveness.verdict !== "live" || watchLevel === "none") return;
-    const leftMs = Math.max(0, liveness.heardAt + LIVE_FOR_MS - this.context.clock.now());
+    if (expiresAt === null) return;
+    const leftMs = Math.max(0, expiresAt - this.context.clock.now());
     this.stopExpiry = this.scope.after(leftMs, () => this.dispatch({ type: "statusExpired" }));
   }
 }
