@@ -5,7 +5,7 @@ import {
   previewRelease,
   type UnitController,
 } from "@relay-control/unit-client";
-import { fieldsOf, type ChannelChanges } from "@relay-control/unit-protocol";
+import type { ChannelChanges } from "@relay-control/unit-protocol";
 
 import type { TrackedUnit } from "../records/tracked-unit";
 import * as goals from "../users/goals";
@@ -36,14 +36,14 @@ export class UnitTaps {
   }
 
   hold(index: number, on: boolean): void {
-    const goal = goals.toHold(index, on, () => this.formerValues(index));
+    const goal = goals.toHold(index, on);
     this.app.track(this.unit, goal, () => this.controller.channels.hold(index, on));
   }
 
   release(index: number): void {
     const { channels, snapshot } = this.controller;
     const preview = previewRelease(snapshot.get(), index);
-    const goal = goals.toRelease(index, preview, () => this.formerValues(index));
+    const goal = goals.toRelease(index, preview);
     this.app.track(this.unit, goal, () => channels.release(index, preview));
   }
 
@@ -94,15 +94,6 @@ export class UnitTaps {
 
   rename(name: string): void {
     this.app.process.allowingStorageFaults(() => this.controller.rename(name));
-  }
-
-  private formerValues(index: number): ChannelChanges[] {
-    const holds = this.app.phone.holds.filter(
-      (one) => one.unit === this.unit && one.index === index,
-    );
-    // A hold that got no further than the toggle is never shown, and the next takes it over.
-    const toggles = holds.flatMap(({ reads }) => reads.map(({ manualOn }) => ({ manualOn })));
-    return [...(holds.at(-1)?.reads.map(fieldsOf) ?? []), ...toggles];
   }
 }
 

@@ -39,7 +39,6 @@ export function trackHold(exchange: Exchange): void {
       phone.holds.push(hold);
     }
     hold?.actions.add(action);
-    if (kind === "hold") hold?.reads.push(read.configs[index! - 1]!);
   }
 }
 
@@ -97,6 +96,10 @@ export function checkHoldIsShown(phone: TrackedPhone, hold: TrackedHold, view: C
   if (view.hold) {
     hold.shownAt ??= run.now();
     if (hold.overAt === null || mayHaveForgotten(phone, hold.origin.from)) return;
+    // A hold's write that lands late holds the channel anew, and the user is told so.
+    const { overAt } = hold;
+    if (phone.notices.some((one) => one.unit === unit && one.index === index && one.at >= overAt))
+      return;
     return run.report("hold", `${event} as held, though it has shown another mode since`);
   }
   if (!view.config) return;

@@ -27,15 +27,20 @@ function reversalsIn(change: ChannelChange, index: number): Reversal[] {
   const { from, cause: write } = change.state;
   if (!write || write.actions.length === 0) return [];
   const order = Math.max(...write.actions.map((action) => action.order));
-  return (Object.keys(change.replaced) as Reversal["field"][]).flatMap((field) => {
-    const newer = write.phone.actions
-      .filter((action) => action.unit === write.unit && action.order > order)
-      .filter(({ goal }) => field in changesOf(goal, index))
-      .filter((action) => isDone(action) && action.metAt !== null && action.metAt <= from)
-      .at(-1);
-    const isUndone = newer && changesOf(newer.goal, index)[field] === change.replaced[field];
-    return isUndone ? [{ change, write, index, field, newer }] : [];
-  });
+  const fields = Object.keys(change.replaced) as Reversal["field"][];
+  // Outside Manual the toggle is out of sight, and moves nothing.
+  const isManual = change.state.configs[index - 1]!.mode === "MANUAL";
+  return fields
+    .filter((field) => isManual || field !== "manualOn")
+    .flatMap((field) => {
+      const newer = write.phone.actions
+        .filter((action) => action.unit === write.unit && action.order > order)
+        .filter(({ goal }) => field in changesOf(goal, index))
+        .filter((action) => isDone(action) && action.metAt !== null && action.metAt <= from)
+        .at(-1);
+      const isUndone = newer && changesOf(newer.goal, index)[field] === change.replaced[field];
+      return isUndone ? [{ change, write, index, field, newer }] : [];
+    });
 }
 
 /** Until something else changed the field, or its user asked for it anew. */

@@ -43,9 +43,7 @@ export function offAgainFor(exchange: Exchange): TrackedAction[] {
   const [oldest] = overdue;
   if (!oldest) return [];
 
-  const newer = words.filter(({ order }) => order > oldest.actions[0]!.order);
-  const fields = newer.flatMap(({ goal }) => [changesOf(goal, index), ...(goal.sideEffects ?? [])]);
-  const goal = toSendOffAgain(index, fields);
+  const goal = toSendOffAgain(index);
   const repeats = phone.actions
     .filter((action) => action.unit === unit && action.goal.name === goal.name)
     .flatMap(({ requests }) => requests)

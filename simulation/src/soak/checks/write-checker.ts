@@ -29,10 +29,14 @@ function checkFields(landing: Landing, index: number): void {
   const { exchange, before, after } = landing;
   const [was, is] = [before.configs[index - 1]!, after.configs[index - 1]!];
   const read = stateAtRead(exchange, "getConfig")?.configs[index - 1];
+  const hasHad = (field: string, value: unknown): boolean =>
+    exchange.unit.changesTo(index).some(({ replaced }) => Reflect.get(replaced, field) === value);
   const isAsked = ([field, value]: [string, unknown]): boolean =>
-    exchange.actions
-      .flatMap(({ goal }) => [changesOf(goal, index), ...(goal.sideEffects ?? [])])
-      .some((changes) => Reflect.get(changes, field) === value);
+    exchange.actions.some(({ goal }) => {
+      const values = [changesOf(goal, index), ...(goal.sideEffects ?? [])];
+      const isRestored = goal.restores?.includes(field) && hasHad(field, value);
+      return isRestored || values.some((changes) => Reflect.get(changes, field) === value);
+    });
   // A value that the phone had just read can only be the loser of one round trip's race.
   const isNew = ([field]: [string, unknown]): boolean => !read || field in changesBetween(read, is);
   const stray = Object.entries(changesBetween(was, is)).filter(

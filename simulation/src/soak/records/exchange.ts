@@ -46,9 +46,9 @@ export function isGranted(exchange: Exchange): exchange is Answered {
   return isAnswered(exchange) && !("err" in exchange.handled.reply);
 }
 
-/** It got no answer, or the phone sent a newer write while it was still on its way. */
+/** It was late or got no answer, or the phone sent a newer write while it was still on its way. */
 export function wasOverdue(write: Exchange): boolean {
-  if (!isAnswered(write)) return true;
+  if (!isAnswered(write) || write.handled.isLate) return true;
   const isNewer = ({ request, startedAt }: Exchange): boolean =>
     changesChannels(request) && startedAt > write.startedAt && startedAt < write.answer.at;
   return write.phone.lastExchange((one) => one.unit === write.unit && isNewer(one)) !== undefined;

@@ -10,8 +10,6 @@ function isSave({ goal }: TrackedAction): boolean {
 /** One phone's hold on one channel, from its first write on. It may be turned on and off again. */
 export class TrackedHold {
   readonly actions = new Set<TrackedAction>();
-  /** The channel as it was read before each write that holds it. */
-  readonly reads: ChannelConfig[] = [];
   /** When the app was first seen to show it, and to show a mode that ends it. */
   shownAt: number | null = null;
   overAt: number | null = null;

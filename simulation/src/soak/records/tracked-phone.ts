@@ -33,7 +33,7 @@ export class TrackedPhone {
   readonly interruptions: Interruption[] = [];
   readonly notices: Notice[] = [];
   /** The latest on each channel is the one that counts. */
-  holds: TrackedHold[] = [];
+  readonly holds: TrackedHold[] = [];
   /** How far its clock is ahead of true time. */
   clockOffsetMs = 0;
   /** The chance, in percent, that each kind of call to its storage throws. */
@@ -86,8 +86,9 @@ export class TrackedPhone {
     return this.holds.filter((hold) => hold.unit === unit && hold.index === index).at(-1);
   }
 
+  /** The unit is gone from the app, and its holds with it. */
   forgetHolds(unit: TrackedUnit): void {
-    this.holds = this.holds.filter((hold) => hold.unit !== unit);
+    for (const hold of this.holds) if (hold.unit === unit) hold.overAt ??= this.run.now();
   }
 
   /** Returns the function that ends it. */

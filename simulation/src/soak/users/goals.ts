@@ -1,6 +1,7 @@
 import {
   behaviourOf,
   factorySettings,
+  fieldsOf,
   isEmpty,
   NO_TIMEOUT,
   unmetChanges,
@@ -28,6 +29,8 @@ export type Goal = {
   changes?(index: number): ChannelChanges;
   /** Fields that it may also set, on the way or as the firmware sees fit. */
   sideEffects?: ChannelChanges[];
+  /** Fields that it may put back to a value that they have had. */
+  restores?: string[];
   covers(request: UnitRequest): boolean;
   /** Names the parts of it that the unit does not hold now. */
   unmet(unit: TrackedUnit): string[];
@@ -77,21 +80,15 @@ export function toSwitch(index: number, on: boolean): Goal {
   };
 }
 
-/** `normal` gives the channel's own settings, which are known only once the hold has read them. */
-export function toHold(index: number, on: boolean, normal: () => ChannelChanges[]): Goal {
+export function toHold(index: number, on: boolean): Goal {
   const wanted = { mode: "MANUAL", manualOn: on } as const;
   return {
     ...toSet(index, wanted),
     kind: "hold",
     name: `hold channel ${index} ${on ? "on" : "off"}`,
     on,
-    get sideEffects() {
-      const timeouts = normal().map(({ timeoutSource, timeoutSec }) => ({
-        timeoutSource,
-        timeoutSec,
-      }));
-      return [{ ...NO_TIMEOUT, scheduleEnabled: false }, ...timeouts];
-    },
+    sideEffects: [{ ...NO_TIMEOUT, scheduleEnabled: false }],
+    restores: ["timeoutSource", "timeoutSec"],
     unmet: (unit) =>
       unless(
         isEmpty(unmetChanges(unit.config(index), wanted)) &&
@@ -101,32 +98,27 @@ export function toHold(index: number, on: boolean, normal: () => ChannelChanges[
 }
 
 /** What it may write, and what it must, is for the hold's own checks to say. */
-export function toRelease(
-  index: number,
-  preview: SavePreview | null,
-  normal: () => ChannelChanges[],
-): Goal {
+export function toRelease(index: number, preview: SavePreview | null): Goal {
   return {
     kind: "release",
     name: `put channel ${index} back to normal`,
     index,
     preview,
-    get sideEffects() {
-      return normal();
-    },
+    restores: ["mode", "manualOn", "scheduleEnabled", "timeoutSource", "timeoutSec"],
     covers: (request) => "ch" in request && request.ch === index,
     unmet: () => [],
   };
 }
 
-/** `newer` is all that the user has asked of the channel since the write that overtook it. */
-export function toSendOffAgain(index: number, newer: ChannelChanges[]): Goal {
+/** It may also put back whatever else the late write undid. */
+export function toSendOffAgain(index: number): Goal {
   return {
     ...toSet(index, { mode: "MANUAL", manualOn: false }),
     kind: "offAgain",
     name: `send channel ${index}'s Off again`,
     on: false,
-    sideEffects: newer,
+    sideEffects: [{ ...NO_TIMEOUT, scheduleEnabled: false }],
+    restores: Object.keys(fieldsOf(factorySettings(index))),
   };
 }
 
