@@ -274,3 +274,11 @@ test("a hold's write that lands after Back to normal can be undone in the same w
   expect(look().channels[0].mode).toBe("MANUAL");
   expect([await release(), look().channels[0]]).toEqual(["done", before]);
 });
+
+test("a name that the firmware never keeps is not blamed on a late write", async () => {
+  const { control, save, outcome, results } = await pump({ firmware: "minimal" });
+  control({ mishapNext: { op: "setChannel", kind: "lostRequest" } });
+  await outcome(save(1, { name: "Well", timeoutSec: 9 }));
+  await outcome(save(1, { name: "Yard", timeoutSec: 9 }));
+  expect(summary(results)).toEqual(["save nameNotKept", "save nameNotKept"]);
+});

@@ -196,6 +196,8 @@ export class WriteLog {
       // Outside Manual the toggle is out of sight, and moves nothing.
       const isHarmless = request.op === "setManual" && config.mode !== "MANUAL";
       const lost = unmetChanges(config, { ...byAnyone, ...asked });
+      // Firmware that keeps no names has lost none to this write.
+      if (config.name !== effectOf(request, config).name) delete lost.name;
       if (isHarmless || !undoes(request, config, lost)) return [];
       return [{ request, earlier, lastSeen, config, asked, isRecent }];
     });
