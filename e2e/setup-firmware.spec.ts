@@ -44,4 +44,10 @@ test("a config that can't be read names its field, and a busy unit is called bus
   for (const _ of [1, 2]) app.control({ failNext: { op: "getConfig", err: "BUSY" } });
   await app.press("Try again");
   await expect(app.text("Relay-A001 is busy")).toBeVisible();
+  app.control({ replyPatch: [] });
+  await app.press("Try again");
+  await app.typePin();
+  await app.typePin();
+  await app.join();
+  await app.nameUnit();
 });

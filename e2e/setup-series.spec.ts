@@ -2,6 +2,7 @@ import { HOME_NETWORK } from "@relay-control/unit-stand-in";
 
 import { PIN, type App } from "./support/app";
 import { expect, test } from "./support/fixtures";
+import { countTaps } from "./support/taps";
 
 const SAME = "Use the same PIN and network";
 const LAYOUT = [
@@ -50,7 +51,7 @@ test.describe(() => {
 
   test("eight units get one layout in 110 taps or fewer", async ({ app, page }, testInfo) => {
     test.slow();
-    await page.addInitScript("taps = 0; addEventListener('pointerup', () => (taps += 1), true)");
+    const tapsSoFar = await countTaps(page);
     await app.open();
     await app.press("Add unit");
     await app.press(/Relay-A001/);
@@ -80,7 +81,7 @@ test.describe(() => {
     for (let unit = 2; unit <= 8; unit += 1) {
       expect(app.unit(unit)).toMatchObject({ pin: PIN, ssid: "Workshop", channels });
     }
-    const taps = await page.evaluate<number>("taps");
+    const taps = await tapsSoFar();
     testInfo.annotations.push({ type: "taps", description: String(taps) });
     expect(taps).toBeLessThanOrEqual(110);
   });

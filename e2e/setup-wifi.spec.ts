@@ -136,4 +136,15 @@ test("Change Wi-Fi tells what is in its way before it asks for the PIN", async (
   await app.press("Try again");
   await expect(app.text("Barn needs to be set up again")).toBeVisible();
   await expect(app.sheet).toBeHidden();
+
+  await app.press("Set up again");
+  await app.press(/^Barn Already added/);
+  await app.typePin();
+  await app.typePin();
+  await app.press("Keep current network");
+  await app.press("Save");
+  await expect(app.tile(1).filter({ visible: true })).toBeVisible();
+  await expect(app.tile(1)).toHaveCount(1);
+  await app.press("Back");
+  await expect(app.button("Add unit")).toBeVisible();
 });

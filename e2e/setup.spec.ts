@@ -46,10 +46,13 @@ test("acceptance 4: a wrong Wi-Fi password leaves the list there", async ({ app,
   await app.nameUnit();
 });
 
-test("a scan that finds nothing offers Retry", async ({ app }) => {
+test("a scan that finds nothing offers Retry", async ({ app, page }) => {
+  await page.clock.install();
   for (const unit of [1, 2]) app.control({ bluetooth: "away" }, unit);
   await app.open("/setup");
-  await expect(app.text("power-cycle the unit")).toBeVisible({ timeout: 30_000 });
+  await expect.poll(() => app.standIn.radio.report().scansStarted).toBe(1);
+  await page.clock.fastForward(15_000);
+  await expect(app.text("power-cycle the unit")).toBeVisible();
   app.control({ bluetooth: "up" });
   await app.press("Retry");
   await expect(app.text("Relay-A001")).toBeVisible();

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { SetupFlow, SetupStep } from "@relay-control/unit-client";
 
-import { Page } from "@/components/ui/page";
+import { Page, PageNoticeContext } from "@/components/ui/page";
 import { useReadable } from "@/hooks/use-readable";
 import { useSetupFlow } from "@/state/setup";
 
@@ -32,10 +32,13 @@ function UnitSteps({ flow, step, counter, onSaved }: UnitStepsProps): ReactNode 
   const subtitle = `${counter} · ${unitName}`;
   switch (step.name) {
     case "pin":
+      // Results wait for the next step: one that came or went would move the keys under a finger.
       return (
-        <Page title={t("setup.pinTitle")} subtitle={subtitle} onBack={() => flow.backToScan()}>
-          <PinStep flow={flow} step={step} unitName={unitName} />
-        </Page>
+        <PageNoticeContext value={null}>
+          <Page title={t("setup.pinTitle")} subtitle={subtitle} onBack={() => flow.backToScan()}>
+            <PinStep flow={flow} step={step} unitName={unitName} />
+          </Page>
+        </PageNoticeContext>
       );
     case "wifi":
       return (
