@@ -113,19 +113,23 @@ test.each([
   },
 );
 
-test("on firmware that names no network, a new address alone does not prove a join", async () => {
-  const controls = { pin: PIN, firmware: "minimal", joinDropsBluetoothMs: 500 };
-  const { setup, wifi, time, phone, world } = await setupAt("wifi", controls);
-  const joining = setup.wifi.join("Farmhouse", "wrong");
-  await phone.enterPin(PIN);
-  world.site.assign(world.site.unit(1), { ip: "192.168.1.40", port: 80 });
-  await time.finish(joining);
-  await time.pass(1000);
-  const current = { ssid: null, address: { ip: "192.168.1.40" } };
-  expect(wifi()).toMatchObject({ failure: UNCONFIRMED, current });
-});
+test.each(["up", "down"])(
+  "with no name and Wi-Fi %s, a new address proves no join",
+  async (was) => {
+    const controls = { pin: PIN, firmware: "minimal", joinDropsBluetoothMs: 500, wifi: was };
+    const { setup, wifi, time, phone, world, control } = await setupAt("wifi", controls);
+    const joining = setup.wifi.join("Farmhouse", "wrong");
+    await phone.enterPin(PIN);
+    world.site.assign(world.site.unit(1), { ip: "192.168.1.40", port: 80 });
+    control({ wifi: "up" });
+    await time.finish(joining);
+    await time.pass(1000);
+    const current = { ssid: null, address: { ip: "192.168.1.40" } };
+    expect(wifi()).toMatchObject({ failure: UNCONFIRMED, current });
+  },
+);
 
-test("field case 10: a fresh unit on such firmware is found to have joined", async () => {
+test("field case 10: a fresh unit on the minimal firmware is found to have joined", async () => {
   const controls = { firmware: "minimal", joinDropsBluetoothMs: 2000, joinMs: 6000 };
   const { setup, step, time, phone, look } = await setupAt("wifi", controls);
   const joining = setup.wifi.join(...HOME);

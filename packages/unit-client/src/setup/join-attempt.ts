@@ -5,7 +5,6 @@ import {
   RefusedError,
   REPLY_DEADLINE_MS,
   WIFI_JOIN_DEADLINE_MS,
-  type ConfigReply,
   type JoinReply,
 } from "@relay-control/unit-protocol";
 
@@ -30,8 +29,9 @@ type JoinListener = {
 
 /** One `wifiSet`, and what tells how it went. It is never sent twice unless it was refused. */
 export class JoinAttempt {
-  /** Set while the request may have had an effect, with the config from just before it. */
-  private sent: (SentRequest & { before: ConfigReply }) | null = null;
+  /** Set while the request may have had an effect, with how the unit stood just before it. */
+  private sent: (SentRequest & { formerSsid: string | null; isFirstNetwork: boolean }) | null =
+    null;
   private saidConnected = false;
   private obstacle: Obstacle | null = null;
 
@@ -67,13 +67,13 @@ export class JoinAttempt {
 
   /**
    * The network, if this config proves the join. A failed join leaves the unit where it was, so a
-   * name that it had before proves nothing. Nor does a new address, which a router can give it.
+   * name that it had before proves nothing. Nor does a new address, if a former network could give it.
    */
   provenBy({ reply: { ssid, address }, order }: ConfigRead): UnitNetwork | null {
     const { sent } = this;
     if (!sent || order < sent.order || !address || (ssid ?? this.ssid) !== this.ssid) return null;
     if (this.saidConnected) return { ssid: this.ssid, address };
-    const hasMoved = ssid === null ? sent.before.address === null : ssid !== sent.before.ssid;
+    const hasMoved = ssid === null ? sent.isFirstNetwork : ssid !== sent.formerSsid;
     return hasMoved ? { ssid, address } : null;
   }
 
@@ -102,7 +102,7 @@ export class JoinAttempt {
     try {
       const { reply } = await scope.run((waiting) =>
         link.send({ op: "wifiSet", ...credentials }, waiting, (request) => {
-          this.sent = { ...request, before };
+          this.sent = { ...request, formerSsid: before.ssid, isFirstNetwork: link.isNewToWifi };
           waiting.setDeadline(REPLY_WAIT_MS);
           this.listener.onSent(request.sentAt + WIFI_JOIN_DEADLINE_MS);
         }),

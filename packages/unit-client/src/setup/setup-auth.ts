@@ -98,6 +98,7 @@ export class SetupAuth {
           // The reply was lost, so the unit is asked whether it has a PIN now.
           if (!(error instanceof LinkError) || !(await link.findOutIfPinIsSet(scope))) throw error;
         });
+      link.isNewToWifi = true;
       return await this.enter(pin, scope);
     } catch (error) {
       if (isUnexpected(error)) throw error;

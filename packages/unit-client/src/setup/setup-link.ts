@@ -21,6 +21,8 @@ type SavedUnitAccess = { mac: string; readConfig(turn: Turn): Promise<ConfigRead
 export class SetupLink {
   /** The last config that the unit gave. */
   readonly config = new Store<ConfigRead | null>(null);
+  /** The unit came without a PIN and has shown no address, so it has no network to fall back on. */
+  isNewToWifi = false;
 
   constructor(
     readonly transport: BluetoothTransport,
@@ -50,6 +52,7 @@ export class SetupLink {
         if (!(error instanceof LinkError) || error.kind !== "badReply") throw error;
         throw new UnreadableReplyError("getConfig", [{ field: "(reply)", expected: "JSON" }]);
       });
+    if (config.reply.address) this.isNewToWifi = false;
     this.config.set(config);
     return config;
   }

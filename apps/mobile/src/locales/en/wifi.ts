@@ -9,7 +9,7 @@ export const wifi = {
     open: "Open",
     hidden: "Hidden network",
     current: "The unit is on “{{ssid}}”.",
-    currentUnnamed: "The unit is on a network.",
+    currentUnnamed: "The unit is on a network, but does not give its name.",
     notReachable:
       "This phone can't reach it there, so it uses Bluetooth. Check that both are on the same network, and not a guest one.",
     needsBluetooth: "Wi-Fi is changed over Bluetooth, so stay near the unit.",

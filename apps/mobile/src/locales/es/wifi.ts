@@ -11,7 +11,7 @@ export const wifi: typeof english = {
     open: "Abierta",
     hidden: "Red oculta",
     current: "La unidad está en «{{ssid}}».",
-    currentUnnamed: "La unidad está en una red.",
+    currentUnnamed: "La unidad está en una red, pero no da su nombre.",
     notReachable:
       "Este teléfono no llega a ella ahí, así que usa Bluetooth. Comprueba que ambos están en la misma red, y que no es de invitados.",
     needsBluetooth: "El Wi-Fi se cambia por Bluetooth, así que quédate cerca de la unidad.",
