@@ -29,7 +29,7 @@ export function changeWifi(app: AppDriver, unit: TrackedUnit): UserFlow {
   return {
     move() {
       pickNetwork(app, unit, wifi);
-      return !["joined", "abandoned"].includes(wifi.state.get().phase);
+      return !["joined", "abandoned", "blocked"].includes(wifi.state.get().phase);
     },
     leave: () => wifi.close(),
   };

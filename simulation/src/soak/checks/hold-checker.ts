@@ -34,7 +34,10 @@ export function trackHold(exchange: Exchange): void {
     let hold = phone.holdOn(unit, index!);
     if (!read) continue;
     const isShown = Boolean(phone.view(unit)?.channels[index! - 1]!.hold);
-    if (kind === "hold" && !(hold?.overAt === null && (isShown || hold.actions.has(action)))) {
+    if (
+      kind === "hold" &&
+      !(hold && (isShown || (hold.overAt === null && hold.actions.has(action))))
+    ) {
       hold = new TrackedHold(unit, index!, read);
       phone.holds.push(hold);
     }
@@ -96,10 +99,11 @@ export function checkHoldIsShown(phone: TrackedPhone, hold: TrackedHold, view: C
   if (view.hold) {
     hold.shownAt ??= run.now();
     if (hold.overAt === null || mayHaveForgotten(phone, hold.origin.from)) return;
-    // A hold's write that lands late holds the channel anew, and the user is told so.
+    // After a late write the channel may be held anew: by that write, or by the Off that follows.
     const { overAt } = hold;
-    if (phone.notices.some((one) => one.unit === unit && one.index === index && one.at >= overAt))
-      return;
+    const isRepeated = ({ goal, askedAt }: TrackedAction): boolean =>
+      goal.kind === "offAgain" && askedAt >= overAt;
+    if (phone.notices.some(({ at }) => at >= overAt) || phone.actions.some(isRepeated)) return;
     return run.report("hold", `${event} as held, though it has shown another mode since`);
   }
   if (!view.config) return;

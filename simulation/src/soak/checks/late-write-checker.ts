@@ -1,7 +1,13 @@
 // What the app may do and say about a write that got no answer, and may land at any time.
 import type { ChannelChanges } from "@relay-control/unit-protocol";
 
-import { changesChannels, isGranted, wasOverdue, type Exchange } from "../records/exchange";
+import {
+  changesChannels,
+  contentOf,
+  isGranted,
+  wasOverdue,
+  type Exchange,
+} from "../records/exchange";
 import { promisesNoChange, type TrackedAction } from "../records/tracked-action";
 import type { Notice, TrackedPhone } from "../records/tracked-phone";
 import { changesOf, toSendOffAgain } from "../users/goals";
@@ -47,7 +53,10 @@ export function offAgainFor(exchange: Exchange): TrackedAction[] {
   const repeats = phone.actions
     .filter((action) => action.unit === unit && action.goal.name === goal.name)
     .flatMap(({ requests }) => requests)
-    .filter((one) => one.request.op === request.op && one.sentAt > oldest.sentAt && isGranted(one));
+    .filter(
+      (one) =>
+        contentOf(one) === contentOf(exchange) && one.sentAt > oldest.sentAt && isGranted(one),
+    );
   if (!goal.covers(request) || repeats.length >= overdue.length) return [];
   const action = phone.begin(unit, goal);
   phone.tell(action, "unknown");

@@ -1,10 +1,11 @@
 import {
   CONFIRM_DEADLINE_MS,
+  isBlankSchedule,
   PAIRING_DEADLINE_MS,
   WIFI_JOIN_DEADLINE_MS,
 } from "@relay-control/unit-protocol";
 
-import { changesChannels, type Exchange } from "../records/exchange";
+import { changesChannels, isAnswered, type Exchange } from "../records/exchange";
 import { describe, isDone, promisesNoChange, type TrackedAction } from "../records/tracked-action";
 import type { TrackedPhone } from "../records/tracked-phone";
 import type { Goal } from "../users/goals";
@@ -76,11 +77,26 @@ function checkQueue(action: TrackedAction): void {
   phone.run.report("queue", `${describe(action)} was kept waiting`);
 }
 
+/** Whether an action may be called done without this part, since no reply could show the lack. */
+function isBeyondProof(
+  { phone, unit, goal, outcome, requests }: TrackedAction,
+  part: string,
+): boolean {
+  if (part === "name") return outcome === "doneButName";
+  // Firmware may report any days and hours for a schedule that is disabled.
+  if (["days", "start", "end"].includes(part))
+    return isBlankSchedule(unit.config(goal.index!).schedule);
+  // A unit that names no network, and had no address, may have got one from its former network.
+  const [join] = goal.kind === "join" ? requests.slice(-1) : [];
+  const before = join && !isAnswered(join) && phone.lastRead(unit, "getConfig", join.startedAt);
+  return Boolean(before && before.handled.reply.ip === "0.0.0.0" && unit.device.network);
+}
+
 /** Judges each outcome as the user is told of it. */
 export function checkOutcome(action: TrackedAction, isFirst: boolean): void {
   const { phone, unit, goal, outcome } = action;
   const event = `${describe(action)} is called ${outcome}`;
-  const isUntrue = outcome === "done" ? action.unmet.length > 0 : action.metAt === null;
+  const isUntrue = action.unmet.some((part) => !isBeyondProof(action, part));
   if (isDone(action) && isUntrue && !isSuperseded(action)) {
     phone.run.report("outcome", `${event}, and never took`);
   }

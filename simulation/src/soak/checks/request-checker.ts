@@ -1,6 +1,12 @@
 import { holdsPin, isRead } from "@relay-control/unit-protocol";
 
-import { isAnswered, isGranted, type Exchange } from "../records/exchange";
+import {
+  changesChannels,
+  contentOf,
+  isAnswered,
+  isGranted,
+  type Exchange,
+} from "../records/exchange";
 import type { TrackedAction } from "../records/tracked-action";
 import type { Landing, TrackedUnit } from "../records/tracked-unit";
 import { trackHold } from "./hold-checker";
@@ -73,10 +79,6 @@ export function checkSend(exchange: Exchange, units: TrackedUnit[]): void {
   );
 }
 
-function contentOf({ request }: Exchange): string {
-  return JSON.stringify({ ...request, token: undefined });
-}
-
 /** Whether the unit had taken the same request before, as the phone could have known. */
 function isRepeatOf(exchange: Exchange, earlier: Exchange): boolean {
   const { handled } = earlier;
@@ -85,9 +87,12 @@ function isRepeatOf(exchange: Exchange, earlier: Exchange): boolean {
   if ("err" in handled.reply || handled.isLate || exchange.handled!.isLate) return false;
   const since = exchange.unit.states.slice(exchange.unit.states.indexOf(handled.state) + 1);
   const undoers = since.flatMap(({ cause }) => (cause && cause !== exchange ? cause.phone : []));
-  // The phone may repair what its own older write undid. And a write that got no answer, and that
-  // someone else has undone, looks just as if it never landed.
-  return isAnswered(earlier) ? !undoers.includes(exchange.phone) : undoers.length === 0;
+  // The phone may repair what its own older write undid.
+  if (isAnswered(earlier)) return !undoers.includes(exchange.phone);
+  // With no answer, one that changed nothing or was undone looks just as if it never landed.
+  return (
+    undoers.length === 0 && (handled.state.cause === earlier || !changesChannels(earlier.request))
+  );
 }
 
 /** Each tap, and each PIN typed, lets a unit take a request once. */

@@ -46,12 +46,14 @@ export function isGranted(exchange: Exchange): exchange is Answered {
   return isAnswered(exchange) && !("err" in exchange.handled.reply);
 }
 
-/** It was late or got no answer, or the phone sent a newer write while it was still on its way. */
+/** It was late, the app did not hear its answer, or a newer write was sent while it was out. */
 export function wasOverdue(write: Exchange): boolean {
   if (!isAnswered(write) || write.handled.isLate) return true;
+  const { phone, sentAt, answer } = write;
+  if (phone.interruptionsIn(sentAt, answer.at, ["background"]).length > 0) return true;
   const isNewer = ({ request, startedAt }: Exchange): boolean =>
-    changesChannels(request) && startedAt > write.startedAt && startedAt < write.answer.at;
-  return write.phone.lastExchange((one) => one.unit === write.unit && isNewer(one)) !== undefined;
+    changesChannels(request) && startedAt > write.startedAt && startedAt < answer.at;
+  return phone.lastExchange((one) => one.unit === write.unit && isNewer(one)) !== undefined;
 }
 
 /** Nothing went wrong with it, at least by `time`. */
@@ -64,4 +66,9 @@ export function wentWell(exchange: Exchange, time: number): boolean {
 
 export function changesChannels({ op }: UnitRequest): boolean {
   return op === "setChannel" || op === "setManual" || op === "resetChannels";
+}
+
+/** Equal for two copies of a request. */
+export function contentOf({ request }: Exchange): string {
+  return JSON.stringify({ ...request, token: undefined });
 }
