@@ -203,14 +203,17 @@ test.each([
   expect([await outcome(action), look().relays[0]]).toEqual(["partial", true]);
 });
 
-test("a save that was lost is not done because someone made part of it", async () => {
-  const { control, time, save, outcome } = await pump();
-  control({ mishapNext: { op: "setChannel", kind: "lostRequest" } });
-  const saving = save(1, { timeoutSec: 9, days: 31 });
-  await time.pass(500);
-  control({ channels: { 1: { timeoutSec: 9, schedule: { ...NO_SCHEDULE, days: 96 } } } });
-  expect(await outcome(saving)).toBe("partial");
-});
+test.each([96, 127])(
+  "a lost save is not done since someone made part of it, on days %i",
+  async (days) => {
+    const { control, time, save, outcome } = await pump();
+    control({ mishapNext: { op: "setChannel", kind: "lostRequest" } });
+    const saving = save(1, { timeoutSec: 9, days: 31 });
+    await time.pass(500);
+    control({ channels: { 1: { timeoutSec: 9, schedule: { ...NO_SCHEDULE, days } } } });
+    expect(await outcome(saving)).toBe("partial");
+  },
+);
 
 test.each([
   [
@@ -281,4 +284,15 @@ test("a name that the firmware never keeps is not blamed on a late write", async
   await outcome(save(1, { name: "Well", timeoutSec: 9 }));
   await outcome(save(1, { name: "Yard", timeoutSec: 9 }));
   expect(summary(results)).toEqual(["save nameNotKept", "save nameNotKept"]);
+});
+
+test("a tap that takes the place of a repeated Off still tells of the late write", async () => {
+  const { control, time, unit, look, outcome, results, tile } = await pump();
+  control(late("setManual"));
+  void unit.channels.switchManual(1, true);
+  await time.pass(500);
+  await outcome(unit.channels.switchManual(1, false));
+  await time.until(() => look().relays[0] && tile(1).activity !== null);
+  await outcome(unit.channels.switchManual(1, false));
+  expect(summary(results).slice(-2)).toEqual(["lateWrite overwritten", "switch done"]);
 });

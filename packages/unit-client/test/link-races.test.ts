@@ -170,3 +170,14 @@ test("the status after a write is not live for another channel that changed just
   const second = shown.map(({ channels }) => channels[1]).find(({ config }) => config.manualOn);
   expect(second).toMatchObject({ state: "OFF", isLive: false });
 });
+
+test("a row that needs setup notices over Bluetooth that another phone has done that", async () => {
+  const { control, time, view } = await dashboard({ level: "listed" });
+  control({ pin: null });
+  await time.until(() => view().connection === "needsSetup");
+  control({ wifi: "down" });
+  await time.pass(60_000);
+  control({ pin: "1357" });
+  await time.until(() => view().remedy === "enterPin", 35_000);
+  expect(view().isNearby).toBe(true);
+});

@@ -77,7 +77,7 @@ test("with tokens six rows stay live on four connections, opened one at a time",
   expect(rows().filter(({ link }) => link)).toHaveLength(4);
   expect(rows().filter(({ isNearby }) => isNearby)).toHaveLength(2);
   list.stop();
-  await time.pass(3000);
+  await time.pass(4000);
   expect([phone.radio.connectionCount, time.pendingTimers]).toEqual([0, 0]);
 });
 

@@ -26,11 +26,15 @@ import {
 import type { Plan, PlannedWrite } from "./pending-change";
 import type { Outcome } from "./result";
 
-/** What a config lacks after a write, but for a disabled schedule's hours, which it may blank. */
-function unmetOn(config: ChannelConfig, changes: ChannelChanges): ChannelChanges {
+/** What a config lacks. Firmware that has taken our settings may blank a disabled schedule. */
+function unmetOn(
+  config: ChannelConfig,
+  changes: ChannelChanges,
+  hasTakenSettings: boolean,
+): ChannelChanges {
   const unmet = unmetChanges(config, changes);
   const { days: _days, start: _start, end: _end, ...rest } = unmet;
-  return isBlankSchedule(config.schedule) ? rest : unmet;
+  return hasTakenSettings && isBlankSchedule(config.schedule) ? rest : unmet;
 }
 
 /** `before` is the channel as the plan expects it. With `followsSettings`, after a `setChannel`. */
@@ -50,8 +54,7 @@ function plannedWrite(
     isSafeOn: (reply) =>
       on(reply, (config) => {
         const { name: _name, ...expected } = fieldsOf(before);
-        const unmet = (followsSettings ? unmetOn : unmetChanges)(config, expected);
-        return isEmpty(unmet);
+        return isEmpty(unmetOn(config, expected, followsSettings));
       }),
     // Firmware may take a save and not its name, which the outcome then says.
     isShownBy: (reply, isAcknowledged) =>
@@ -63,8 +66,7 @@ function plannedWrite(
 }
 
 /** Done only if the unit has all that was asked, also what needed no write when it was planned. */
-function outcomeOf(config: ChannelConfig, asked: ChannelChanges): Outcome {
-  const { name, ...unmet } = unmetOn(config, asked);
+function outcomeOf({ name, ...unmet }: ChannelChanges): Outcome {
   if (!isEmpty(unmet)) return "partial";
   return name === undefined ? "done" : "nameNotKept";
 }
@@ -87,7 +89,8 @@ export function planOf(
   const whole = setsLoad ? { ...asked, mode: final.mode, manualOn: final.manualOn } : asked;
   return {
     writes,
-    outcome: ({ channels }) => outcomeOf(channelAt(channels, current.index) ?? current, whole),
+    outcome: ({ channels }, isAcknowledged) =>
+      outcomeOf(unmetOn(channelAt(channels, current.index) ?? current, whole, isAcknowledged)),
   };
 }
 

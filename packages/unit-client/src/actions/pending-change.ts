@@ -16,7 +16,10 @@ export type PlannedWrite = {
 };
 
 /** Writes in their order, and how it has ended by the config that shows the last of them. */
-export type Plan = { writes: PlannedWrite[]; outcome(config: ConfigReply): Outcome };
+export type Plan = {
+  writes: PlannedWrite[];
+  outcome(config: ConfigReply, isAcknowledged: boolean): Outcome;
+};
 
 export type ChangeOptions = {
   /** Plans on a config that was just read, or says why nothing may be sent. */
@@ -83,10 +86,12 @@ export class PendingChange {
   }
 
   confirm(config: ConfigReply): void {
+    const isAcknowledged = this.sent?.answer === "acknowledged";
     this.sent = null;
     this.timesBusy = 0;
     this.landed += 1;
-    if (this.plan && !this.write) this.ending = { outcome: this.plan.outcome(config) };
+    if (this.plan && !this.write)
+      this.ending = { outcome: this.plan.outcome(config, isAcknowledged) };
     else if (this.ending) this.ending = { outcome: "partial" };
   }
 

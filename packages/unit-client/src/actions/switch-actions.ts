@@ -14,7 +14,13 @@ import { planOf, planSwitch } from "./channel-plans";
 import type { ChannelRunner, ChannelTask } from "./channel-runner";
 import { restoreOf, type HoldActions } from "./hold-actions";
 import type { PendingChange } from "./pending-change";
-import { changedNothing, isSwitchingOff, type ActionLabel, type ActionResult } from "./result";
+import {
+  changedNothing,
+  isSwitchingOff,
+  type ActionLabel,
+  type ActionResult,
+  type ChannelName,
+} from "./result";
 import type { LateWrite, WriteLog } from "./write-log";
 
 const MANUAL_OFF = { mode: "MANUAL", manualOn: false } as const;
@@ -40,12 +46,16 @@ export class SwitchActions {
 
   /** The app never closes a relay by itself, so an Off is all that it sends again. */
   takeLateWrite(late: LateWrite): void {
-    const { context, store } = this.unit;
     const channel = this.runner.nameOf(late.config.index);
     if (this.hasUndoneOff(late)) {
       return void this.replaceTap({ type: "repeatOff", channel }, this.repeatOffTask(late));
     }
     this.holds.takeLateWrite(late);
+    this.tellOfLateWrite(channel);
+  }
+
+  private tellOfLateWrite(channel: ChannelName): void {
+    const { context, store } = this.unit;
     const label = { type: "lateWrite", channel } as const;
     context.results.add(store.state.saved.record, label, { outcome: "overwritten" });
   }
@@ -86,16 +96,18 @@ export class SwitchActions {
     const change = (await runner.run({ label, scope: tap.scope }, [task]))[0]!;
     tap.scope.cancel();
     if (tap.next) {
+      if (label.type === "repeatOff") this.tellOfLateWrite(label.channel);
       const last = await tap.next;
       // A tap that changed nothing says nothing of the one that went out before it.
       return changedNothing(last.outcome) && change.hasBegun ? runner.publish(label, change) : last;
     }
     this.taps.delete(task.index);
     const { outcome } = change.ending!;
+    const asked = { mode: "MANUAL", manualOn: !isSwitchingOff(label) } as const;
     const isUnsent = changedNothing(outcome) && outcome !== "cancelled" && outcome !== "notManual";
     return isUnsent && isSwitchingOff(label)
       ? this.publishUnsentOff(label, change, task.index)
-      : runner.publish(label, change);
+      : runner.publish(label, change, { asked });
   }
 
   /** It is the last word all the same. If an On went out before it, nobody knows how the load is. */

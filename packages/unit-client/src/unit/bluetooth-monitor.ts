@@ -84,7 +84,9 @@ export class BluetoothMonitor {
     if (this.pairingProblem || watchLevel === "offScreen" || this.now < this.restsUntil)
       return false;
     const sinceMs = this.now - this.triedAt;
-    const isCheckDue = watchLevel === "open" && sinceMs >= (hasPin ? PIN_CHECK_MS : SLOW_RETRY_MS);
+    const isCheckDue = hasPin
+      ? watchLevel === "open" && sinceMs >= PIN_CHECK_MS
+      : sinceMs >= SLOW_RETRY_MS;
     if (!(hasPin && this.options.bluetooth().canReconnect) && !isCheckDue) return false;
     const cannotScan = this.presence === "locationOff" || this.presence === "scanFailed";
     return (

@@ -32,7 +32,7 @@ function withoutEdits(hold: Hold, config: ChannelConfig): Hold {
   const { manualOn, days, start, end } = fields;
   const leftByHold = {
     ...NO_TIMEOUT,
-    ...(isBlankSchedule(config.schedule) && { days, start, end }),
+    ...(hold.restore.scheduleEnabled && isBlankSchedule(config.schedule) && { days, start, end }),
     mode: "MANUAL",
     scheduleEnabled: false,
     manualOn,
