@@ -57,6 +57,9 @@ for (const [width, locale] of [
       await app.typePin();
       await app.typePin();
       await check(app, "networks", "Farmhouse");
+      await app.press("Back");
+      await check(app, "leave-setup", "Leave setup?");
+      await app.press("Carry on");
       await app.join("not-the-one");
       await check(app, "wifi", "Wrong password for “Workshop”.");
       await app.join();
@@ -123,6 +126,8 @@ for (const [width, locale] of [
       await app.typePin();
       await check(app, "change-wifi", "Farmhouse");
       await app.press("Back");
+      app.standIn.radio.setState("denied");
+      await visit(app, "Change Wi-Fi", "change-wifi-denied", "Open Settings");
       await app.press("Change PIN");
       await app.typePin();
       await check(app, "new-pin", "New PIN");
