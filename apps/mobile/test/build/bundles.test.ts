@@ -13,7 +13,7 @@ const STAND_IN_URL = "http://127.0.0.1:47001";
 const DEVELOPMENT_ONLY = {
   "apps/mobile/src/lib/platform/socket-radio.ts": "/radio/permission",
   "packages/unit-stand-in/src/virtual/virtual-radio.ts": "permissionRequests",
-  "packages/unit-stand-in/src/model/wifi-station.ts": "relay-demo-1",
+  "packages/unit-stand-in/src/model/wifi-adapter.ts": "relay-demo-1",
 };
 
 const output = scratchFolder();
