@@ -296,3 +296,26 @@ test("a tap that takes the place of a repeated Off still tells of the late write
   await outcome(unit.channels.switchManual(1, false));
   expect(summary(results).slice(-2)).toEqual(["lateWrite overwritten", "switch done"]);
 });
+
+test("a write that is asked for again is not taken for the lost one landing late", async () => {
+  const { control, save, outcome, results } = await pump();
+  for (const changes of [{ timeoutSec: 9 }, { timeoutSource: "KNOB" }]) {
+    control({ mishapNext: { op: "setChannel", kind: "lostRequest" } });
+    await outcome(save(1, changes));
+  }
+  await outcome(save(1, { timeoutSec: 9 }));
+  expect(summary(results)).toEqual(["save done", "save unconfirmed", "save done"]);
+});
+
+test("a repeated Off leaves alone what a save ahead of it has changed", async () => {
+  const { control, time, look, save, outcome } = await pump({
+    channels: { 1: { mode: "ALWAYS" } },
+  });
+  control(late("setChannel", 20_000));
+  await outcome(save(1, { name: "Well" }));
+  await outcome(save(1, manual(false, { timeoutSec: 2 })));
+  await time.until(() => look().channels[0].mode === "ALWAYS");
+  void save(1, { timeoutSec: 5 });
+  await time.pass(10_000);
+  expect(look().channels[0]).toMatchObject(manual(false, { timeoutSec: 5 }));
+});

@@ -74,10 +74,14 @@ export class SwitchActions {
   private repeatOffTask({ earlier, lastSeen, config }: LateWrite): ChannelTask {
     const { index, mode } = config;
     const { name: _name, ...changed } = changesBetween(config, lastSeen);
-    const asked = { ...changed, ...MANUAL_OFF };
-    const task: ChannelTask = restoreOf(earlier, index)
+    const putBack: ChannelTask["plan"] = (now) => {
+      // A save that went ahead of it is a newer word on the rest.
+      const asked = { ...(isEmpty(changesBetween(config, now)) && changed), ...MANUAL_OFF };
+      return planOf(now, planSave(now, applyChanges(now, asked)), asked);
+    };
+    const task = restoreOf(earlier, index)
       ? this.holds.taskFor(index, false)
-      : { index, plan: (now) => planOf(now, planSave(now, applyChanges(now, asked)), asked) };
+      : { index, plan: putBack };
     return { ...task, plan: (now) => (now.mode === mode ? task.plan(now) : "notManual") };
   }
 

@@ -1,3 +1,5 @@
+import { dequal } from "dequal/lite";
+
 import {
   changesBetween,
   channelAt,
@@ -187,6 +189,11 @@ export class WriteLog {
     const formerly = this.configsOf(request, earlier);
     const now = this.configsOf(request, state);
     if (!hasJustLanded(request, formerly, now)) return;
+    // Then it is rather the newer one that has landed, and this one may still come.
+    const hasLookalike = [...this.writes].some(
+      (other) => other.sentAt > write.sentAt && dequal(other.request, request),
+    );
+    if (hasLookalike) return;
     const ageMs = this.unit.context.clock.now() - write.sentAt;
     const isRecent = ageMs < LATE_WRITE_MS + 2 * LAST_LOOK_MS;
     const undone = now.flatMap((config): LateWrite[] => {
