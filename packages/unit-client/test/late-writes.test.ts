@@ -313,7 +313,8 @@ test("a repeated Off leaves alone what a save ahead of it has changed", async ()
   });
   control(late("setChannel", 20_000));
   await outcome(save(1, { name: "Well" }));
-  await outcome(save(1, manual(false, { timeoutSec: 2 })));
+  await time.pass(1000);
+  expect(await outcome(save(1, manual(false, { timeoutSec: 2 })))).toBe("done");
   await time.until(() => look().channels[0].mode === "ALWAYS");
   void save(1, { timeoutSec: 5 });
   await time.pass(10_000);
