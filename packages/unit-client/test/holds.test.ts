@@ -1,13 +1,8 @@
 import { describe, expect, test } from "vitest";
 
 import { previewHold, previewRelease } from "../src";
+import { NIGHTS, NOON, PUMP, release } from "./support/hold-rig";
 import { dashboard, dashboardOver, FIRMWARES, manual, PIN, recordMoves } from "./support/rig";
-
-const NIGHTS = { enabled: true, days: 31, start: "22:00", end: "23:00" };
-const NOON = "2026-03-02T12:00:00";
-const PUMP = { time: NOON, channels: { 1: { timeoutSec: 120 } }, advanceSec: 120 };
-
-const release = (unit) => unit.channels.release(1, previewRelease(unit.snapshot.get(), 1));
 
 async function relaunch({ phone, time, unit }) {
   phone.relaunch();
@@ -173,39 +168,6 @@ test("the preview names what is skipped, and a power cut that a stopped light wo
   });
 });
 
-/** A stopped pump whose hold has a write that may still land, so it can't yet forget anything. */
-async function unsettledHold() {
-  const rig = await dashboard(PUMP);
-  rig.control({ mishapNext: { op: "setChannel", kind: "lostRequest" } });
-  expect(await rig.outcome(rig.unit.channels.hold(1, false))).toBe("done");
-  return rig;
-}
-
-test("Back to normal keeps what someone has edited while a write could still land", async () => {
-  const { control, time, unit, look, outcome } = await unsettledHold();
-  control({ channels: { 1: { timeoutSec: 30, schedule: NIGHTS } } });
-  await time.pass(4000);
-  expect(await outcome(release(unit))).toBe("done");
-  expect(look().channels[0]).toMatchObject({ mode: "AC_ON", timeoutSec: 30, schedule: NIGHTS });
-});
-
-test("Back to normal keeps a timeout of 0 that the user saved during the hold", async () => {
-  const { unit, look, save, outcome } = await unsettledHold();
-  expect(await outcome(save(1, { timeoutSec: 0 }))).toBe("done");
-  expect(await outcome(release(unit))).toBe("done");
-  expect(look().channels[0]).toMatchObject({ mode: "AC_ON", timeoutSec: 0 });
-});
-
-test("a second hold puts back the timeout that the first left off", async () => {
-  const { control, time, unit, look, outcome } = await dashboard(PUMP);
-  const first = unit.channels.hold(1, false);
-  await time.until(() => look().channels[0].mode === "MANUAL");
-  control({ failNext: { op: "setChannel", err: "INVALID" } });
-  expect([await outcome(first), look().channels[0].timeoutSec]).toEqual(["partial", 0]);
-  expect(await outcome(unit.channels.hold(1, true))).toBe("done");
-  expect([look().relays[0], look().channels[0].timeoutSec]).toEqual([true, 120]);
-});
-
 test("a scheduled Manual load that is run and then stopped gets its switch back", async () => {
   const { unit, outcome, look } = await dashboard({
     time: NOON,
@@ -260,12 +222,4 @@ test("holds that the storage refused to read at launch are not lost", async () =
   };
   const { relaunched, heldAtLaunch } = await relaunch(rig);
   expect([heldAtLaunch, relaunched.snapshot.get().channels[0].hold?.on]).toEqual([null, false]);
-});
-
-test("a hold outlasts a save of another mode that never lands", async () => {
-  const { control, unit, tile, save, outcome } = await dashboard(PUMP);
-  await outcome(unit.channels.hold(1, false));
-  control({ mishapNext: { op: "setChannel", kind: "notApplied" } });
-  expect(await outcome(save(1, { mode: "ALWAYS" }))).toBe("unconfirmed");
-  expect(tile(1).hold).toMatchObject({ on: false, normal: { mode: "AC_ON" } });
 });

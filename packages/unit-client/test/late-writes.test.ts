@@ -1,20 +1,8 @@
 import { expect, test } from "vitest";
 
-import { NO_SCHEDULE } from "@relay-control/unit-protocol";
-
 import { previewRelease } from "../src";
+import { late, pump, summary } from "./support/late-rig";
 import { dashboard, manual, recordMoves } from "./support/rig";
-
-const late = (op, delayMs = 10_000) => ({ mishapNext: { op, kind: "lateRequest", delayMs } });
-const summary = (results) => results().map(({ action, outcome }) => `${action.type} ${outcome}`);
-
-/** A Manual pump that is off, with no Bluetooth to send a write again. */
-function pump(fields) {
-  return dashboard({ channels: { 1: manual(false, { name: "Pump" }) }, ...fields }).then((rig) => {
-    rig.control({ bluetooth: "away" });
-    return rig;
-  });
-}
 
 test.each([
   ["with no Bluetooth", "away", 500],
@@ -167,54 +155,6 @@ test("an On that lands while the channel is being renamed is switched off again"
   expect(summary(results).slice(-2)).toEqual(["save done", "repeatOff done"]);
 });
 
-test("a late write that leaves the toggle alone sends no Off that never went out", async () => {
-  const { control, time, unit, look, save, outcome, results } = await pump({
-    channels: { 1: manual(true) },
-  });
-  control(late("setChannel", 20_000));
-  expect(await outcome(save(1, { name: "Well" }))).toBe("unconfirmed");
-  const busy = { failNext: { op: "setManual", err: "BUSY" } };
-  control(busy);
-  control(busy);
-  expect(await outcome(unit.channels.switchManual(1, false))).toBe("busy");
-  await time.pass(30_000);
-  expect([look().relays[0], summary(results)]).toEqual([true, ["save done", "switch busy"]]);
-});
-
-test("a tap whose write is out stays unconfirmed when the next tap is refused", async () => {
-  const { control, time, unit, outcome } = await pump();
-  control(late("setManual"));
-  const first = unit.channels.switchManual(1, true);
-  await time.pass(500);
-  control({ channels: { 1: { mode: "AC_OFF" } } });
-  expect(await outcome(unit.channels.switchManual(1, false))).toBe("notManual");
-  expect(await outcome(first)).toBe("unconfirmed");
-});
-
-test.each([
-  ["a switch", (unit) => unit.channels.switchManual(1, false)],
-  ["Stop now", (unit) => unit.channels.hold(1, false)],
-])("%s is not done if its toggle shows on a channel that has left Manual", async (_, act) => {
-  const { control, time, unit, look, outcome } = await pump({ channels: { 1: manual(true) } });
-  control(late("setManual", 1000));
-  const action = act(unit);
-  await time.pass(500);
-  control({ channels: { 1: { mode: "ALWAYS" } } });
-  expect([await outcome(action), look().relays[0]]).toEqual(["partial", true]);
-});
-
-test.each([96, 127])(
-  "a lost save is not done since someone made part of it, on days %i",
-  async (days) => {
-    const { control, time, save, outcome } = await pump();
-    control({ mishapNext: { op: "setChannel", kind: "lostRequest" } });
-    const saving = save(1, { timeoutSec: 9, days: 31 });
-    await time.pass(500);
-    control({ channels: { 1: { timeoutSec: 9, schedule: { ...NO_SCHEDULE, days } } } });
-    expect(await outcome(saving)).toBe("partial");
-  },
-);
-
 test.each([
   [
     "is refused twice",
@@ -278,14 +218,6 @@ test("a hold's write that lands after Back to normal can be undone in the same w
   expect([await release(), look().channels[0]]).toEqual(["done", before]);
 });
 
-test("a name that the firmware never keeps is not blamed on a late write", async () => {
-  const { control, save, outcome, results } = await pump({ firmware: "minimal" });
-  control({ mishapNext: { op: "setChannel", kind: "lostRequest" } });
-  await outcome(save(1, { name: "Well", timeoutSec: 9 }));
-  await outcome(save(1, { name: "Yard", timeoutSec: 9 }));
-  expect(summary(results)).toEqual(["save nameNotKept", "save nameNotKept"]);
-});
-
 test("a tap that takes the place of a repeated Off still tells of the late write", async () => {
   const { control, time, unit, look, outcome, results, tile } = await pump();
   control(late("setManual"));
@@ -295,16 +227,6 @@ test("a tap that takes the place of a repeated Off still tells of the late write
   await time.until(() => look().relays[0] && tile(1).activity !== null);
   await outcome(unit.channels.switchManual(1, false));
   expect(summary(results).slice(-2)).toEqual(["lateWrite overwritten", "switch done"]);
-});
-
-test("a write that is asked for again is not taken for the lost one landing late", async () => {
-  const { control, save, outcome, results } = await pump();
-  for (const changes of [{ timeoutSec: 9 }, { timeoutSource: "KNOB" }]) {
-    control({ mishapNext: { op: "setChannel", kind: "lostRequest" } });
-    await outcome(save(1, changes));
-  }
-  await outcome(save(1, { timeoutSec: 9 }));
-  expect(summary(results)).toEqual(["save done", "save unconfirmed", "save done"]);
 });
 
 test("a repeated Off leaves alone what a save ahead of it has changed", async () => {

@@ -12,7 +12,7 @@ import type { Landing, TrackedUnit } from "../records/tracked-unit";
 import { trackHold } from "./hold-checker";
 import { offAgainFor } from "./late-write-checker";
 
-/** A reply proves whose an address is for this long, which covers the pause after `BUSY`. */
+/** A reply proves whose an address is for this long. One more request may lie between. */
 const PROOF_MS = 1500;
 /** A change is dropped once the app has been this long in the background. */
 const BACKGROUND_LIMIT_MS = 60_000;

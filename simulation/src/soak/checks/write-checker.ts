@@ -10,7 +10,7 @@ import type { Exchange } from "../records/exchange";
 import { isSameConfig, type Landing, type UnitState } from "../records/tracked-unit";
 import { changesOf } from "../users/goals";
 
-/** A read counts as made just before a write for this long, which covers the pause after `BUSY`. */
+/** A read counts as made just before a write for this long. One more read may lie between. */
 const FRESH_MS = 1500;
 
 /** What the unit held as it answered the phone's read, if that came just before this write. */
@@ -71,9 +71,10 @@ function checkLoad(landing: Landing, index: number): void {
   });
   if (askers.length === 0) return phone.run.report("relay", `${event} unasked`);
 
-  // The app can't know of a change of mains since the last status.
+  // The read before a save is of the config, so a change of mains since the last poll is unseen.
+  const isShown = (phone.view(unit)?.status?.ac === "PRESENT") === before.acPresent;
   const status = phone.lastRead(unit, "status", exchange.startedAt);
-  if (status?.handled.state.acPresent !== before.acPresent) return;
+  if (!isShown || status?.handled.state.acPresent !== before.acPresent) return;
   const isAtOnce = move !== undefined && effectiveTimeoutSec(is) === 0;
   if (askers.some(({ goal }) => !goal.preview || allows(goal.preview, on, isAtOnce))) return;
   phone.run.report("preview", `${event}, under ${JSON.stringify(askers[0]!.goal.preview)}`);
