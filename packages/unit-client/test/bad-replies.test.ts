@@ -2,24 +2,30 @@ import { describe, expect, test } from "vitest";
 
 import { dashboard, dashboardOver, distinct } from "./support/rig";
 
-const FLAWS = ["cutReply", "oversizedReply", "endlessReply"];
+const BROKEN_REPLIES = ["cutReply", "oversizedReply", "endlessReply"];
 
-test.each(FLAWS)("a %s over Wi-Fi is an error at once, and the next poll works", async (kind) => {
-  const { control, time, view } = await dashboard();
-  control({ bluetooth: "away", ac: "LOST", mishapNext: { op: "status", kind } });
-  await time.until(() => view().wifiProblem === "badReply", 3000);
-  expect(view().status.ac).toBe("PRESENT");
-  await time.until(() => view().status.ac === "LOST", 3200);
-});
+test.each(BROKEN_REPLIES)(
+  "a %s over Wi-Fi is an error at once, and the next poll works",
+  async (kind) => {
+    const { control, time, view } = await dashboard();
+    control({ bluetooth: "away", ac: "LOST", mishapNext: { op: "status", kind } });
+    await time.until(() => view().wifiProblem === "badReply", 3000);
+    expect(view().status.ac).toBe("PRESENT");
+    await time.until(() => view().status.ac === "LOST", 3200);
+  },
+);
 
-test.each([...FLAWS, "lostReply"])("a %s ends the Bluetooth connection alone", async (kind) => {
-  const { control, time, view, look, shown } = await dashboardOver("bluetooth");
-  control({ ac: "LOST", mishapNext: { op: "status", kind } });
-  await time.until(() => !look().bluetoothConnected, 6000);
-  expect(view().status.ac).toBe("PRESENT");
-  await time.until(() => view().status.ac === "LOST", 3000);
-  expect(distinct(shown.map(({ connection }) => connection))).toEqual(["live"]);
-});
+test.each([...BROKEN_REPLIES, "lostReply"])(
+  "a %s ends the Bluetooth connection alone",
+  async (kind) => {
+    const { control, time, view, look, shown } = await dashboardOver("bluetooth");
+    control({ ac: "LOST", mishapNext: { op: "status", kind } });
+    await time.until(() => !look().bluetoothConnected, 6000);
+    expect(view().status.ac).toBe("PRESENT");
+    await time.until(() => view().status.ac === "LOST", 3000);
+    expect(distinct(shown.map(({ connection }) => connection))).toEqual(["live"]);
+  },
+);
 
 test("a late Bluetooth reply never answers the next request", async () => {
   const { control, time, count, shown, view } = await dashboardOver("bluetooth");

@@ -24,8 +24,8 @@ test.each([
   [` ${"💡".repeat(20)} `, null],
   ["n\u0303".repeat(20), null],
   ["x".repeat(21), "tooLong"],
-])("as a name of up to 20, the flaw in %j is %s", (typed, flaw) => {
-  expect(validateName(typed, 20)).toBe(flaw);
+])("as a name of up to 20, the error in %j is %s", (typed, error) => {
+  expect(validateName(typed, 20)).toBe(error);
 });
 
 test.each([

@@ -116,7 +116,7 @@ test("typed credentials are judged by their bytes, with spaces counted", () => {
   const ssids = ["", " ", "é".repeat(16), "é".repeat(17)];
   expect(ssids.map(validateSsid)).toEqual(["empty", null, null, "tooLong"]);
   const passwords = ["", "12345", "f".repeat(64), "f".repeat(65)];
-  const flaws = passwords.map((password) => validateWifiPassword(password, true));
-  expect(flaws).toEqual(["empty", null, null, "tooLong"]);
+  const errors = passwords.map((password) => validateWifiPassword(password, true));
+  expect(errors).toEqual(["empty", null, null, "tooLong"]);
   expect(validateWifiPassword("", false)).toBeNull();
 });

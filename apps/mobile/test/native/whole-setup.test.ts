@@ -19,7 +19,7 @@ async function setUpUnit({ world, time, links, foreground }, clock = time) {
   await time.until(() => setup.wifi?.state.get().phase === "choosing");
   void setup.wifi.join(HOME_NETWORK.ssid, HOME_NETWORK.password);
   await time.until(() => setup.step.get().lan === "reached");
-  return { phone, owner: phone.client.unit(setup.finish("Pump house")) };
+  return { phone, controller: phone.client.unit(setup.finish("Pump house")) };
 }
 
 test.each(MODELS_AT_EACH_MTU)("a new user sets up a unit on $label", async ({ model, mtu }) => {
@@ -29,10 +29,10 @@ test.each(MODELS_AT_EACH_MTU)("a new user sets up a unit on $label", async ({ mo
   ble.failingConnects = model.os === "android" ? 2 : 0;
   world.control(1, { maxMtu: mtu, pairing: "slow" });
 
-  const { owner } = await setUpUnit(booted);
+  const { controller } = await setUpUnit(booted);
   await time.pass(1000);
 
-  expect(owner.record).toMatchObject({ bleId: unitId, mac: unit.mac, ip: unit.address.ip });
+  expect(controller.record).toMatchObject({ bleId: unitId, mac: unit.mac, ip: unit.address.ip });
   expect(world.inspect(1)).toMatchObject({
     pin: PIN,
     ssid: HOME_NETWORK.ssid,
@@ -45,17 +45,17 @@ test.each(MODELS_AT_EACH_MTU)("a new user sets up a unit on $label", async ({ mo
 test.each(MODELS)("$name goes on over Bluetooth while the router is dead", async (model) => {
   const booted = await bootPhone(model);
   const { world, time, networks, routes } = booted;
-  const { owner } = await setUpUnit(booted);
-  const linkIs = (link) => () => owner.snapshot.get().link === link;
-  owner.watch("open");
+  const { controller } = await setUpUnit(booted);
+  const linkIs = (link) => () => controller.snapshot.get().link === link;
+  controller.watch("open");
   await time.until(linkIs("wifi"));
 
   networks.setWifi(null);
   await time.until(linkIs("bluetooth"));
-  await time.until(() => owner.snapshot.get().isConfigCurrent);
+  await time.until(() => controller.snapshot.get().isConfigCurrent);
   const changes = { mode: "AC_OFF" } as const;
   await time.finish(
-    owner.channels.save(2, changes, previewChanges(owner.snapshot.get(), 2, changes)),
+    controller.channels.save(2, changes, previewChanges(controller.snapshot.get(), 2, changes)),
   );
   expect(world.inspect(1).relays).toEqual([true, false, true, true, true, true]);
 
@@ -77,9 +77,9 @@ test.each([
     const { world, time, networks, foreground, settings } = booted;
     const timers = new Suspension(time);
     foreground.onChange(() => (foreground.isActive() ? timers.resume() : timers.suspend()));
-    const { phone, owner } = await setUpUnit(booted, timers.adapt(booted.links).clock);
+    const { phone, controller } = await setUpUnit(booted, timers.adapt(booted.links).clock);
     if (!hasToken) phone.relaunch();
-    const unit = phone.client.unit(owner.record.id);
+    const unit = phone.client.unit(controller.record.id);
     unit.watch("open");
     await time.until(
       () => unit.snapshot.get().link === "wifi" && !world.inspect(1).bluetoothConnected,
