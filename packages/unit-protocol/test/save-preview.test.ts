@@ -73,3 +73,13 @@ test("each preview is what a second-by-second channel does with the save", () =>
     reach(preview?.kind ?? "silent");
   });
 });
+
+test("says where the load ends up when a countdown runs out between a save's writes", () => {
+  const config = channel({ mode: "MANUAL", manualOn: false, timeoutSec: 9 });
+  const reading = { state: "PENDING", remainingSec: 4, ac: "PRESENT", time: 0, synced: true };
+  const edit = { manualOn: true, timeoutSec: 2 };
+  const preview = (schedule) => previewSave(config, { ...config, ...edit, schedule }, reading);
+  expect(preview({ ...NO_SCHEDULE, days: 96 })).toEqual({ kind: "stays", on: true });
+  const night = { enabled: true, days: 127, start: "00:00", end: "06:00" };
+  expect(preview(night)).toMatchObject({ kind: "switches", on: true, inSec: 2 });
+});

@@ -8,9 +8,11 @@ function doesToggleGoLast(current: ChannelConfig, saved: ChannelConfig, on: bool
   if (saved.mode !== "MANUAL") return true;
   if (current.mode !== "MANUAL") return false;
   // Under one schedule, the longer timeout governs between the writes, so nothing switches early.
-  const addedDelaySec = dequal(current.schedule, saved.schedule)
-    ? effectiveTimeoutSec(saved) - effectiveTimeoutSec(current)
-    : 0;
+  const isUngated = !current.schedule.enabled && !saved.schedule.enabled;
+  const addedDelaySec =
+    isUngated || dequal(current.schedule, saved.schedule)
+      ? effectiveTimeoutSec(saved) - effectiveTimeoutSec(current)
+      : 0;
   // Otherwise on goes last and off goes first, so that a lifted schedule can't let the load on.
   return addedDelaySec === 0 ? on : addedDelaySec > 0;
 }

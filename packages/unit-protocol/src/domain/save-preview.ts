@@ -40,7 +40,9 @@ export function previewSave(
 
   const gate = gateAt(inputs.config.schedule, time);
   const timeoutSec = effectiveTimeoutSec(inputs.config);
-  if (relay.closed !== before.closed) {
+  // A countdown can end between the writes, and the last of them then starts one the other way.
+  const comesBack = gate.open && relay.target !== relay.closed;
+  if (relay.closed !== before.closed && !comesBack) {
     const mayBeCounting = before.settled && !before.closed && effectiveTimeoutSec(current) > 0;
     const inSec = mayBeCounting ? timeoutSec : 0;
     // The gate may shut before that hidden countdown ends.
