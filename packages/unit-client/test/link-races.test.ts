@@ -171,13 +171,32 @@ test("the status after a write is not live for another channel that changed just
   expect(second).toMatchObject({ state: "OFF", isLive: false });
 });
 
-test("a row that needs setup notices over Bluetooth that another phone has done that", async () => {
-  const { control, time, view } = await dashboard({ level: "listed" });
-  control({ pin: null });
-  await time.until(() => view().connection === "needsSetup");
-  control({ wifi: "down" });
-  await time.pass(60_000);
-  control({ pin: "1357" });
-  await time.until(() => view().remedy === "enterPin", 35_000);
-  expect(view().isNearby).toBe(true);
+test.each([1, 6])(
+  "among %i rows, one that needs setup notices over Bluetooth a new PIN",
+  async (count) => {
+    const { control, world, time, view, units } = await dashboard({
+      level: "listed",
+      units: count,
+    });
+    for (const unit of units) unit.watch("listed");
+    control({ pin: null });
+    await time.until(() => view().connection === "needsSetup");
+    world.site.lan.set({ router: false });
+    await time.pass(60_000);
+    control({ pin: "1357" });
+    await time.until(() => view().remedy === "enterPin", 35_000);
+    expect(view().isNearby).toBe(true);
+  },
+);
+
+test("an action that waits for Bluetooth goes over Wi-Fi as soon as that returns", async () => {
+  const { control, time, phone, unit, outcome } = await dashboard({
+    channels: { 1: manual(true) },
+  });
+  control({ bluetooth: "away" });
+  phone.wifi.set(false);
+  const stopping = unit.channels.switchManual(1, false);
+  await time.pass(500);
+  phone.wifi.set(true);
+  expect(await outcome(stopping, 1000)).toBe("done");
 });

@@ -16,6 +16,7 @@ export interface PoolMember {
   readonly isConnected: boolean;
   /** A user is looking at the unit or waiting on it, and not just at its row in a list. */
   readonly isInUse: boolean;
+  readonly needsNoToken: boolean;
   readonly isIdle: boolean;
   /** It could connect again without a PIN. */
   readonly canReconnect: boolean;
@@ -73,7 +74,10 @@ export class BluetoothPool {
       const oldest =
         spare.find(({ canReconnect }) => canReconnect) ?? (newcomer.isInUse ? spare[0] : undefined);
       // Nor does it take a place that its token may not last to use.
-      const hasUseForIt = newcomer.isInUse || newcomer.session.tokenLeftMs > CONNECT_DEADLINE_MS;
+      const hasUseForIt =
+        newcomer.isInUse ||
+        newcomer.needsNoToken ||
+        newcomer.session.tokenLeftMs > CONNECT_DEADLINE_MS;
       if (oldest && hasUseForIt) oldest.evict();
       else if (newcomer.isInUse && waitedMs < CONNECT_DEADLINE_MS) await scope.sleep(ROOM_CHECK_MS);
       else throw new NotDeliveredError("noFreeConnection");

@@ -29,6 +29,8 @@ export type BluetoothHost = Pick<ClientPlatform, "clock" | "log" | "radio" | "fo
 export type HoldOptions = {
   /** Only for a row in a list, so another unit may take the connection's place. */
   isSoft?: boolean;
+  /** To see whether a unit still has no PIN. */
+  needsNoToken?: boolean;
   lastsInBackground?: boolean;
   onLost?(wasEvicted: boolean): void;
 };
@@ -66,6 +68,10 @@ export class BluetoothTransport implements Transport, PoolMember {
 
   get isInUse(): boolean {
     return [...this.holds].some(({ isSoft }) => !isSoft);
+  }
+
+  get needsNoToken(): boolean {
+    return [...this.holds].some(({ needsNoToken }) => needsNoToken);
   }
 
   get isIdle(): boolean {

@@ -99,10 +99,21 @@ export class LinkSelector {
       };
       if (only) return start(only);
       if (isWifiInDoubt() && bluetooth().isAdmitted) return start("bluetooth");
-      const startBluetoothIfDue = (): void => void (isWifiInDoubt() && start("bluetooth"));
-      scope.onCancel(onChange(startBluetoothIfDue));
+      let wasInDoubt = false;
+      const followWifi = (): void => {
+        const hasReturned = wasInDoubt && !isWifiInDoubt();
+        wasInDoubt = isWifiInDoubt();
+        if (wasInDoubt) start("bluetooth");
+        // Bluetooth may take seconds more to give up.
+        if (hasReturned && "wifi" in errors) {
+          started.delete("wifi");
+          delete errors.wifi;
+          start("wifi");
+        }
+      };
+      scope.onCancel(onChange(followWifi));
       start("wifi");
-      startBluetoothIfDue();
+      followWifi();
     });
   }
 }

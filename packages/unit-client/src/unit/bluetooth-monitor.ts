@@ -173,13 +173,17 @@ export class BluetoothMonitor {
     this.release?.();
     this.setScanning(true);
     this.show(this.unconnectedStatus);
-    return this.restsUntil > this.now ? this.restsUntil - this.now : Infinity;
+    // Scans are few while other rows take turns to connect, so this check does not wait for one.
+    const checkAt = this.options.store.state.hasPin ? -Infinity : this.triedAt + SLOW_RETRY_MS;
+    const restMs = Math.max(this.restsUntil, checkAt) - this.now;
+    return restMs > 0 ? restMs : Infinity;
   }
 
   private hold(transport: BluetoothTransport): void {
     const releaseFormer = this.release;
     this.release = transport.hold({
       isSoft: this.options.store.state.watchLevel !== "open",
+      needsNoToken: !this.options.store.state.hasPin,
       onLost: (wasEvicted) => this.takeLoss(wasEvicted),
     });
     releaseFormer?.();
