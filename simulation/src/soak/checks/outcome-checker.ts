@@ -86,10 +86,13 @@ function isBeyondProof(
   // Firmware may report any days and hours for a schedule that is disabled.
   if (["days", "start", "end"].includes(part))
     return isBlankSchedule(unit.config(goal.index!).schedule);
-  // A unit that names no network, and had no address, may have got one from its former network.
+  // A unit that had no address, and has one now, may have got back on its former network.
   const [join] = goal.kind === "join" ? requests.slice(-1) : [];
-  const before = join && !isAnswered(join) && phone.lastRead(unit, "getConfig", join.startedAt);
-  return Boolean(before && before.handled.reply.ip === "0.0.0.0" && unit.device.network);
+  if (join?.request.op !== "wifiSet" || isAnswered(join)) return false;
+  const { network, isMinimal } = unit.device;
+  const ip = phone.lastRead(unit, "getConfig", join.startedAt)?.handled.reply.ip;
+  const looksJoined = network !== null && (isMinimal || network.ssid === join.request.ssid);
+  return looksJoined && (ip === null || ip === "0.0.0.0");
 }
 
 /** Judges each outcome as the user is told of it. */

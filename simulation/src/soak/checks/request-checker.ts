@@ -5,6 +5,7 @@ import {
   contentOf,
   isAnswered,
   isGranted,
+  wasOverdue,
   type Exchange,
 } from "../records/exchange";
 import type { TrackedAction } from "../records/tracked-action";
@@ -85,14 +86,20 @@ function isRepeatOf(exchange: Exchange, earlier: Exchange): boolean {
   if (earlier === exchange || !handled || contentOf(earlier) !== contentOf(exchange)) return false;
   if (holdsPin(exchange.request)) return handled.reply.err !== "BAD_TOKEN";
   if ("err" in handled.reply || handled.isLate || exchange.handled!.isLate) return false;
-  const since = exchange.unit.states.slice(exchange.unit.states.indexOf(handled.state) + 1);
-  const undoers = since.flatMap(({ cause }) => (cause && cause !== exchange ? cause.phone : []));
-  // The phone may repair what its own older write undid.
-  if (isAnswered(earlier)) return !undoers.includes(exchange.phone);
+  if (isAnswered(earlier)) return true;
   // With no answer, one that changed nothing or was undone looks just as if it never landed.
-  return (
-    undoers.length === 0 && (handled.state.cause === earlier || !changesChannels(earlier.request))
-  );
+  const isUnseen = changesChannels(earlier.request) && handled.state.cause !== earlier;
+  const since = exchange.unit.states.slice(exchange.unit.states.indexOf(handled.state) + 1);
+  return !isUnseen && since.every(({ cause }) => !cause || cause === exchange);
+}
+
+/** How often the phone's older writes have landed on this action, each of which it may repair. */
+function repairsDue({ phone, unit, order, askedAt }: TrackedAction): number {
+  const isOlder = (write: Exchange): boolean =>
+    write.phone === phone && write.actions.some((action) => action.order < order);
+  return unit.states.filter(
+    ({ from, cause }) => from >= askedAt && cause && isOlder(cause) && wasOverdue(cause),
+  ).length;
 }
 
 /** Each tap, and each PIN typed, lets a unit take a request once. */
@@ -103,7 +110,11 @@ export function checkLanding({ exchange, err }: Landing): void {
   const related = new Set(actions.flatMap(({ requests }) => requests));
   const repeats = [...related].filter((earlier) => isRepeatOf(exchange, earlier));
   const askers = new Set([exchange, ...repeats].flatMap((one) => one.actions));
-  const allowed = [...askers].reduce((sum, { confirmedAt }) => sum + confirmedAt.length, 0);
+  const allowed = [...askers].reduce(
+    (sum, action) =>
+      sum + action.confirmedAt.length + (action.goal.on === false ? repairsDue(action) : 0),
+    0,
+  );
   if (repeats.length < allowed) return;
   phone.run.report(isPin ? "tries" : "unasked", `${unit.name} took ${request.op} twice`);
 }

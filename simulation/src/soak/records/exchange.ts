@@ -46,14 +46,19 @@ export function isGranted(exchange: Exchange): exchange is Answered {
   return isAnswered(exchange) && !("err" in exchange.handled.reply);
 }
 
-/** It was late, the app did not hear its answer, or a newer write was sent while it was out. */
+/** As far as the app could tell, it was still on its way when something newer was asked or sent. */
 export function wasOverdue(write: Exchange): boolean {
   if (!isAnswered(write) || write.handled.isLate) return true;
-  const { phone, sentAt, answer } = write;
-  if (phone.interruptionsIn(sentAt, answer.at, ["background"]).length > 0) return true;
-  const isNewer = ({ request, startedAt }: Exchange): boolean =>
-    changesChannels(request) && startedAt > write.startedAt && startedAt < answer.at;
-  return phone.lastExchange((one) => one.unit === write.unit && isNewer(one)) !== undefined;
+  const { phone, unit, startedAt, answer } = write;
+  if (phone.interruptionsIn(startedAt, answer.at, ["background"]).length > 0) return true;
+  const nextEnd = phone.actions.find(
+    (one) => one.unit === unit && one.askedAt > startedAt,
+  )?.endedAt;
+  if (nextEnd && (phone.lastRead(unit, "getConfig", nextEnd)?.startedAt ?? 0) < startedAt)
+    return true;
+  const isNewer = (one: Exchange): boolean =>
+    changesChannels(one.request) && one.startedAt > startedAt && one.startedAt < answer.at;
+  return phone.lastExchange((one) => one.unit === unit && isNewer(one)) !== undefined;
 }
 
 /** Nothing went wrong with it, at least by `time`. */
