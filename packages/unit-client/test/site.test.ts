@@ -92,6 +92,64 @@ test.each([0, 1000, 2000, 3000, 4000, 5000])(
   },
 );
 
+test("the check is offered as soon as the router dies, for the rows out of view too", async () => {
+  const { time, phone, rows, status, killRouter, list, units, world } = await devices(16, {
+    token: false,
+  });
+  list.setVisible(units.slice(0, 6).map(({ record }) => record.id));
+  await time.pass(20_000);
+  killRouter();
+  await time.until(() => status().needPinIds.length === 16, 2000);
+  for (const { number } of world.site.units) world.control(number, { ac: "LOST" });
+  const checking = phone.client.site.checkNearby();
+  await phone.enterPin(PIN);
+  await time.finish(checking);
+  await time.pass(500);
+  expect(rows().map(({ record }) => record.lastAc)).toEqual(Array(16).fill("LOST"));
+});
+
+test("rows out of view soon follow those in view into an outage, and out of it", async () => {
+  const { time, rows, status, control, world } = await devices(20, { token: false });
+  const setWifi = (wifi) => world.site.units.forEach(({ number }) => control({ wifi }, number));
+  await time.pass(20_000);
+  setWifi("silent");
+  await time.until(() => status().needPinIds.length === 20, 14_000);
+  await time.pass(10_000);
+  setWifi("up");
+  await time.until(() => rows().every(({ link }) => link === "wifi"), 9000);
+});
+
+test("after a visit to one unit the rest are nearby at once, unless a scan has missed them", async () => {
+  const { time, phone, rows, list, units, control } = await outage(3);
+  control({ bluetooth: "away" }, 3);
+  await time.until(() => rows()[2].bluetooth === "away", 12_000);
+  list.stop();
+  const leave = units[0].watch("open");
+  await time.pass(12_000);
+  phone.client.site.watchList();
+  leave();
+  await time.pass(20);
+  expect(rows().map(({ isNearby }) => isNearby)).toEqual([true, true, false]);
+});
+
+test("a scan that Android refuses as one too many puts no unit out of range", async () => {
+  const { time, phone, rows } = await outage(2);
+  phone.radio.scanFault = "tooOften";
+  await time.pass(10_000);
+  expect(rows().map(({ isNearby }) => isNearby)).toEqual([true, true]);
+  await time.pass(30_000);
+  expect(rows().map(({ bluetooth }) => bluetooth)).toEqual(["searching", "searching"]);
+  phone.radio.scanFault = null;
+  await time.until(() => rows().every(({ isNearby }) => isNearby), 10_000);
+});
+
+test("no PIN is offered for a unit whose firmware is not understood", async () => {
+  const { time, rows, status, control } = await devices(1, { token: false });
+  control({ replyPatch: [{ op: "status", path: "ac", value: "on" }] });
+  await time.pass(15_000);
+  expect([rows()[0].connection, status().needPinIds]).toEqual(["notUnderstood", []]);
+});
+
 test("a row keeps the last mains state and its time, through a relaunch", async () => {
   const { time, phone, rows, control } = await devices(1);
   control({ ac: "LOST" });
@@ -182,8 +240,8 @@ describe("checking nearby units", () => {
     expect([rig.count("auth", 3), triesUsed(rig)]).toEqual([1, [0, 0, 0]]);
   });
 
-  test("a unit that has gone is passed over, and told of", async () => {
-    const { time, phone, rows, control, results, units } = await outage(3);
+  test("a unit that has gone is passed over, and told of until it answers", async () => {
+    const { time, phone, rows, control, results, units, world } = await outage(3);
     control({ bluetooth: "away" }, 2);
     const checking = phone.client.site.checkNearby();
     await phone.enterPin(PIN);
@@ -191,6 +249,9 @@ describe("checking nearby units", () => {
     await time.pass(500);
     expect(rows().map(({ link }) => link)).toEqual(["bluetooth", null, "bluetooth"]);
     expect(results()).toMatchObject([{ unitId: units[1].record.id, outcome: "unreachable" }]);
+    world.site.lan.set({ router: true });
+    await time.until(() => rows()[1].link === "wifi", 4000);
+    expect(results()).toEqual([]);
   });
 
   test.each([

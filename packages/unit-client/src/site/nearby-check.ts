@@ -7,13 +7,19 @@ import { pinProblemOf, PROMPT_BACKGROUND_LIMIT_MS, type PinProblem } from "../au
 import type { ClientContext } from "../context";
 import { MAX_CONNECTIONS } from "../transport/bluetooth-pool";
 import { NotDeliveredError } from "../errors";
+import type { UnitSnapshot } from "../unit/snapshot";
 import type { UnitController } from "../unit/unit-controller";
 
 /** With `passedOver` the PIN was not judged: the unit is out of reach, or has none. */
 type Attempt = "accepted" | "passedOver" | { problem: PinProblem | null };
 
+/** A unit is still called live for its first missed polls. */
+export function isAnswering({ connection, isOverdue }: UnitSnapshot): boolean {
+  return connection === "live" && !isOverdue;
+}
+
 function needsPin({ snapshot }: UnitController): boolean {
-  return snapshot.get().connection !== "live" && snapshot.get().bluetooth !== null;
+  return !isAnswering(snapshot.get()) && snapshot.get().bluetooth !== null;
 }
 
 /** One round of "Check nearby units". The PIN lives in this object, and goes with it. */
@@ -47,7 +53,8 @@ class NearbyCheck {
 
   /** As when Wi-Fi returns. */
   private endIfNeedless(): void {
-    const isOnWifi = ({ snapshot }: UnitController): boolean => snapshot.get().link === "wifi";
+    const isOnWifi = ({ snapshot }: UnitController): boolean =>
+      snapshot.get().link === "wifi" && isAnswering(snapshot.get());
     if (this.waiting.every(isOnWifi)) this.scope.cancel();
   }
 

@@ -13,12 +13,17 @@ import { Poller } from "../async/poller";
 import type { BluetoothPool } from "../transport/bluetooth-pool";
 
 const SCAN_MS = 3000;
-/** Sightings are told in batches, since the connection that one may start ends the scan. */
+/**
+ * Sightings are told in batches, since the connection that one may start ends the scan. A scan also
+ * lasts this long for the units that are about to be asked for, as the next one must wait.
+ */
 const FIRST_BATCH_MS = 1000;
 const QUICK_INTERVAL_MS = 8000;
 /** For when a unit has been missing for `QUICK_FOR_MS`, which keeps the radio idle 85% of the time. */
 const SLOW_INTERVAL_MS = 20_000;
 const QUICK_FOR_MS = 2 * MINUTE_MS;
+/** Until a scan says otherwise. The limit on scans can hold the next one back for nearly as long. */
+const SIGHTING_LASTS_MS = 25_000;
 /** No event tells of a permission or of location services, so the radio is asked again. */
 const RADIO_CHECK_MS = 1000;
 /** Android refuses a sixth scan in 30 s. One is left for setup. */
@@ -26,7 +31,22 @@ const LIMIT_WINDOW_MS = 30_000;
 const MOST_SCANS_IN_WINDOW = 4;
 
 /** Whether a unit is in range, or why that can't be told. */
-export type Presence = "nearby" | "away" | "scanFailed" | Exclude<RadioState, "ready">;
+export type Presence =
+  | "nearby"
+  | "away"
+  | "scanFailed"
+  | "scanDelayed"
+  | Exclude<RadioState, "ready">;
+
+type ScanEnding = ScanFault | "timeUp" | "cutShort";
+
+/** What each ending says of a unit that was not seen. Android's count of scans outlives a launch. */
+const VERDICTS: Record<ScanEnding, Presence | null> = {
+  timeUp: "away",
+  failed: "scanFailed",
+  tooOften: "scanDelayed",
+  cutShort: null,
+};
 
 type Watcher = { bleId: string; since: number; onPresence(presence: Presence): void };
 
@@ -62,8 +82,9 @@ export class NearbyScanner {
     const watcher = { bleId, since: clock.now(), onPresence };
     this.watchers.add(watcher);
     this.lastNewsAt = clock.now();
-    const isFresh = clock.now() - (this.seenAt.get(bleId) ?? -Infinity) < QUICK_INTERVAL_MS;
-    const stopTelling = isFresh ? scope.after(0, () => onPresence("nearby")) : null;
+    const isFresh = this.wasSeenWithin(bleId, QUICK_INTERVAL_MS);
+    const isNearby = this.wasSeenWithin(bleId, SIGHTING_LASTS_MS);
+    const stopTelling = isNearby ? scope.after(0, () => onPresence("nearby")) : null;
     if (!isFresh && !this.isScanning) this.poller.runNow();
     this.update();
     return () => {
@@ -92,6 +113,10 @@ export class NearbyScanner {
       this.update();
     });
     return () => scan.cancel();
+  }
+
+  private wasSeenWithin(bleId: string, ms: number): boolean {
+    return this.host.clock.now() - (this.seenAt.get(bleId) ?? -Infinity) < ms;
   }
 
   private update(): void {
@@ -141,35 +166,46 @@ export class NearbyScanner {
 
     const isAnyMissing = ![...this.watchers].every(isSeen);
     if (!isAnyMissing) this.lastNewsAt = clock.now();
-    const verdict = { timeUp: "away", fault: "scanFailed", cutShort: null } as const;
+    if (ending === "timeUp") {
+      for (const [bleId, at] of this.seenAt) if (at < startedAt) this.seenAt.delete(bleId);
+    }
     this.tell((watcher) => {
       if (isSeen(watcher)) return "nearby";
-      return watcher.since <= startedAt + FIRST_BATCH_MS ? verdict[ending] : null;
+      const isDue = watcher.since <= startedAt + FIRST_BATCH_MS;
+      const isAnswered =
+        ending === "timeUp" || !this.wasSeenWithin(watcher.bleId, SIGHTING_LASTS_MS);
+      return isDue && isAnswered ? VERDICTS[ending] : null;
     });
     // A radio that is turned off also fails its scan, which the next look tells apart.
-    if (ending === "fault" && (await radio.state()) !== "ready") return 0;
+    if (ending === "failed" && (await radio.state()) !== "ready") return 0;
     const isSlow = clock.now() - this.lastNewsAt > QUICK_FOR_MS;
     return startedAt + (isSlow ? SLOW_INTERVAL_MS : QUICK_INTERVAL_MS) - clock.now();
   }
 
-  private scan(
-    scope: CancelScope,
-    isSeen: (watcher: Watcher) => boolean,
-  ): Promise<"timeUp" | "fault" | "cutShort"> {
+  private scan(scope: CancelScope, isSeen: (watcher: Watcher) => boolean): Promise<ScanEnding> {
     return new Promise((resolve) => {
+      let mayEnd = false;
+      const areAllSeen = (): boolean => [...this.watchers].every(isSeen);
+      const tellSeen = (): void => {
+        this.tell((one) => (isSeen(one) ? "nearby" : null));
+        if (mayEnd && areAllSeen()) resolve("cutShort");
+      };
       const onFound = ({ id }: Advertisement): void => {
         this.note(id, true);
-        if ([...this.watchers].every(isSeen)) resolve("cutShort");
+        if (areAllSeen()) tellSeen();
       };
       const radioScan = scope.child();
-      radioScan.onCancel(this.startScan(onFound, () => resolve("fault")));
+      radioScan.onCancel(this.startScan(onFound, resolve));
       // Android fails connections that start during a scan.
       const stopForConnection = (): void => {
         radioScan.cancel();
         resolve("cutShort");
       };
       scope.onCancel(this.host.pool.isOpening.subscribe(stopForConnection));
-      scope.after(FIRST_BATCH_MS, () => this.tell((one) => (isSeen(one) ? "nearby" : null)));
+      scope.after(FIRST_BATCH_MS, () => {
+        mayEnd = true;
+        tellSeen();
+      });
       scope.after(SCAN_MS, () => resolve("timeUp"));
     });
   }

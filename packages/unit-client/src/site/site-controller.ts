@@ -1,9 +1,9 @@
 import { Store, type Readable } from "../async/store";
 import type { ClientContext } from "../context";
-import type { BluetoothStatus } from "../unit/snapshot";
+import type { BluetoothStatus, UnitSnapshot } from "../unit/snapshot";
 import type { UnitController } from "../unit/unit-controller";
 import { ListWatcher } from "./list-watcher";
-import { checkNearbyUnits } from "./nearby-check";
+import { checkNearbyUnits, isAnswering } from "./nearby-check";
 
 const RADIO_OBSTACLES = ["off", "denied", "locationOff", "unsupported"] as const;
 
@@ -15,6 +15,12 @@ export type SiteStatus = {
   isChecking: boolean;
 };
 
+/** The list offers the PIN exactly when the unit's own screen would. */
+function unreachedStatus({ connection, bluetooth, remedy }: UnitSnapshot): BluetoothStatus | null {
+  if (bluetooth === "needsPin") return remedy === "enterPin" ? bluetooth : null;
+  return connection === "live" ? null : bluetooth;
+}
+
 /** What spans all saved units: who is polled in the list, and who is nearby. */
 export class SiteController {
   private readonly store = new Store<SiteStatus>({
@@ -22,7 +28,7 @@ export class SiteController {
     radioObstacle: null,
     isChecking: false,
   });
-  /** How Bluetooth stands for each unit that is not live. */
+  /** How Bluetooth stands for each unit that does not answer. */
   private readonly unreached = new WeakMap<UnitController, BluetoothStatus | null>();
 
   constructor(
@@ -61,14 +67,24 @@ export class SiteController {
   private followUnits(): void {
     for (const unit of this.units.get().filter((one) => !this.unreached.has(one))) {
       this.unreached.set(unit, null);
-      unit.snapshot.subscribe(({ connection, bluetooth }) => {
-        const status = connection === "live" ? null : bluetooth;
+      unit.snapshot.subscribe((snapshot) => {
+        if (isAnswering(snapshot)) this.dropFailedConnects(snapshot.record.id);
+        const status = unreachedStatus(snapshot);
         if (status === this.unreached.get(unit)) return;
         this.unreached.set(unit, status);
         this.publish();
       });
     }
     this.publish();
+  }
+
+  /** "Not connected" is untrue of a unit that answers. */
+  private dropFailedConnects(id: string): void {
+    const { results } = this.context;
+    for (const { id: resultId, unitId, action, outcome } of results.get()) {
+      const isFailedConnect = action.type === "connect" && outcome === "unreachable";
+      if (unitId === id && isFailedConnect) results.dismiss(resultId);
+    }
   }
 
   private publish(): void {

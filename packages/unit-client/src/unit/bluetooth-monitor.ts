@@ -19,6 +19,7 @@ const SLOW_RETRY_MS = 25_000;
 const TURN_REST_MS = 4000;
 /** While the unit is on a network, its config may bring the address that Wi-Fi is missing. */
 const ADDRESS_CHECK_MS = 2 * POLL_INTERVAL_MS - 500;
+const CANNOT_SCAN: (Presence | null)[] = ["locationOff", "scanFailed", "scanDelayed"];
 
 type BluetoothMonitorOptions = {
   context: ClientContext;
@@ -88,7 +89,7 @@ export class BluetoothMonitor {
       ? watchLevel === "open" && sinceMs >= PIN_CHECK_MS
       : sinceMs >= SLOW_RETRY_MS;
     if (!(hasPin && this.options.bluetooth().canReconnect) && !isCheckDue) return false;
-    const cannotScan = this.presence === "locationOff" || this.presence === "scanFailed";
+    const cannotScan = CANNOT_SCAN.includes(this.presence);
     return (
       this.presence === "nearby" ||
       this.mayConnectUnseen ||
@@ -100,6 +101,7 @@ export class BluetoothMonitor {
   private get unconnectedStatus(): BluetoothStatus {
     if (this.pairingProblem) return this.pairingProblem;
     if (this.presence === "scanFailed") return "away";
+    if (this.presence === "scanDelayed") return "searching";
     if (this.presence !== "nearby") return this.presence ?? "searching";
     const needsPin = this.options.store.state.hasPin && !this.options.bluetooth().canReconnect;
     return needsPin ? "needsPin" : "nearby";
