@@ -10,10 +10,14 @@ export function connectionLabel(unit: UnitSnapshot): ConnectionLabel {
   return unit.connection === "offline" && !unit.isFault ? "notConnected" : unit.connection;
 }
 
+/** A slow reply is none, nor is a row's wait for its turn at a Bluetooth connection. */
+function hasLostLink({ link, isOverdue, wifiProblem, bluetooth }: UnitSnapshot): boolean {
+  return isOverdue && (link === "wifi" ? wifiProblem !== "late" : bluetooth !== "nearby");
+}
+
 /** A row has no banner and no age, so its one word also tells of a missed poll and of range. */
 export function rowLabel(unit: UnitSnapshot): ConnectionLabel {
-  const hasMissedPoll = unit.link === "wifi" && unit.isOverdue && unit.wifiProblem !== "late";
-  const label = hasMissedPoll ? "checking" : connectionLabel(unit);
+  const label = hasLostLink(unit) ? "checking" : connectionLabel(unit);
   const isUnanswered = ["offline", "checking", "notConnected"].includes(label);
-  return isUnanswered && unit.isNearby ? "nearby" : label;
+  return isUnanswered && (unit.isNearby || unit.remedy === "enterPin") ? "nearby" : label;
 }
