@@ -176,7 +176,7 @@ test("a reply that is not understood names its field, and leaves no tile live", 
 test("a busy unit is called busy", async ({ app, page }) => {
   await openSavedUnit(app);
   await page.route("**/rpc", (route) => route.fulfill({ json: { err: "BUSY" } }));
-  await expect(page.getByTestId("link-banner")).toContainText("The unit is busy.");
+  await expect(page.getByTestId("link-banner")).toHaveText(/^The unit is busy\./);
   await expect(page.getByTestId("link-banner")).not.toContainText("range");
   await expect(app.link).toHaveText("Busy");
 });

@@ -7,6 +7,7 @@ import type { UnitSnapshot } from "@relay-control/unit-client";
 import { Banner } from "@/components/ui/banner";
 import { Typography } from "@/components/ui/typography";
 import { useLastSeen } from "@/hooks/use-last-seen";
+import { connectionLabel } from "@/lib/connection-label";
 import { useUnit } from "@/state/units";
 
 import { RemedyButton } from "./remedy-button";
@@ -40,6 +41,14 @@ function NotLiveBanner({ unit }: { unit: UnitSnapshot }): ReactNode {
       <Banner tone="warning" text={t("link.notUnderstood")}>
         <Explanation>{t("link.tellMaker")}</Explanation>
         <UnreadableReply {...unreadable} />
+        {remedyButton}
+      </Banner>
+    );
+  }
+  if (connectionLabel(unit) === "busy") {
+    return (
+      <Banner tone="warning" text={t("wifiProblem.busy")}>
+        {lastSeen && <Explanation>{t("link.lastSeen", { time: lastSeen })}</Explanation>}
         {remedyButton}
       </Banner>
     );

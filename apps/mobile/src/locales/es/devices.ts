@@ -10,7 +10,7 @@ export const devices: typeof english = {
     count_other: "{{count}} unidades",
     noAddress: "Sin dirección",
     bluetoothOnly: "Solo Bluetooth",
-    checkNearby: "Consultar unidades cercanas",
+    checkNearby: "Comprobar unidades cercanas",
     lastKnown: "{{state}} · {{time}}",
     held: "{{held}}: {{names}}",
     obstacle: {
