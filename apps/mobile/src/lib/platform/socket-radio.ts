@@ -11,7 +11,11 @@ import {
 type ScanMessage = { found: Advertisement } | { fault: ScanFault };
 type StepMessage = { done: number } | { fault: LinkErrorKind };
 
-function connectOver(socket: WebSocket, onLost: () => void): RadioConnection {
+/** Settles once every connection that the app has ended is over for the stand-in too. */
+let closings: Promise<unknown> = Promise.resolve();
+
+function connectOver(openSocket: () => WebSocket, onLost: () => void): RadioConnection {
+  let socket: WebSocket | null = null;
   // The stand-in answers the opening, each MTU request and each write, in order.
   const steps: ((message: StepMessage) => void)[] = [];
   let onChunk: ((chunk: Uint8Array) => void) | null = null;
@@ -25,25 +29,36 @@ function connectOver(socket: WebSocket, onLost: () => void): RadioConnection {
     );
   const ask = (data: string | Uint8Array<ArrayBuffer>): Promise<number> => {
     if (phase !== "open") return Promise.reject(new LinkError("dropped"));
-    socket.send(data);
+    socket?.send(data);
     return nextAnswer();
   };
   const close = (): void => {
     phase = "closed";
-    socket.close();
+    const ending = socket;
+    socket = null;
+    if (ending?.readyState === WebSocket.OPEN) {
+      const closed = new Promise((resolve) => ending.addEventListener("close", resolve));
+      closings = closings.then(() => closed);
+    }
+    ending?.close();
     for (const step of steps.splice(0)) step({ fault: "dropped" });
   };
 
-  socket.binaryType = "arraybuffer";
-  socket.onmessage = ({ data }: MessageEvent<string | ArrayBuffer>) => {
-    if (typeof data === "string") steps.shift()?.(JSON.parse(data) as StepMessage);
-    else if (phase === "open") onChunk?.(new Uint8Array(data));
-  };
-  socket.onclose = () => {
-    const wasOpen = phase === "open";
-    close();
-    if (wasOpen) onLost();
-  };
+  // Or the stand-in would count one connection more than the app holds.
+  void closings.then(() => {
+    if (phase === "closed") return;
+    socket = openSocket();
+    socket.binaryType = "arraybuffer";
+    socket.onmessage = ({ data }: MessageEvent<string | ArrayBuffer>) => {
+      if (typeof data === "string") steps.shift()?.(JSON.parse(data) as StepMessage);
+      else if (phase === "open") onChunk?.(new Uint8Array(data));
+    };
+    socket.onclose = () => {
+      const wasOpen = phase === "open";
+      close();
+      if (wasOpen) onLost();
+    };
+  });
   return {
     opened: nextAnswer().then(() => {
       if (phase === "opening") phase = "open";
@@ -80,6 +95,6 @@ export function socketRadio(standInUrl: string): Radio {
         socket.close();
       };
     },
-    connect: (id, onLost) => connectOver(open(`units/${encodeURIComponent(id)}`), onLost),
+    connect: (id, onLost) => connectOver(() => open(`units/${encodeURIComponent(id)}`), onLost),
   };
 }
