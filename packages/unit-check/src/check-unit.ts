@@ -83,5 +83,8 @@ export async function checkUnit(options: CheckOptions): Promise<number> {
     } else throw error;
   }
   print(`\n${report.summary()}`);
-  return report.hasFailures ? EXIT_CODES.fails : exitCode;
+  if (report.hasFailures) return EXIT_CODES.fails;
+  // The count alone would read as a pass.
+  if (exitCode !== EXIT_CODES.agrees) print("No verdict: the checks were not all made.");
+  return exitCode;
 }

@@ -71,7 +71,7 @@ test("with a PIN from a pipe that stays open, it warns, checks and puts the sett
 test("a wrong PIN costs one try, whatever else the pipe holds", async () => {
   const { child, ended, look } = await start({}, CHANNEL);
   child.stdin.end("0000\n1111\n");
-  expect(await ended).toMatchObject({ exitCode: 2 });
+  expect(await ended).toEqual({ exitCode: 2, output: expect.stringMatching(/No verdict.*\n$/) });
   expect(look().triesLeft).toBe(4);
 });
 
