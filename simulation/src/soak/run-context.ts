@@ -25,6 +25,7 @@ export type Check =
   | "secret"
   | "deadline"
   | "radio"
+  | "traffic"
   | "recovery"
   | "leak"
   | "crash";

@@ -1,5 +1,6 @@
 import { AppDriver } from "./app/app-driver";
 import { checkRestore } from "./checks/hold-checker";
+import { checkOffAgain } from "./checks/late-write-checker";
 import { checkOutcome } from "./checks/outcome-checker";
 import { checkLanding } from "./checks/request-checker";
 import { checkWrite } from "./checks/write-checker";
@@ -76,6 +77,7 @@ export function createSite(run: RunContext): { units: TrackedUnit[]; users: User
       checkLanding(landing);
       checkWrite(landing);
       checkRestore(landing);
+      checkOffAgain(landing);
     };
   }
   return { units, users };

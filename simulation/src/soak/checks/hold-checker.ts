@@ -4,6 +4,7 @@ import {
   fieldsOf,
   isEmpty,
   NO_TIMEOUT,
+  POLL_INTERVAL_MS,
   unmetChanges,
 } from "@relay-control/unit-protocol";
 
@@ -15,13 +16,20 @@ import { isSameSettings, type Landing } from "../records/tracked-unit";
 import { changesOf } from "../users/goals";
 import { lostRace, stateAtRead } from "./write-checker";
 
-/** All that a hold leaves on a channel, besides Manual and its toggle. Any other value is somebody's own. */
+/** What a hold leaves besides Manual and its toggle. Any other value is somebody's own. */
 const LEFT_BY_HOLD = { scheduleEnabled: false, ...NO_TIMEOUT } as const;
 
 /** What a faulty storage would not take or give, no app can remember. */
 function mayHaveForgotten(phone: TrackedPhone, since: number): boolean {
   const launches = phone.interruptionsIn(since, phone.run.now(), ["relaunch"]);
   return launches.some(({ from }) => phone.interruptionsIn(since, from, ["storage"]).length > 0);
+}
+
+/** Holds that the storage refused at launch are read with the first status after it mends. */
+function isStillUnread(phone: TrackedPhone, { unit, origin }: TrackedHold): boolean {
+  if (!mayHaveForgotten(phone, origin.from)) return false;
+  const readAt = phone.lastRead(unit, "status", phone.run.now() - POLL_INTERVAL_MS)?.sentAt ?? 0;
+  return phone.interruptionsIn(readAt, Infinity, ["storage", "relaunch"]).length > 0;
 }
 
 /** Files a write of a hold, or of its release, under the hold that it belongs to. */
@@ -84,7 +92,7 @@ export function checkNothingIsLost(action: TrackedAction): void {
   const restored = {
     mode,
     scheduleEnabled,
-    ...(mode === "MANUAL" && hold.actions.size === 2 && { manualOn }),
+    ...(mode === "MANUAL" && { manualOn }),
   };
   const wanted = goal.kind === "release" ? { ...kept, ...restored } : kept;
   const lost = unmetChanges(unit.config(hold.index), wanted);
@@ -116,6 +124,6 @@ export function checkHoldIsShown(phone: TrackedPhone, hold: TrackedHold, view: C
   const config = unit.config(index);
   const isLeftToRestore = !behavesAlike({ ...normal, manualOn: config.manualOn }, config);
   if (!isLeftToRestore || !isSameSettings(config, view.config)) return;
-  if (!hold.isUndisturbed || mayHaveForgotten(phone, hold.origin.from)) return;
+  if (!hold.isUndisturbed || isStillUnread(phone, hold)) return;
   run.report("hold", `${event} as normal, though its hold stands`);
 }

@@ -5,7 +5,7 @@ import {
 } from "@relay-control/unit-protocol";
 
 import { isGranted, type Exchange } from "../records/exchange";
-import { describe, isDone, type TrackedAction } from "../records/tracked-action";
+import { describe, isDone, promisesNoChange, type TrackedAction } from "../records/tracked-action";
 import type { ChannelChange, TrackedUnit } from "../records/tracked-unit";
 import { changesOf } from "../users/goals";
 import { WATCH_MS } from "./late-write-checker";
@@ -43,6 +43,11 @@ function reversalsIn(change: ChannelChange, index: number): Reversal[] {
     });
 }
 
+/** It had ended by then with nothing changed, so it is not the user's last word. */
+function wasDropped(action: TrackedAction, time: number): boolean {
+  return promisesNoChange(action) && action.toldAt < time;
+}
+
 /** Until something else changed the field, or its user asked for it anew. */
 function stoodUntil({ change, write: { phone, unit }, index, field, newer }: Reversal): number {
   const next = unit
@@ -51,6 +56,7 @@ function stoodUntil({ change, write: { phone, unit }, index, field, newer }: Rev
   const nextWord = phone.actions
     .slice(newer.order + 1)
     .filter((action) => action.unit === unit && action.goal.kind !== "offAgain")
+    .filter((action) => !wasDropped(action, change.state.from))
     .find(({ goal }) => goal.kind === "delete" || field in changesOf(goal, index));
   return Math.min(next?.state.from ?? Infinity, nextWord?.askedAt ?? Infinity, phone.run.now());
 }
@@ -82,7 +88,12 @@ function checkOffIsRepeated({ write, change, index, field, newer }: Reversal, un
   const dueAt = from + ONE_POLL_MS;
   const isPumpStarted = field === "manualOn" && unit.headsOn(configs[index - 1]!, acPresent);
   if (newer.goal.on !== false || !isPumpStarted || until < dueAt) return;
-  const since = phone.actions.slice(newer.order + 1).filter((action) => action.unit === unit);
+  const since = phone.actions
+    .slice(newer.order + 1)
+    .filter(
+      (action) =>
+        action.unit === unit && (action.goal.index ?? index) === index && !wasDropped(action, from),
+    );
   // The token that sent the Off must still be good, also by the phone's clock.
   const sinceOff = phone.exchanges.filter((one) => one.unit === unit && one.sentAt > newer.askedAt);
   const wasRefused = sinceOff.some(({ sentAt, handled }) => sentAt < dueAt && handled?.reply.err);

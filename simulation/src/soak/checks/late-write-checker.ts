@@ -10,7 +10,9 @@ import {
 } from "../records/exchange";
 import { promisesNoChange, type TrackedAction } from "../records/tracked-action";
 import type { Notice, TrackedPhone } from "../records/tracked-phone";
+import type { Landing } from "../records/tracked-unit";
 import { changesOf, toSendOffAgain } from "../users/goals";
+import { lostRace } from "./write-checker";
 
 /** How long the app looks out for such a write. */
 export const WATCH_MS = 60_000;
@@ -76,4 +78,21 @@ export function checkNotice(phone: TrackedPhone, { unit, index }: Notice): void 
   if (phone.lastExchange(mayHaveLanded)) return;
   const event = `${phone.name} told of a late write on ${unit.name}, channel ${index}`;
   phone.run.report("outcome", `${event}, where none landed`);
+}
+
+/** An Off that is sent again takes a channel out of no mode but one that this phone wrote late. */
+export function checkOffAgain(landing: Landing): void {
+  const { exchange, before, after } = landing;
+  const { phone, unit, actions } = exchange;
+  const index = actions[0]?.goal.kind === "offAgain" && actions[0].goal.index;
+  if (!index || lostRace(landing, index)) return;
+  const { mode } = before.configs[index - 1]!;
+  const setsMode = ({ request }: Exchange): boolean =>
+    request.op === "setChannel"
+      ? request.ch === index && request.mode === mode
+      : request.op === "resetChannels" && mode === "AC_ON";
+  const isOurs = (write: Exchange): boolean =>
+    write.unit === unit && setsMode(write) && wasOverdue(write);
+  if (mode === after.configs[index - 1]!.mode || phone.lastExchange(isOurs)) return;
+  phone.run.report("unasked", `${phone.name} took ${unit.name}, channel ${index} out of ${mode}`);
 }

@@ -12,6 +12,7 @@ import type { TrackedAction } from "../records/tracked-action";
 import type { Landing, TrackedUnit } from "../records/tracked-unit";
 import { trackHold } from "./hold-checker";
 import { offAgainFor } from "./late-write-checker";
+import { checkTraffic } from "./traffic-checker";
 
 /** A reply proves whose an address is for this long. One more request may lie between. */
 const PROOF_MS = 1500;
@@ -57,6 +58,7 @@ export function checkSend(exchange: Exchange, units: TrackedUnit[]): void {
   const hasSecret = holdsPin(request) || request.token !== undefined;
   const named = units.find(({ device }) => device.mac === request.mac);
   const meant = ip ? (named ?? exchange.unit) : exchange.unit;
+  checkTraffic(exchange);
   if (ip && hasSecret) checkProof(exchange, meant);
   if (isRead(request) || request.op === "wifiScan") return;
 

@@ -2,6 +2,7 @@ import {
   applyChanges,
   changesBetween,
   effectiveTimeoutSec,
+  POLL_INTERVAL_MS,
   type ChannelConfig,
   type SavePreview,
 } from "@relay-control/unit-protocol";
@@ -12,6 +13,9 @@ import { changesOf } from "../users/goals";
 
 /** A read counts as made just before a write for this long. One more read may lie between. */
 const FRESH_MS = 1500;
+
+/** One poll may be missed. */
+const LAST_POLL_MS = 2 * POLL_INTERVAL_MS + FRESH_MS;
 
 /** What the unit held as it answered the phone's read, if that came just before this write. */
 export function stateAtRead(write: Exchange, op: "status" | "getConfig"): UnitState | undefined {
@@ -53,6 +57,13 @@ function allows(preview: SavePreview, on: boolean, isAtOnce: boolean): boolean {
   return preview.on === on && (!isAtOnce || mayBeAtOnce);
 }
 
+/** The read before a save is of the config, so a change of mains since the last poll is unseen. */
+function hasMainsJustChanged({ exchange: { unit, startedAt }, before }: Landing): boolean {
+  return unit.states.some(
+    ({ until, acPresent }) => acPresent !== before.acPresent && until > startedAt - LAST_POLL_MS,
+  );
+}
+
 /** A write may open or close a relay, now or after a timeout, only as its whole action would. */
 function checkLoad(landing: Landing, index: number): void {
   const { exchange, before, after, moves } = landing;
@@ -71,10 +82,7 @@ function checkLoad(landing: Landing, index: number): void {
   });
   if (askers.length === 0) return phone.run.report("relay", `${event} unasked`);
 
-  // The read before a save is of the config, so a change of mains since the last poll is unseen.
-  const isShown = (phone.view(unit)?.status?.ac === "PRESENT") === before.acPresent;
-  const status = phone.lastRead(unit, "status", exchange.startedAt);
-  if (!isShown || status?.handled.state.acPresent !== before.acPresent) return;
+  if (hasMainsJustChanged(landing)) return;
   const isAtOnce = move !== undefined && effectiveTimeoutSec(is) === 0;
   if (askers.some(({ goal }) => !goal.preview || allows(goal.preview, on, isAtOnce))) return;
   phone.run.report("preview", `${event}, under ${JSON.stringify(askers[0]!.goal.preview)}`);

@@ -20,9 +20,11 @@ const FAULTS = {
   pairingRefused: 1,
   mains: 3,
   knob: 1,
+  jitteryKnob: 1,
   tokensExpire: 1,
   lock: 1,
 };
+const JITTER_MS = 100;
 const WRITES = ["setChannel", "setManual", "resetChannels", "factoryForget", "setPin"];
 /** Undefined stands for the next request of any kind. */
 const OPERATIONS = [undefined, undefined, "status", "getConfig", "auth", "auth", ...WRITES];
@@ -109,6 +111,8 @@ export class SiteFaults {
         return set({ ac: unit.state.acPresent ? "LOST" : "PRESENT" });
       case "knob":
         return set({ knobSec: { 1: random.between(0, 9) } });
+      case "jitteryKnob":
+        return this.jitter(unit);
       case "tokensExpire":
         return set({ advanceSec: 300 });
       case "lock":
@@ -129,6 +133,20 @@ export class SiteFaults {
     const ends = isUp ? [] : this.phones.map((phone) => phone.interrupt("noRouter"));
     this.endOutage = () => ends.forEach((end) => end());
     this.run.world.site.lan.set({ router: isUp });
+  }
+
+  /** A worn knob, on a channel that nobody uses, reads differently from moment to moment. */
+  private jitter(unit: TrackedUnit): void {
+    this.run.trace?.(`${unit.name}'s knob 6 jitters`);
+    const step = (): void => {
+      unit.device.relays.reconfigure((config) =>
+        config.index === 6 ? { ...config, knobSec: (config.knobSec + 1) % 5 } : config,
+      );
+      unit.record(null);
+      stop = this.run.world.time.after(JITTER_MS, step);
+    };
+    let stop = this.run.world.time.after(0, step);
+    this.lasting.add(() => stop(), 8000);
   }
 
   /** Someone with a third phone guesses until the unit locks. */
