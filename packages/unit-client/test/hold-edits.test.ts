@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { NIGHTS, PUMP, release } from "./support/hold-rig";
+import { NIGHTS, NOON, PUMP, release } from "./support/hold-rig";
 import { dashboard } from "./support/rig";
 
 /** A stopped pump whose hold has a write that may still land, so it can't yet forget anything. */
@@ -42,4 +42,26 @@ test("a hold outlasts a save of another mode that never lands", async () => {
   control({ mishapNext: { op: "setChannel", kind: "notApplied" } });
   expect(await outcome(save(1, { mode: "ALWAYS" }))).toBe("unconfirmed");
   expect(tile(1).hold).toMatchObject({ on: false, normal: { mode: "AC_ON" } });
+});
+
+test("a hold that lands late has its way back, though the phone's clock was set forward", async () => {
+  const { control, time, phoneClock, unit, tile, outcome } = await dashboard({ time: NOON });
+  control({
+    bluetooth: "away",
+    mishapNext: { op: "setChannel", kind: "lateRequest", delayMs: 20_000 },
+  });
+  await outcome(unit.channels.hold(1, false));
+  phoneClock.offsetMs = 3_600_000;
+  await time.pass(20_000);
+  expect(tile(1).hold).toMatchObject({ on: false, normal: { mode: "AC_ON" } });
+});
+
+test("a knob that is turned up from 0 during a hold does not delay it", async () => {
+  const { control, time, unit, look, outcome } = await dashboard({
+    channels: { 1: { timeoutSource: "KNOB" } },
+  });
+  const stopping = unit.channels.hold(1, false);
+  await time.pass(70);
+  control({ knobSec: { 1: 60 } });
+  expect([await outcome(stopping), look().relays[0]]).toEqual(["done", false]);
 });

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { dashboard, dashboardOver, distinct, manual } from "./support/rig";
+import { dashboard, dashboardOver, distinct, manual, PIN } from "./support/rig";
 
 test("a Bluetooth drop shows at once, and is mended before the next poll is due", async () => {
   const { world, time, view } = await dashboardOver("bluetooth");
@@ -199,4 +199,18 @@ test("an action that waits for Bluetooth goes over Wi-Fi as soon as that returns
   await time.pass(500);
   phone.wifi.set(true);
   expect(await outcome(stopping, 1000)).toBe("done");
+});
+
+test("a row on Wi-Fi notices a new PIN, though the firmware's config does not show one", async () => {
+  const { control, time, unit, view, phone } = await dashboard({
+    firmware: "minimal",
+    level: "listed",
+  });
+  control({ pin: null });
+  void unit.channels.resetAll();
+  await phone.enterPin(PIN);
+  await time.pass(5000);
+  expect(view().connection).toBe("needsSetup");
+  control({ pin: "1357" });
+  await time.until(() => view().connection === "live", 35_000);
 });

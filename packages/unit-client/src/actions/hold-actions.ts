@@ -11,7 +11,7 @@ import {
   type UnitRequest,
 } from "@relay-control/unit-protocol";
 
-import { isHeld } from "../unit/holds";
+import { isHeld, isLongSinceWritten } from "../unit/holds";
 import { readingOf } from "../unit/select-snapshot";
 import type { UnitParts } from "../unit/unit-parts";
 import { channelsOf, type UnitState } from "../unit/unit-state";
@@ -44,6 +44,7 @@ export class HoldActions {
   ) {
     unit.store.subscribe((state, before) => {
       if (state.saved.cache !== before.saved.cache) this.tellOfEndedHolds(state, before);
+      if (state.config !== before.config) this.settleOldHolds(state);
     });
   }
 
@@ -110,6 +111,15 @@ export class HoldActions {
   /** For an action that sets the whole channel, after which there is nothing to go back to. */
   dropIfReplaced(index: number, { outcome }: ActionResult): void {
     if (hasTaken(outcome)) this.unit.store.dispatch({ type: "holdDropped", index });
+  }
+
+  private settleOldHolds({ saved }: UnitState): void {
+    const { context, store } = this.unit;
+    for (const hold of saved.holds) {
+      const { index } = hold;
+      const isOld = isLongSinceWritten(hold, context.wallClock.now());
+      if (isOld && !this.writeLog.mayLand(index)) store.dispatch({ type: "holdSettled", index });
+    }
   }
 
   private tellOfEndedHolds(state: UnitState, before: UnitState): void {

@@ -21,6 +21,11 @@ export function isHeld({ restore }: Hold, config: ChannelConfig): boolean {
   return config.mode === "MANUAL" && !behavesAlike(config, normal);
 }
 
+/** By the phone's clock, which is all that tells of a write from before a relaunch. */
+export function isLongSinceWritten({ writtenAt }: Hold, wallNow: number): boolean {
+  return writtenAt !== null && Math.abs(wallNow - writtenAt) >= SETTLED_AFTER_MS;
+}
+
 export function withoutFields(hold: Hold, fields: string[]): Hold {
   const kept = Object.entries(hold.restore).filter(([field]) => !fields.includes(field));
   return { ...hold, restore: Object.fromEntries(kept) };
@@ -61,7 +66,6 @@ export function holdsAfterConfig(
   holds: Hold[],
   before: ChannelConfig[],
   channels: ChannelConfig[],
-  wallNow: number,
 ): Hold[] {
   return holds.flatMap((stored) => {
     const config = channelAt(channels, stored.index);
@@ -69,8 +73,6 @@ export function holdsAfterConfig(
     const formerMode = channelAt(before, stored.index)?.mode ?? config.mode;
     if (config.mode !== "MANUAL" && config.mode !== formerMode) return [];
     const hold = withoutEdits(stored, config);
-    const mayLand =
-      hold.writtenAt !== null && Math.abs(wallNow - hold.writtenAt) < SETTLED_AFTER_MS;
-    return mayLand ? [hold] : settleHold(hold, channels);
+    return hold.writtenAt === null ? settleHold(hold, channels) : [hold];
   });
 }

@@ -112,7 +112,7 @@ export class UnitMonitor {
       this.goodPollsInARow < GOOD_POLLS_TO_RELEASE_ADMISSION;
     // On some firmware only Bluetooth can tell that a unit has a PIN again.
     const isPinInDoubt =
-      !state.hasPin && watchLevel === "open" && state.config?.reply.hasPin === null;
+      !state.hasPin && watchLevel !== "offScreen" && state.config?.reply.hasPin === null;
     this.bluetooth.setRunning(
       watchLevel !== "none" &&
         (!addressOf(state) || hasWifiFailed || isWorthHedging || keepsAdmission || isPinInDoubt),

@@ -51,7 +51,7 @@ export function reduce(state: UnitState, event: UnitEvent, time: EventTime): Uni
   const { liveness, saved } = state;
   switch (event.type) {
     case "read":
-      return withConfig(withStatus(state, event, time), event, time);
+      return withConfig(withStatus(state, event, time), event);
     case "reloadAsked":
       return { ...state, isReloadDue: true };
     case "statusExpired":
@@ -167,7 +167,7 @@ function changedChannels(before: ChannelConfig[], { reply }: Exchange<"getConfig
   return reply.channels.filter(hasChanged).map(({ index }) => index);
 }
 
-function withConfig(state: UnitState, read: UnitRead, time: EventTime): UnitState {
+function withConfig(state: UnitState, read: UnitRead): UnitState {
   const { config, written = [] } = read;
   if (!config || config.order < (state.config?.order ?? 0)) return state;
   const { rev, channels, firmware, hasPin, ssid } = config.reply;
@@ -176,7 +176,7 @@ function withConfig(state: UnitState, read: UnitRead, time: EventTime): UnitStat
   const next = withSaved(state, {
     record: { ...record, firmware: firmware ?? record.firmware },
     cache: { rev, channels },
-    holds: holdsAfterConfig(holds, before, channels, time.wallNow),
+    holds: holdsAfterConfig(holds, before, channels),
   });
   const { status } = state;
   const doesStatusFit = !status || isRevisionCurrent(next, status.reply);

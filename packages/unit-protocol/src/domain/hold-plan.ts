@@ -1,5 +1,5 @@
 import { applyChanges } from "./channel-changes";
-import { effectiveTimeoutSec, type ChannelConfig } from "./channel-config";
+import type { ChannelConfig } from "./channel-config";
 import { afterWrite, holdsWrite, setChannel, setManual, type ChannelWrite } from "./channel-write";
 import { gateAt } from "./schedule";
 import type { WallTime } from "./wall-time";
@@ -28,7 +28,8 @@ export function planHold(current: ChannelConfig, held: ChannelConfig): ChannelWr
   const undelayed = applyChanges(held, NO_TIMEOUT);
   const steps = [
     setManual(current, held.manualOn),
-    setChannel(current, effectiveTimeoutSec(held) > 0 ? undelayed : held),
+    // Also for a knob that stands at 0, which can be turned at any moment.
+    setChannel(current, undelayed),
     setChannel(current, held),
   ];
   let config = current;
