@@ -34,7 +34,11 @@ async function checkUserRecovers(run: RunContext, user: User, other: User): Prom
   const { app, phone, screen } = user;
   const since = run.now();
   const shown = screen === "devices" ? app.units : screen === "none" ? [] : [screen];
-  const needsBluetooth = shown.some((unit) => !isOnWifi(unit, app.view(unit)?.record.ip));
+  const needsBluetooth = shown.some((unit) => {
+    const view = app.view(unit);
+    const isPinUnseen = unit.device.isMinimal && view?.connection === "needsSetup";
+    return isPinUnseen || !isOnWifi(unit, view?.record.ip);
+  });
   // A unit takes one phone at a time over Bluetooth, so the other phone is put away meanwhile.
   const bringBack = needsBluetooth && other.phone.interrupt("background");
   if (bringBack) other.phone.device.foreground.set(false);

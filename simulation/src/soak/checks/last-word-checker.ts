@@ -1,5 +1,6 @@
 import {
   CHANNEL_INDEXES,
+  isBlankSchedule,
   POLL_INTERVAL_MS,
   type ChannelFields,
 } from "@relay-control/unit-protocol";
@@ -28,10 +29,14 @@ function reversalsIn(change: ChannelChange, index: number): Reversal[] {
   if (!write || write.actions.length === 0) return [];
   const order = Math.max(...write.actions.map((action) => action.order));
   const fields = Object.keys(change.replaced) as Reversal["field"][];
-  // Outside Manual the toggle is out of sight, and moves nothing.
-  const isManual = change.state.configs[index - 1]!.mode === "MANUAL";
+  const { mode, schedule } = change.state.configs[index - 1]!;
+  // Outside Manual the toggle is out of sight, and firmware may blank a disabled schedule.
+  const unseen = [
+    ...(mode === "MANUAL" ? [] : ["manualOn"]),
+    ...(isBlankSchedule(schedule) ? ["days", "start", "end"] : []),
+  ];
   return fields
-    .filter((field) => isManual || field !== "manualOn")
+    .filter((field) => !unseen.includes(field))
     .flatMap((field) => {
       const newer = write.phone.actions
         .filter((action) => action.unit === write.unit && action.order > order)

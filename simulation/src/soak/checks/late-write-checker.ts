@@ -10,7 +10,7 @@ import {
 } from "../records/exchange";
 import { promisesNoChange, type TrackedAction } from "../records/tracked-action";
 import type { Notice, TrackedPhone } from "../records/tracked-phone";
-import type { Landing } from "../records/tracked-unit";
+import type { ChannelChange, Landing } from "../records/tracked-unit";
 import { changesOf, toSendOffAgain } from "../users/goals";
 import { lostRace } from "./write-checker";
 
@@ -75,7 +75,9 @@ export function checkNotice(phone: TrackedPhone, { unit, index }: Notice): void 
     changes.some(({ state: { from, cause } }) =>
       cause?.phone === phone ? cause === write : from > write.sentAt,
     );
-  if (phone.lastExchange(mayHaveLanded)) return;
+  const hasOverwritten = ({ state: { cause }, place }: ChannelChange): boolean =>
+    cause?.phone === phone && lostRace({ exchange: cause, before: unit.states[place - 1]! }, index);
+  if (phone.lastExchange(mayHaveLanded) || changes.some(hasOverwritten)) return;
   const event = `${phone.name} told of a late write on ${unit.name}, channel ${index}`;
   phone.run.report("outcome", `${event}, where none landed`);
 }

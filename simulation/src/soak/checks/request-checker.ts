@@ -20,7 +20,10 @@ const PROOF_MS = 1500;
 const BACKGROUND_LIMIT_MS = 60_000;
 
 function showsMac(exchange: Exchange): boolean {
-  return isGranted(exchange) && "mac" in exchange.handled.reply;
+  if (!isGranted(exchange)) return false;
+  // Firmware that refuses another unit's `mac` also shows its own by taking a request that has it.
+  const isTaken = exchange.request.mac !== undefined && !exchange.unit.device.isMinimal;
+  return isTaken || "mac" in exchange.handled.reply;
 }
 
 /** Over Wi-Fi, a PIN or a token goes only to an address that has just shown its unit's `mac`. */

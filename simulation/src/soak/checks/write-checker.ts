@@ -24,7 +24,10 @@ export function stateAtRead(write: Exchange, op: "status" | "getConfig"): UnitSt
 }
 
 /** Whether the channel changed between that read and the write, where no client can see it. */
-export function lostRace({ exchange, before }: Landing, index: number): boolean {
+export function lostRace(
+  { exchange, before }: Pick<Landing, "exchange" | "before">,
+  index: number,
+): boolean {
   const read = stateAtRead(exchange, "getConfig")?.configs[index - 1];
   return read !== undefined && !isSameConfig(read, before.configs[index - 1]!);
 }
