@@ -30,6 +30,22 @@ test.describe("six units", () => {
     expect(await taps()).toBe(6);
     expect(app.standIn.radio.report().mostConnections).toBeLessThanOrEqual(4);
   });
+
+  test("rows that wait for a connection are dated after two polls' time", async ({ app, page }) => {
+    await page.clock.install();
+    await saveUnits(app, NAMES);
+    app.standIn.site.lan.set({ router: false });
+    await app.open();
+    await expect(page.getByText("Nearby", { exact: true })).toHaveCount(6);
+    await app.press("Check nearby units");
+    await app.typePin();
+    await expect(page.getByText("AC present", { exact: true })).toHaveCount(6);
+
+    await pauseClock(page);
+    for (const { number } of app.standIn.site.units) app.control({ bluetooth: "away" }, number);
+    await page.clock.runFor(6500);
+    await expect(page.getByText(/^AC present · /)).toHaveCount(6);
+  });
 });
 
 test("a row keeps what was last known, gains its date at midnight, and is Nearby only while it is", async ({

@@ -4,6 +4,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { POLL_INTERVAL_MS } from "@relay-control/unit-protocol";
+
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { IconCaption } from "@/components/ui/icon-caption";
@@ -13,18 +15,26 @@ import type { UnitProps } from "@/components/unit/unit-layout";
 import { UnseenResultMark } from "@/components/unit/unseen-result-mark";
 import { AC_STYLES, CONNECTION_STYLES } from "@/constants/state-styles";
 import { useLastSeen } from "@/hooks/use-last-seen";
+import { useSecondsLeft } from "@/hooks/use-seconds-left";
 import { channelName } from "@/lib/channel-name";
 import { rowLabel } from "@/lib/connection-label";
 import { useUnseenResult } from "@/state/results";
 import { useUnit } from "@/state/units";
 
+/** A row that waits longer than this for its turn at a connection shows its state as last known. */
+const CURRENT_FOR_MS = 2 * POLL_INTERVAL_MS;
+
 function MainsBadge({ id, isLive }: UnitProps & { isLive: boolean }): ReactNode {
   const { t } = useTranslation();
   const ac = useUnit(id, (unit) => unit.record.lastAc);
   const time = useLastSeen(id);
+  const staleAt = useUnit(id, ({ isOverdue, status }) =>
+    isOverdue && status ? status.fetchedAt + CURRENT_FOR_MS : null,
+  );
+  const isStale = useSecondsLeft(staleAt) === 0 && staleAt !== null;
   if (!ac || ac === "UNKNOWN") return null;
   const state = t(`ac.${ac}`);
-  if (isLive) return <Badge {...AC_STYLES[ac]} label={state} />;
+  if (isLive && !isStale) return <Badge {...AC_STYLES[ac]} label={state} />;
   return (
     time && <Badge icon={AC_STYLES[ac].icon} label={t("devices.lastKnown", { state, time })} />
   );
