@@ -34,7 +34,26 @@ test("a double tap on the schedule's Done does not save the channel", async ({ a
   expect(app.unit().received).not.toContain("setChannel");
 });
 
-test("two quick taps count twice on a key, a switch and a stepper", async ({ app, page }) => {
+test("a double tap on a running load's switch stops it, and does not restart it", async ({
+  app,
+}) => {
+  await app.addUnit({ channels: { 1: { mode: "MANUAL", manualOn: true }, 2: { mode: "MANUAL" } } });
+  const before = app.unit().relayMoves.length;
+  await doubleTap(app.tile(1).getByRole("switch"));
+  await expect(app.tile(1).getByRole("switch")).not.toBeChecked();
+  // An On would have gone out ahead of this one.
+  await app.tile(2).getByRole("switch").click();
+  await expect(app.state(2)).toHaveText("On");
+  expect(app.unit().relayMoves.slice(before)).toEqual([
+    { ch: 1, closed: false },
+    { ch: 2, closed: true },
+  ]);
+});
+
+test("two quick taps count twice on a key, a stepper and a switch that was off", async ({
+  app,
+  page,
+}) => {
   await app.addUnitAndRelaunch({ channels: { 1: { mode: "MANUAL" } } });
   await app.edit(1);
   await doubleTap(page.getByRole("switch", { name: "Load on" }));

@@ -30,7 +30,8 @@ export function Toggle({ label, on, onChange, disabled, busy, asRow }: TogglePro
   }));
   return (
     <Touchable
-      repeatable
+      // A second quick tap may take back an On, but must not restart a load that was just stopped.
+      repeatable={!on}
       role="switch"
       aria-label={label}
       aria-checked={on}
