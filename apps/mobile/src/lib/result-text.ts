@@ -27,6 +27,11 @@ const OUTCOMES_WITH_LOAD: Outcome[] = ["partial", "overwritten", "holdEnded", "n
 /** The unit has what was asked, or nearly. */
 const MILD_OUTCOMES: Outcome[] = ["done", "nameNotKept", "holdEnded", "pinKept", "pinMaybeKept"];
 
+/** One that a tile's own switch or button starts. */
+export function isTileAction({ type }: ActionLabel): boolean {
+  return type === "switch" || type === "hold" || type === "release";
+}
+
 export function actionKeyOf(action: ActionLabel): ActionKey {
   switch (action.type) {
     case "switch":
@@ -127,7 +132,9 @@ export function resultDetail(t: TFunction, result: ActionResult, load: LoadState
   const { action, outcome, mayBeUndone } = result;
   const name = nameOf(t, result);
   const isRepeat = action.type === "repeatOff";
-  const tellsLoad = name !== undefined && (isRepeat || OUTCOMES_WITH_LOAD.includes(outcome));
+  const isInDoubt = isTileAction(action) && (outcome === "unconfirmed" || outcome === "missing");
+  const tellsLoad =
+    name !== undefined && (isRepeat || isInDoubt || OUTCOMES_WITH_LOAD.includes(outcome));
   const sentences = [
     isRepeat && t(outcome === "done" ? "result.repeatOff.sent" : "result.repeatOff.notSent"),
     outcome === "done" && mayBeUndone && !isRepeat

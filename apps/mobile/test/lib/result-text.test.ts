@@ -41,7 +41,8 @@ const unreadable = {
 };
 
 test.each([
-  [result(off, "unconfirmed"), "danger", /^Not confirmed.* may have taken the switch to off/],
+  [result(off, "unconfirmed"), "danger", /Barn Pump is on now\..* the order to switch off, or/],
+  [result({ ...off, type: "hold" }, "missing"), "danger", /^Not in effect.*Barn Pump is on now\./],
   [result(off, "done", { mayBeUndone: true }), "warning", /^May be undone.* Switched off\./],
   [result(off, "notUnderstood", unreadable), "danger", /getConfig · ch\[1]\.mode/],
   [result({ type: "repeatOff", channel }, "done"), "warning", /sent your Off again/],

@@ -3,7 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { needsAttention, type ActionResult } from "@relay-control/unit-client";
 
-import { loadStateOf, resultMessage, type LoadState, type ResultMessage } from "@/lib/result-text";
+import {
+  isTileAction,
+  loadStateOf,
+  resultMessage,
+  type LoadState,
+  type ResultMessage,
+} from "@/lib/result-text";
 import { dismissResult, useResults } from "@/state/results";
 import { useUnit } from "@/state/units";
 
@@ -26,12 +32,11 @@ export function useResultGroups(): ResultGroup[] {
     const results = all.filter(({ groupId }) => groupId === id);
     const { action, unitId } = results[0]!;
     const isSuccess = !results.some(needsAttention);
-    const isOnTile = action.type === "switch" || action.type === "hold";
     return {
       id,
       results,
       isSuccess,
-      isEvident: isSuccess && isOnTile && pathname === `/unit/${unitId}`,
+      isEvident: isSuccess && isTileAction(action) && pathname === `/unit/${unitId}`,
     };
   });
 }

@@ -14,8 +14,12 @@ export const results = {
     dismissAll: "Dismiss all",
     readHint: "Shows the whole message",
     action: {
-      switchOn: { done: "Switched on", failed: "Not switched on", what: "the switch to on" },
-      switchOff: { done: "Switched off", failed: "Not switched off", what: "the switch to off" },
+      switchOn: { done: "Switched on", failed: "Not switched on", what: "the order to switch on" },
+      switchOff: {
+        done: "Switched off",
+        failed: "Not switched off",
+        what: "the order to switch off",
+      },
       holdOn: { done: "Started", failed: "Not started", what: "“Run now”" },
       holdOff: { done: "Stopped", failed: "Not stopped", what: "“Stop now”" },
       release: { done: "Back to normal", failed: "Still held", what: "“Back to normal”" },
