@@ -100,6 +100,59 @@ test("a Manual load that only skips its timeout is not held", async ({ app }) =>
   expect(app.unit().channels[0]).toMatchObject({ ...PUMP, manualOn: true });
 });
 
+test("a pump that is counting down to On can be kept from starting", async ({ app }) => {
+  app.control({ frozen: true, ac: "LOST" });
+  await openSavedUnit(app, { channels: { 1: PUMP } });
+  const before = app.unit().relayMoves.length;
+  await expect(app.button("Run now", app.tile(1))).toBeVisible();
+  await expect(app.button("Stop now", app.tile(1))).toHaveCount(0);
+  app.control({ ac: "PRESENT" });
+  await expect(app.tile(1)).toContainText("Turns on in");
+
+  await app.button("Stop now", app.tile(1)).click();
+  await expect(app.sheet).toContainText("It stays off");
+  await expect(app.sheet).not.toContainText("skipped");
+  await app.button("Stop now", app.sheet).click();
+  await app.typePin();
+  await expect(app.tile(1)).toContainText("Held offIn Manual for now");
+  app.control({ advanceSec: 121 });
+  expect(app.unit().relayMoves.slice(before)).not.toContainEqual({ ch: 1, closed: true });
+});
+
+test("a held channel's schedule reads as skipped, and its return covers no tile", async ({
+  app,
+}) => {
+  app.control({ time: "2026-03-02T12:00:00" });
+  await openSavedUnit(app, {
+    channels: { 1: { mode: "MANUAL", manualOn: true, schedule: MORNINGS } },
+  });
+  await choose(app, 1, "Run now", []);
+  await app.typePin();
+  await expect(app.tile(1)).toContainText("Held onSchedule skipped");
+  await app.edit(1);
+  await expect(app.button(/^Schedule/)).toContainText("Skipped while held: Mon–Fri · 06:00–08:00");
+  await app.press("Back");
+
+  await choose(app, 1, "Back to normal", []);
+  await expect(app.tile(1)).toContainText("Outside schedule");
+  expect(await app.results.count()).toBe(0);
+});
+
+test("a hold that was cut short says that the unit lacks its timeout", async ({ app, page }) => {
+  await openSavedUnit(app, { channels: { 1: PUMP } });
+  // The write that brings the timeout back never leaves the phone.
+  await page.route("**/rpc", (route) => {
+    const isLastWrite = route.request().postDataJSON()?.timeoutSec === PUMP.timeoutSec;
+    if (!isLastWrite) return route.fallback();
+  });
+  app.control({ bluetooth: "away" });
+  await choose(app, 1, "Stop now", []);
+  await app.typePin();
+  await expect.poll(() => app.unit().channels[0].timeoutSec).toBe(0);
+  await page.reload();
+  await expect(app.tile(1)).toContainText("Held offNo timeout for now");
+});
+
 test("an open Stop now never becomes Run now, though the load goes off under it", async ({
   app,
 }) => {

@@ -160,8 +160,10 @@ test("the preview names what is skipped, and a power cut that a stopped light wo
   const { view } = await dashboard({
     channels: { 1: { mode: "AC_OFF", timeoutSec: 10, schedule: NIGHTS } },
   });
+  // The load is off already, so only running it skips the timeout.
+  expect(previewHold(view(), 1, true)?.skipsTimeoutSec).toBe(10);
   expect(previewHold(view(), 1, false)).toEqual({
-    skipsTimeoutSec: 10,
+    skipsTimeoutSec: 0,
     skipsSchedule: true,
     needsRelease: true,
     missesPowerCut: true,

@@ -48,13 +48,13 @@ export function previewHold(
   index: number,
   on: boolean,
 ): HoldPreview | null {
-  const { config, hold } = channels[index - 1]!;
+  const { config, hold, isOn } = channels[index - 1]!;
   if (!config) return null;
   const normal = hold?.normal ?? config;
   const held = heldConfig(config, on, status?.time ?? null);
   const skipsSchedule = normal.schedule.enabled && !held.schedule.enabled;
   return {
-    skipsTimeoutSec: effectiveTimeoutSec(config),
+    skipsTimeoutSec: isOn === on ? 0 : effectiveTimeoutSec(config),
     skipsSchedule,
     needsRelease: skipsSchedule || normal.mode !== "MANUAL" || hold !== null,
     missesPowerCut: !on && normal.mode === "AC_OFF",

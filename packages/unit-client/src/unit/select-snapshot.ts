@@ -115,6 +115,7 @@ function channelOf(state: UnitState, index: number, isUnitLive: boolean): Channe
       : null;
   const lastIsOn = report && report.state !== "PENDING" ? report.state === "ON" : null;
   const isOn = reading ? isContactClosed(config, reading) : lastIsOn;
+  const shortcut = isLive && config ? shortcutOf(config, isOn, hold !== null) : null;
   return {
     index,
     config,
@@ -125,7 +126,8 @@ function channelOf(state: UnitState, index: number, isUnitLive: boolean): Channe
     switchesAt: (isLive && state.status?.countdowns[index]?.shownEnd) || null,
     reason: isLive && config ? explainState(config, reading) : null,
     hold,
-    shortcut: isLive && config ? shortcutOf(config, isOn, hold !== null) : null,
+    shortcut,
+    canPreventStart: shortcut === "run" && report?.state === "PENDING" && config?.mode !== "MANUAL",
     activity: state.activities[index] ?? null,
   };
 }

@@ -66,6 +66,8 @@ export type ChannelView = {
   hold: { on: boolean; normal: ChannelSettings } | null;
   /** Whether the tile offers "Stop now" or "Run now". */
   shortcut: "stop" | "run" | null;
+  /** The load is counting down to On and has no switch, so "Stop now" is offered as well. */
+  canPreventStart: boolean;
   activity: ChannelActivity | null;
 };
 

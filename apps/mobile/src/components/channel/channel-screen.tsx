@@ -43,6 +43,12 @@ function ChannelForm({ id, channel, config }: ConfigProps): ReactNode {
   const save = useChannelSave({ id, channel });
   const { settings, nameError } = draft;
   const scheduleError = validateSchedule(settings.schedule);
+  const isScheduleSkipped =
+    hold?.normal.schedule.enabled && settings.mode === "MANUAL" && !settings.schedule.enabled;
+  const summary = scheduleSummary(t, format, {
+    ...settings.schedule,
+    ...(isScheduleSkipped && { enabled: true }),
+  });
 
   // For good, so that an edit which has landed does not come back when the field next changes.
   const settle = useEffectEvent(() =>
@@ -84,7 +90,7 @@ function ChannelForm({ id, channel, config }: ConfigProps): ReactNode {
           <ListRow
             icon="schedule"
             title={t("schedule.title")}
-            value={scheduleSummary(t, format, settings.schedule)}
+            value={isScheduleSkipped ? t("schedule.skipped", { schedule: summary }) : summary}
             onPress={() => router.navigate(`/unit/${id}/channel/${channel}/schedule`)}
           />
           {scheduleError && (

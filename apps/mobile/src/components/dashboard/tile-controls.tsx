@@ -39,13 +39,16 @@ type TileControlsProps = UnitProps & { name: string; view: ChannelView; disabled
 
 export function TileControls({ id, name, view, disabled }: TileControlsProps): ReactNode {
   const { t } = useTranslation();
-  const { index, config, hold, shortcut, activity } = view;
+  const { index, config, hold, shortcut, canPreventStart, activity } = view;
   // Fixed by the tap, so a load that switches under the open sheet can't turn Stop into Run.
   const [sheet, setSheet] = useState<"stop" | "run" | "release" | null>(null);
   const close = (): void => setSheet(null);
   const hasSwitch = config?.mode === "MANUAL" && !hold;
   return (
     <View className="min-h-[45px] flex-row gap-px border-t border-hairline">
+      {canPreventStart && (
+        <TileButton label={t("hold.action.off")} hint={name} onPress={() => setSheet("stop")} />
+      )}
       {shortcut && (
         <TileButton
           label={t(`hold.action.${shortcut === "run" ? "on" : "off"}`)}

@@ -4,7 +4,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { ActionResult, ChannelView } from "@relay-control/unit-client";
-import type { StateReason, WallTime } from "@relay-control/unit-protocol";
+import {
+  effectiveTimeoutSec,
+  type ChannelConfig,
+  type ChannelSettings,
+  type StateReason,
+  type WallTime,
+} from "@relay-control/unit-protocol";
 
 import { IconCaption } from "@/components/ui/icon-caption";
 import { Typography } from "@/components/ui/typography";
@@ -36,6 +42,12 @@ function reasonText(
   }
 }
 
+/** What a hold has taken off the unit. The timeout comes first: only a hold cut short lacks it. */
+function liftedBy(held: ChannelConfig, normal: ChannelSettings): "timeout" | "mode" | "schedule" {
+  if (effectiveTimeoutSec(held) !== effectiveTimeoutSec({ ...held, ...normal })) return "timeout";
+  return normal.mode === "MANUAL" ? "schedule" : "mode";
+}
+
 function Countdown({ view: { switchesAt, reason } }: { view: ChannelView }): ReactNode {
   const { t } = useTranslation();
   const seconds = useSecondsLeft(switchesAt);
@@ -60,7 +72,7 @@ type TileStatusProps = UnitProps & { view: ChannelView; unseen: ActionResult | u
 export function TileStatus({ id, view, unseen }: TileStatusProps): ReactNode {
   const { t } = useTranslation();
   const format = useTimeFormat();
-  const { isLive, state, reason, hold, switchesAt, activity } = view;
+  const { isLive, state, reason, config, hold, switchesAt, activity } = view;
   const why = useUnit(
     id,
     ({ status }) => reason && reasonText(t, format, reason, status?.time ?? null),
@@ -70,7 +82,7 @@ export function TileStatus({ id, view, unseen }: TileStatusProps): ReactNode {
     if (activity?.isSending) return <IconCaption text={t("tile.sending")} />;
     if (!isLive) return state && <IconCaption text={t("dashboard.lastKnown")} />;
     if (switchesAt === null) {
-      const text = hold ? t("hold.inManual") : why;
+      const text = hold && config ? t(`hold.lifted.${liftedBy(config, hold.normal)}`) : why;
       return !unseen && text && <IconCaption text={text} />;
     }
     return (

@@ -24,7 +24,7 @@ export const channel = {
   channel: {
     numbered: "Channel {{channel}}",
     notLive: "Saving needs a connection to the unit.",
-    invalid: "Mend the marked field to save.",
+    invalid: "Correct the marked field to save.",
     unchanged: "No changes yet.",
     allSaved: "The unit has these settings.",
     heldHint: "Normally {{mode}}. Another mode ends the hold.",
@@ -74,6 +74,7 @@ export const channel = {
   schedule: {
     title: "Schedule",
     none: "No schedule",
+    skipped: "Skipped while held: {{schedule}}",
     everyDay: "Every day",
     enable: "Use a schedule",
     offHint:

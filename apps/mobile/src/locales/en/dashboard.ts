@@ -50,7 +50,11 @@ export const dashboard = {
     action: { on: "Run now", off: "Stop now" },
     title: { on: "Run {{name}} now?", off: "Stop {{name}} now?" },
     held: { on: "Held on", off: "Held off" },
-    inManual: "In Manual for now",
+    lifted: {
+      mode: "In Manual for now",
+      schedule: "Schedule skipped",
+      timeout: "No timeout for now",
+    },
     skipsTimeout: "Its {{seconds}} s timeout is skipped this once.",
     skipsSchedule: "Its schedule is skipped.",
     stays: {

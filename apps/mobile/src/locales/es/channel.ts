@@ -76,6 +76,7 @@ export const channel: typeof english = {
   schedule: {
     title: "Horario",
     none: "Sin horario",
+    skipped: "Omitido mientras esté forzado: {{schedule}}",
     everyDay: "Todos los días",
     enable: "Usar un horario",
     offHint: "Con un horario, el canal solo puede encenderse los días y las horas que elijas.",

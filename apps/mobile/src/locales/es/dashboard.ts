@@ -54,7 +54,11 @@ export const dashboard: typeof english = {
     action: { on: "Encender ya", off: "Parar ya" },
     title: { on: "¿Encender {{name}} ya?", off: "¿Parar {{name}} ya?" },
     held: { on: "Encendido forzado", off: "Apagado forzado" },
-    inManual: "En Manual por ahora",
+    lifted: {
+      mode: "En Manual por ahora",
+      schedule: "Horario omitido",
+      timeout: "Sin retardo por ahora",
+    },
     skipsTimeout: "Esta vez se omite su retardo de {{seconds}} s.",
     skipsSchedule: "Se omite su horario.",
     stays: {
