@@ -129,3 +129,54 @@ test("leaving setup forgets the PIN, and a copy can be skipped", async ({ app, p
   await expect(app.tile(1)).toContainText("Channel 1");
   expect(app.unit(2).relays).toEqual(Array(6).fill(true));
 });
+
+test.describe(() => {
+  test.use({ units: 3 });
+
+  test("a unit that has another PIN is warned of, and the series goes on with its own", async ({
+    app,
+  }) => {
+    app.control({ pin: "1357" }, 2);
+    await app.beginSetup();
+    await app.join();
+    await app.field("Unit name").fill("Barn");
+    await app.press("Save and add another");
+    await app.press(/^Relay-A002/);
+    await expect(app.text("This unit has a PIN already")).toBeVisible();
+    await app.press("Enter another PIN");
+    await app.typePin("1357");
+    await app.press("Keep current network");
+    await app.press("Save and add another");
+
+    await app.press(/^Relay-A003/);
+    await expect(app.text("Set up Relay-A003 like “Barn”?")).toBeVisible();
+    await expect(app.text("has a PIN already")).toBeHidden();
+    await app.press(SAME);
+    await expect(app.field("Unit name")).toBeVisible();
+    expect(app.unit(3)).toMatchObject({ pin: PIN, ssid: "Workshop" });
+  });
+});
+
+test("a series without Wi-Fi offers no network", async ({ app }) => {
+  await app.beginSetup();
+  await app.press("Use Bluetooth only");
+  await app.press("Save and add another");
+  await app.press(/^Relay-A002/);
+  await expect(app.text("joins no network")).toBeVisible();
+  await app.press("Use the same PIN");
+  await expect(app.field("Unit name")).toBeVisible();
+  expect(app.unit(2)).toMatchObject({ pin: PIN, ssid: null });
+});
+
+test("leaving the setup of a saved unit says that it stays on the phone", async ({ app }) => {
+  await app.beginSetup();
+  await app.join();
+  await app.press("Save and add another");
+  await app.press(/Already added/);
+  await app.press(SAME);
+  await expect(app.field("Unit name")).toBeVisible();
+  await app.press("Back");
+  await expect(app.sheet).toContainText("stays on this phone");
+  await app.press("Leave");
+  await expect(app.text("1 unit")).toBeVisible();
+});

@@ -60,6 +60,26 @@ test("a unit with another PIN costs one try, and is not moved to the network una
   await time.until(() => step().name === "name");
 });
 
+test.each([
+  ["came with", { pin: "1357" }, "Barn", PIN],
+  ["came with, on minimal firmware", { pin: "1357", firmware: "minimal" }, "Barn", PIN],
+  ["was given", {}, "Shed", "1357"],
+])("after another PIN that a unit %s", async (_, second, unitName, pin) => {
+  const { setup, typePin, time, wifi, step, chooseUnit, offer, repeat, look } = await series({
+    second,
+  });
+  await typePin("1357");
+  await time.until(() => wifi()?.phase === "choosing");
+  if (second.pin) setup.wifi.keepCurrentNetwork();
+  else setup.repeatNetwork();
+  await time.until(() => step().name === "name");
+  setup.save("Shed");
+  await chooseUnit(3);
+  expect(offer()).toEqual({ unitName, network: { ssid: "Workshop" } });
+  await repeat();
+  expect(look(3)).toMatchObject({ pin, ssid: "Workshop" });
+});
+
 test("a network that this unit can't see is told, above the ones that it can", async () => {
   const networks = [{ ssid: "Yard", rssi: -50, password: "" }];
   const { repeat, wifi, time } = await series({ second: { networks } });

@@ -15,6 +15,9 @@ type Verdict = string | Retry | UnreadableReplyError;
 
 /** Setup's way in: it finds out whether a unit has a PIN, and creates or enters it. */
 export class SetupAuth {
+  /** The PIN that this setup gave the unit, if it had none. */
+  createdPin: string | null = null;
+
   constructor(
     private readonly link: SetupLink,
     private readonly unitName: string,
@@ -99,6 +102,7 @@ export class SetupAuth {
           if (!(error instanceof LinkError) || !(await link.findOutIfPinIsSet(scope))) throw error;
         });
       link.isNewToWifi = true;
+      this.createdPin = pin;
       return await this.enter(pin, scope);
     } catch (error) {
       if (isUnexpected(error)) throw error;

@@ -95,7 +95,7 @@ export class SetupFlow {
     try {
       const pin = await auth.getIn(this.pinPrompter, scope);
       if (pin === null) return this.backToScan();
-      this.memory.note({ pin, network: null });
+      this.memory.note({ pin, isPinChosen: pin === auth.createdPin, network: null });
       this.askNetwork(attempt, auth);
       if (attempt.isRepeat && pin === this.memory.last.pin) this.repeatNetwork();
     } catch (error) {

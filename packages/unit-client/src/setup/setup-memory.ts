@@ -8,8 +8,14 @@ import type { Credentials } from "./networks";
 
 const BACKGROUND_LIMIT_MS = 5 * MINUTE_MS;
 
-/** What the user gave one unit. The network is null if the unit kept one that it was on. */
-export type UnitSecrets = { pin: string | null; network: Credentials | "bluetoothOnly" | null };
+/** What the user gave one unit. */
+export type UnitSecrets = {
+  pin: string | null;
+  /** The user created that PIN in this run, and did not just find it on a unit. */
+  isPinChosen: boolean;
+  /** Null if the unit kept one that it was on. */
+  network: Credentials | "bluetoothOnly" | null;
+};
 
 /** What can be given to the next unit too, less the secrets. */
 export type RepeatOffer = {
@@ -17,7 +23,7 @@ export type RepeatOffer = {
   network: { ssid: string } | "bluetoothOnly" | null;
 };
 
-const NO_SECRETS: UnitSecrets = { pin: null, network: null };
+const NO_SECRETS: UnitSecrets = { pin: null, isPinChosen: false, network: null };
 
 /** The PINs and Wi-Fi passwords of one run of setup. They go with it, or after a long absence. */
 export class SetupMemory {
@@ -34,7 +40,7 @@ export class SetupMemory {
     this.startLimit();
   }
 
-  /** Of the unit that was saved last. */
+  /** Of the unit that `offer` names. */
   get last(): UnitSecrets {
     return this.saved;
   }
@@ -50,9 +56,12 @@ export class SetupMemory {
     this.note({ network: credentials ?? (isSame ? network : null) });
   }
 
-  /** The unit is saved, so what it was given is what the next one is offered. */
+  /** The unit is saved, so the next is offered what it was given, unless it came with an odd PIN. */
   keep(unitName: string): void {
-    const { pin, network } = (this.saved = this.draft);
+    const { draft, saved } = this;
+    if (saved.isPinChosen && !draft.isPinChosen && draft.pin !== saved.pin) return;
+    const { pin, network } = draft;
+    this.saved = { pin, network, isPinChosen: draft.isPinChosen || saved.isPinChosen };
     const shown =
       network === null || network === "bluetoothOnly" ? network : { ssid: network.ssid };
     this.offer.set(pin === null ? null : { unitName, network: shown });

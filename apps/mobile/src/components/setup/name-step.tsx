@@ -20,6 +20,8 @@ import { UnitNameField } from "@/components/unit/unit-name-field";
 import { LanReport } from "@/components/wifi/lan-report";
 import { goBack } from "@/lib/navigation";
 
+import { leaveVariant } from "./leave-variant";
+
 export type SaveChoice = { unitId: string; copyFromId: string | null; addsAnother: boolean };
 
 type NameStepProps = {
@@ -105,7 +107,7 @@ export function NameStep(props: NameStepProps): ReactNode {
         </View>
       )}
       {saved && <Banner tone="muted" icon="info" text={t("setup.updatesRecord")} />}
-      <LeaveGuard variant="setup" enabled />
+      <LeaveGuard variant={leaveVariant(step.unit, false)} enabled />
     </Page>
   );
 }

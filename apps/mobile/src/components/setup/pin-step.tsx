@@ -19,10 +19,10 @@ type PinStepProps = {
   unitName: string;
 };
 
-function offerText(t: TFunction, { unitName: name, network }: RepeatOffer): string {
-  if (network === null) return t("setup.same.pinOnly", { name });
-  if (network === "bluetoothOnly") return t("setup.same.bluetoothOnly", { name });
-  return t("setup.same.network", { name, ssid: visibleSsid(network.ssid) });
+function offerText(t: TFunction, { network }: RepeatOffer): string {
+  if (network === null) return t("setup.same.pinOnly");
+  if (network === "bluetoothOnly") return t("setup.same.bluetoothOnly");
+  return t("setup.same.network", { ssid: visibleSsid(network.ssid) });
 }
 
 export function PinStep({
@@ -52,10 +52,15 @@ export function PinStep({
   }
   const isFresh = prompt.purpose.type === "create";
   if (offer && !isTyping && !prompt.problem && prompt.lockedUntil === null) {
+    const hasNetwork = offer.network !== null && offer.network !== "bluetoothOnly";
     return (
-      <EmptyState icon="keypad" title={t("setup.same.title", { name })} text={offerText(t, offer)}>
+      <EmptyState
+        icon="keypad"
+        title={t("setup.same.title", { name, model: offer.unitName })}
+        text={isFresh ? offerText(t, offer) : `${offerText(t, offer)} ${t("setup.same.hasPin")}`}
+      >
         <ActionButton
-          label={t(offer.network ? "setup.same.both" : "setup.same.pin")}
+          label={t(hasNetwork ? "setup.same.both" : "setup.same.pin")}
           busy={prompt.checking}
           onPress={() => {
             void flow.repeatPinAndNetwork().then(() => setIsTyping(true));

@@ -12,6 +12,8 @@ import { WifiPage } from "@/components/wifi/wifi-page";
 import { useReadable } from "@/hooks/use-readable";
 import { visibleSsid } from "@/lib/visible-ssid";
 
+import { leaveVariant } from "./leave-variant";
+
 type WifiStepProps = {
   flow: SetupFlow;
   unit: FoundUnit;
@@ -23,13 +25,14 @@ type WifiStepProps = {
 export function WifiStep({ flow, unit, join, unitName, subtitle }: WifiStepProps): ReactNode {
   const { t } = useTranslation();
   const { phase, current } = useReadable(join.state);
-  const network = useReadable(flow.repeatOffer)?.network;
+  const offer = useReadable(flow.repeatOffer);
+  const network = offer?.network;
   const lastSsid = network && network !== "bluetoothOnly" ? network.ssid : null;
   const joinAgain = lastSsid !== null && lastSsid !== current?.ssid && (
     <ActionButton
       variant="secondary"
       icon="wifi"
-      label={t("setup.same.joinAgain", { ssid: visibleSsid(lastSsid) })}
+      label={t("setup.same.joinAgain", { ssid: visibleSsid(lastSsid), model: offer?.unitName })}
       onPress={() => flow.repeatNetwork()}
     />
   );
@@ -57,10 +60,7 @@ export function WifiStep({ flow, unit, join, unitName, subtitle }: WifiStepProps
         above={joinAgain}
         below={bluetoothOnly}
       />
-      <LeaveGuard
-        variant={phase === "joining" ? "setupJoining" : "setup"}
-        enabled={phase !== "blocked"}
-      />
+      <LeaveGuard variant={leaveVariant(unit, phase === "joining")} enabled={phase !== "blocked"} />
     </>
   );
 }

@@ -8,7 +8,7 @@ import { ConfirmSheet } from "./confirm-sheet";
 type LeaveGuardProps = {
   /** Leaving would lose something. */
   enabled: boolean;
-  variant?: "edits" | "deleting" | "joining" | "saving" | "setup" | "setupJoining";
+  variant?: "edits" | "deleting" | "joining" | "saving" | "setup" | "setupAgain" | "setupJoining";
   /** Once set, the guard stands down and calls it, one time, whichever function it is by then. */
   leave?: (() => void) | null;
 };

@@ -57,6 +57,12 @@ export const common = {
       confirm: "Leave anyway",
       cancel: "Wait",
     },
+    setupAgain: {
+      title: "Leave setup?",
+      text: "The unit stays on this phone under its saved name, and keeps the PIN and network that it has now.",
+      confirm: "Leave",
+      cancel: "Carry on",
+    },
     setup: {
       title: "Leave setup?",
       text: "The unit keeps its PIN, but is not added to this phone until setup is finished.",

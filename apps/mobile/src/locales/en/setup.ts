@@ -56,16 +56,17 @@ export const setup = {
     copyHint: "After saving, you see what each load will do before anything is copied.",
     skipCopy: "Skip",
     same: {
-      title: "Set up {{name}} like the last one?",
-      network: "It uses the PIN of “{{name}}”, and joins “{{ssid}}”.",
+      title: "Set up {{name}} like “{{model}}”?",
+      network: "It uses the same PIN, and joins “{{ssid}}”.",
       bluetoothOnly:
-        "It uses the PIN of “{{name}}”, and Bluetooth only unless it is on a network already.",
-      pinOnly: "It uses the PIN of “{{name}}”.",
+        "It uses the same PIN, and joins no network. If it is on none, it is reached over Bluetooth only.",
+      pinOnly: "It uses the same PIN.",
+      hasPin: "This unit has a PIN already. If that is a different one, this costs an attempt.",
       both: "Use the same PIN and network",
       pin: "Use the same PIN",
       createOther: "Create another PIN",
       enterOther: "Enter another PIN",
-      joinAgain: "Join “{{ssid}}” like the last unit",
+      joinAgain: "Join “{{ssid}}” like “{{model}}”",
     },
     bluetoothOnly: {
       choose: "Use Bluetooth only",

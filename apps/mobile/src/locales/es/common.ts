@@ -59,6 +59,12 @@ export const common: typeof english = {
       confirm: "Salir de todos modos",
       cancel: "Esperar",
     },
+    setupAgain: {
+      title: "¿Salir de la configuración?",
+      text: "La unidad sigue en este teléfono con su nombre guardado, y conserva el PIN y la red que tiene ahora.",
+      confirm: "Salir",
+      cancel: "Continuar",
+    },
     setup: {
       title: "¿Salir de la configuración?",
       text: "La unidad conserva su PIN, pero no se añade a este teléfono hasta terminar.",

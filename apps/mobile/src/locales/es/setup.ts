@@ -58,15 +58,17 @@ export const setup: typeof english = {
     copyHint: "Al guardar, verás qué hará cada carga antes de copiar nada.",
     skipCopy: "Omitir",
     same: {
-      title: "¿Configurar {{name}} como la anterior?",
-      network: "Usa el PIN de «{{name}}» y se conecta a «{{ssid}}».",
-      bluetoothOnly: "Usa el PIN de «{{name}}», y solo Bluetooth salvo que ya esté en una red.",
-      pinOnly: "Usa el PIN de «{{name}}».",
+      title: "¿Configurar {{name}} como «{{model}}»?",
+      network: "Usa el mismo PIN y se conecta a «{{ssid}}».",
+      bluetoothOnly:
+        "Usa el mismo PIN y no se conecta a ninguna red. Si no está en una, solo se llega a ella por Bluetooth.",
+      pinOnly: "Usa el mismo PIN.",
+      hasPin: "Esta unidad ya tiene PIN. Si es distinto, se gasta un intento.",
       both: "Usar el mismo PIN y la misma red",
       pin: "Usar el mismo PIN",
       createOther: "Crear otro PIN",
       enterOther: "Escribir otro PIN",
-      joinAgain: "Conectar a «{{ssid}}» como la anterior",
+      joinAgain: "Conectar a «{{ssid}}» como «{{model}}»",
     },
     bluetoothOnly: {
       choose: "Usar solo Bluetooth",
