@@ -60,6 +60,20 @@ test("a dead unit's six channels reach its replacement in five taps and the PIN"
   expect(relays).toEqual([true, false, false, true, false, true]);
 });
 
+for (const firmware of ["standard", "minimal"] as const) {
+  test(`a source in reach is read again for the preview, on ${firmware} firmware`, async ({
+    app,
+  }) => {
+    await app.addUnit({ firmware, channels: { 1: LAYOUT[1] } });
+    await app.addUnit({}, 2, "Spare");
+    app.control({ channels: { 1: { timeoutSec: 90 } } });
+    await openPreview(app);
+    await expect(row(app, 1)).toContainText("90 s");
+    await app.press(/^Copy/);
+    await expect(app.tile(1)).toContainText("90 s");
+  });
+}
+
 test("a partial copy gives each channel its result, and the retry sends only the rest", async ({
   app,
 }) => {

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 
 import type { ActionResult, PreviewedChanges } from "@relay-control/unit-client";
+import type { Cancel } from "@relay-control/unit-protocol";
 
 import { client } from "./client";
 
@@ -14,6 +15,14 @@ export type CopyProgress = {
 
 export function hasArrived(result: ActionResult | undefined): boolean {
   return result?.outcome === "done" || result?.outcome === "nameNotKept";
+}
+
+/** Another phone may have changed the source since this one last showed it. It asks for no PIN. */
+export function watchCopySource(id: string): Cancel | undefined {
+  const unit = client.unit(id);
+  const stop = unit?.watch("listed");
+  unit?.reload();
+  return stop;
 }
 
 /** A copy onto one unit and its retries, for as long as their screen is open. */

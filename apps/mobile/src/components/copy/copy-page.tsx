@@ -9,7 +9,7 @@ import { Card, Divider, Section } from "@/components/ui/card";
 import { Page } from "@/components/ui/page";
 import { Typography } from "@/components/ui/typography";
 import { LinkBanner } from "@/components/unit/link-banner";
-import { hasArrived, useCopyProgress } from "@/state/copy";
+import { hasArrived, useCopyProgress, watchCopySource } from "@/state/copy";
 import { useUnit, watchOpenUnit } from "@/state/units";
 
 import { CopyRow } from "./copy-row";
@@ -38,6 +38,9 @@ export function CopyPage(props: CopyPageProps): ReactNode {
 
   const finish = useEffectEvent(() => navigation.isFocused() && onCopied?.());
   useEffect(() => watchOpenUnit(targetId), [targetId]);
+  // From the first try on, the rows stand for what was copied.
+  const hasBegun = phase !== "choosing" || Object.keys(results).length > 0;
+  useEffect(() => (hasBegun ? undefined : watchCopySource(sourceId)), [hasBegun, sourceId]);
   useEffect(() => {
     if (phase === "copied") finish();
   }, [phase]);

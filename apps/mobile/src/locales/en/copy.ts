@@ -19,6 +19,7 @@ export const copy = {
     endsHold: "Its hold ends.",
     leftOut: "Left out: “{{name}}” stays as it is.",
     notLive: "Copying needs a connection to the unit.",
+    start_zero: "Copy channels",
     start_one: "Copy {{count}} channel",
     start_other: "Copy {{count}} channels",
     rest_one: "Copy the other one",

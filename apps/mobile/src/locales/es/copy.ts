@@ -21,6 +21,7 @@ export const copy: typeof english = {
     endsHold: "Deja de estar forzado.",
     leftOut: "Excluido: «{{name}}» se queda como está.",
     notLive: "Para copiar hace falta conexión con la unidad.",
+    start_zero: "Copiar canales",
     start_one: "Copiar {{count}} canal",
     start_other: "Copiar {{count}} canales",
     rest_one: "Copiar el que falta",
