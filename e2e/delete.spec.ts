@@ -57,6 +57,15 @@ test("a unit that is handed over keeps its PIN, and its hold is warned of", asyn
   expect(app.unit().received).not.toContain("factoryForget");
 });
 
+test("a name that differs is told, and its emoji need not be typed", async ({ app }) => {
+  await app.addUnit({}, 1, "Café 🐄");
+  await openDelete(app, "cafe");
+  await expect(app.text("Accents count")).toBeVisible();
+  await expect(app.button("Delete unit")).toBeDisabled();
+  await app.field(/to confirm/).fill("café");
+  await expect(app.button("Delete unit")).toBeEnabled();
+});
+
 test("a unit that neither link reaches is removed with a warning", async ({ app }) => {
   await app.addUnit();
   app.control({ wifi: "down", bluetooth: "away" });

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { isSameName, type ActionResult } from "@relay-control/unit-client";
+import type { ActionResult } from "@relay-control/unit-client";
 
 import { ActionButton } from "@/components/ui/action-button";
 import { Banner } from "@/components/ui/banner";
@@ -12,12 +12,12 @@ import { NO_CORRECTIONS, TextField } from "@/components/ui/text-field";
 import { Toggle } from "@/components/ui/toggle";
 import { Typography } from "@/components/ui/typography";
 import { useUnitId } from "@/components/unit/unit-layout";
-import { toAsciiDigits } from "@/lib/digits";
 import { goBackTo } from "@/lib/navigation";
 import { dismissResult } from "@/state/results";
 import { deleteUnit, removeUnit } from "@/state/unit-settings";
 import { useUnit } from "@/state/units";
 
+import { checkTypedName } from "./typed-name";
 import { useHeldNames } from "./use-held-names";
 
 /** It never navigates: the unit's layout closes its screens once the unit is gone. */
@@ -31,7 +31,8 @@ export function DeleteScreen(): ReactNode {
   const [keepsPin, setKeepsPin] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
   const [lastTry, setLastTry] = useState<ActionResult | null>(null);
-  const isConfirmed = isSameName(toAsciiDigits(typed), toAsciiDigits(name));
+  const verdict = checkTypedName(typed, name);
+  const isConfirmed = verdict === "matches";
   const wasTurnedDown = lastTry?.outcome === "busy" || lastTry?.outcome === "refused";
 
   const tryToDelete = async (): Promise<void> => {
@@ -94,12 +95,13 @@ export function DeleteScreen(): ReactNode {
         <Banner tone="danger" text={t("delete.warning")} />
       )}
       <Typography variant="small" tone="muted">
-        {t("delete.explanation")}
+        {t("delete.explanation")} {!keepsPin && !wouldKeepPin && t("delete.ifUnreachable")}
       </Typography>
       <TextField
         {...NO_CORRECTIONS}
         label={t("delete.typeName", { name })}
         value={typed}
+        error={verdict === "differs" ? t("delete.otherName") : null}
         onChangeText={setTyped}
       />
       {isDeleting && <LeaveGuard enabled variant="deleting" />}

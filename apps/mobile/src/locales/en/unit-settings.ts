@@ -32,8 +32,9 @@ export const unitSettings = {
     title: "Delete unit",
     detail: "Remove it from this phone",
     warning: "The unit forgets its PIN for every phone. Anyone nearby can then set it up.",
-    explanation:
-      "Its channels keep running as they are. If the unit can't be reached, it keeps its PIN and is only removed from this phone.",
+    explanation: "Its channels keep running as they are.",
+    ifUnreachable:
+      "If the unit can't be reached, it keeps its PIN and is only removed from this phone.",
     keepPin: "Keep its PIN for other phones",
     changesNothing: "Nothing changes on the unit. It keeps its PIN, and other phones keep working.",
     losesHolds_one:
@@ -42,6 +43,7 @@ export const unitSettings = {
       "{{names}} are held. Once the unit is deleted they stay as they are, in Manual, and “Back to normal” is lost. Use that first.",
     removeAnyway: "Remove it anyway",
     removeAnywayHint: "It then leaves this phone, and keeps its PIN.",
+    otherName: "That is not its name. Accents count; capitals and emoji don't.",
     typeName: "Type “{{name}}” to confirm",
     unreachable: "The unit can't be reached now, so it will keep its PIN.",
   },

@@ -35,8 +35,9 @@ export const unitSettings: typeof english = {
     detail: "Quitarla de este teléfono",
     warning:
       "La unidad olvida su PIN para todos los teléfonos. Después, cualquiera que esté cerca puede configurarla.",
-    explanation:
-      "Sus canales siguen funcionando igual. Si no se puede contactar con la unidad, conserva su PIN y solo se quita de este teléfono.",
+    explanation: "Sus canales siguen funcionando igual.",
+    ifUnreachable:
+      "Si no se puede contactar con la unidad, conserva su PIN y solo se quita de este teléfono.",
     keepPin: "Conservar su PIN para otros teléfonos",
     changesNothing:
       "En la unidad no cambia nada. Conserva su PIN y los demás teléfonos siguen funcionando.",
@@ -46,6 +47,7 @@ export const unitSettings: typeof english = {
       "{{names}} están forzados. Al eliminar la unidad se quedan como están, en Manual, y se pierde «Volver a lo normal». Úsalo antes.",
     removeAnyway: "Quitarla de todos modos",
     removeAnywayHint: "Se quita de este teléfono y conserva su PIN.",
+    otherName: "Ese no es su nombre. Las tildes cuentan; las mayúsculas y los emojis, no.",
     typeName: "Escribe «{{name}}» para confirmar",
     unreachable: "Ahora no se puede contactar con la unidad, así que conservará su PIN.",
   },
