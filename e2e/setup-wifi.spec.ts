@@ -61,7 +61,7 @@ test("a wrong password that a drop hides gets a hint, and another network a clea
   await app.join("not-the-one");
   await expect.poll(() => app.unit().received.slice(-2)).toEqual(["wifiSet", "getConfig"]);
   await page.clock.fastForward(30_000);
-  await expect(app.text(/Not confirmed.*Check the password/)).toBeVisible();
+  await expect(app.text(/Not confirmed.*“Workshop” before.*Check the password/)).toBeVisible();
   await app.press(/^Farmhouse/);
   await expect(app.field("Password")).toHaveValue("");
   await expect(app.text("Not confirmed")).toBeHidden();

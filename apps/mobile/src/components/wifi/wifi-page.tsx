@@ -16,6 +16,7 @@ import { UnreadableReply } from "@/components/unit/unreadable-reply";
 import { useReadable } from "@/hooks/use-readable";
 import { currentNetworkText, wifiFailureText } from "@/lib/join-text";
 import { goBack } from "@/lib/navigation";
+import { visibleSsid } from "@/lib/visible-ssid";
 
 import { ConnectProblem } from "./connect-problem";
 import { JoinForm, type JoinTarget } from "./join-form";
@@ -49,8 +50,9 @@ function ListIntro({ wifi, onKeep, children }: ListIntroProps): ReactNode {
   );
 }
 
-function FailureBanner({ wifi: { failure, attempt } }: { wifi: WifiJoinState }): ReactNode {
+function FailureBanner({ wifi }: { wifi: WifiJoinState }): ReactNode {
   const { t } = useTranslation();
+  const { failure, attempt, current } = wifi;
   if (!failure) return null;
   if (failure.kind === "notUnderstood") {
     return (
@@ -59,8 +61,12 @@ function FailureBanner({ wifi: { failure, attempt } }: { wifi: WifiJoinState }):
       </Banner>
     );
   }
-  const text = wifiFailureText(t, failure, attempt?.ssid);
   const isOpen = failure.kind === "unconfirmed";
+  // The card above says that the unit is on that very network, so only the password is in doubt.
+  const isStillOnIt = isOpen && !failure.obstacle && attempt && attempt.ssid === current?.ssid;
+  const text = isStillOnIt
+    ? t("wifi.failure.passwordUnproven", { ssid: visibleSsid(attempt.ssid) })
+    : wifiFailureText(t, failure, attempt?.ssid);
   return (
     <Banner
       tone={isOpen ? "warning" : "danger"}

@@ -40,6 +40,8 @@ export const wifi = {
       TIMEOUT: "Joining “{{ssid}}” timed out. Move the unit nearer the router and try again.",
       unconfirmed:
         "The unit did not show that it joined “{{ssid}}”. Check the password, and try again.",
+      passwordUnproven:
+        "The unit was on “{{ssid}}” before, and may not have taken this password. Check the password, or keep the current network.",
       unknown: "The unit may have joined “{{ssid}}”.",
       needsPin: "It wants its PIN before it will say. Scan again to enter it.",
       noAddress: "The unit joined “{{ssid}}”, but has no address there yet. Check the router.",

@@ -43,6 +43,8 @@ export const wifi: typeof english = {
         "Se agotó el tiempo al conectar a «{{ssid}}». Acerca la unidad al router y reinténtalo.",
       unconfirmed:
         "La unidad no mostró haberse conectado a «{{ssid}}». Revisa la contraseña y reinténtalo.",
+      passwordUnproven:
+        "La unidad ya estaba en «{{ssid}}» y puede que no haya aceptado esta contraseña. Revísala o mantén la red actual.",
       unknown: "Puede que la unidad se haya conectado a «{{ssid}}».",
       needsPin: "Pide su PIN antes de decirlo. Busca de nuevo para escribirlo.",
       noAddress:
