@@ -148,3 +148,22 @@ test("Change Wi-Fi tells what is in its way before it asks for the PIN", async (
   await app.press("Back");
   await expect(app.button("Add unit")).toBeVisible();
 });
+
+test("a setup that is begun at Change Wi-Fi and then left returns to the settings", async ({
+  app,
+}) => {
+  await app.addUnit();
+  await app.press("Device settings");
+  app.control({ pin: null });
+  await app.press("Change Wi-Fi");
+  await expect(app.text("Barn needs to be set up again")).toBeVisible();
+  await app.press("Set up again");
+  await app.press(/^Barn Already added/);
+  await app.typePin();
+  await app.typePin();
+  await expect(app.button("Keep current network")).toBeVisible();
+  await app.press("Back");
+  await app.press("Leave");
+  await expect(app.button("Change Wi-Fi")).toBeVisible();
+  await expect(app.text("has no PIN")).toBeHidden();
+});

@@ -20,6 +20,11 @@ function ChangeWifi({ id, join }: { id: string; join: WifiJoin }): ReactNode {
   const name = useUnit(id, (unit) => unit.record.name);
   const { phase, current, lan } = useReadable(join.state);
   const leave = (): void => goBackTo(`/unit/${id}/settings`);
+  // This screen would go on saying that the unit has no PIN, so it does not stay underneath.
+  const setUpAgain = (): void => {
+    leave();
+    router.push("/setup");
+  };
   const isOver = phase === "abandoned" || lan === "reached";
   return (
     <>
@@ -33,12 +38,7 @@ function ChangeWifi({ id, join }: { id: string; join: WifiJoin }): ReactNode {
           <LanReport network={current} lan={lan} onChooseAnother={() => void join.rescan()} />
         </Page>
       ) : (
-        <WifiPage
-          join={join}
-          unitName={name}
-          subtitle={name}
-          onSetUpAgain={() => router.push("/setup")}
-        />
+        <WifiPage join={join} unitName={name} subtitle={name} onSetUpAgain={setUpAgain} />
       )}
       <LeaveGuard variant="joining" enabled={phase === "joining"} leave={isOver ? leave : null} />
     </>
