@@ -361,3 +361,11 @@ describe("a unit on no network", () => {
     expect(view()).toMatchObject({ isBluetoothOnly: false, record: look().address });
   });
 });
+
+test("a scan that fails is called that, and not out of range", async () => {
+  const { time, phone, status, rows, killRouter } = await devices(2, { token: false });
+  phone.radio.scanFault = "failed";
+  killRouter();
+  await time.pass(10_000);
+  expect([status().radioObstacle, rows()[0].bluetooth]).toEqual(["scanFailed", "scanFailed"]);
+});

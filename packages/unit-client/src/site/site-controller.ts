@@ -5,7 +5,7 @@ import type { UnitController } from "../unit/unit-controller";
 import { ListWatcher } from "./list-watcher";
 import { checkNearbyUnits, isAnswering } from "./nearby-check";
 
-const RADIO_OBSTACLES = ["off", "denied", "locationOff", "unsupported"] as const;
+const RADIO_OBSTACLES = ["off", "denied", "locationOff", "unsupported", "scanFailed"] as const;
 
 export type SiteStatus = {
   /** The units that "Check nearby units" would ask a PIN for, in the list's order. */

@@ -100,7 +100,6 @@ export class BluetoothMonitor {
   /** How things stand with no connection. */
   private get unconnectedStatus(): BluetoothStatus {
     if (this.pairingProblem) return this.pairingProblem;
-    if (this.presence === "scanFailed") return "away";
     if (this.presence === "scanDelayed") return "searching";
     if (this.presence !== "nearby") return this.presence ?? "searching";
     const needsPin = this.options.store.state.hasPin && !this.options.bluetooth().canReconnect;

@@ -25,6 +25,7 @@ export type BluetoothStatus =
   | "connected"
   | "busy"
   | "locationOff"
+  | "scanFailed"
   | Exclude<BluetoothProblem, "noFreeConnection">;
 
 /** The one thing that the user can do to have the unit live. */

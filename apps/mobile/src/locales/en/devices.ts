@@ -14,6 +14,7 @@ export const devices = {
     obstacle: {
       off: "Turn on Bluetooth to find units nearby.",
       denied: "Allow Bluetooth to find units nearby.",
+      scanFailed: "The scan for units nearby failed. Turn Bluetooth off and on.",
       locationOff: "Turn on Location to find units nearby.",
       unsupported: "This phone has no Bluetooth, so units need Wi-Fi.",
     },

@@ -43,6 +43,7 @@ export const link = {
     needsPin: "The unit is nearby.",
     nearby: "The unit is nearby. Connecting…",
     busy: "The unit is nearby, but busy.",
+    scanFailed: "The Bluetooth scan failed. Turn Bluetooth off and on.",
     locationOff: "Turn on Location, which this phone needs to find it over Bluetooth.",
     noFreeConnection: "This phone's Bluetooth connections are all in use. Try again in a moment.",
     away: "It is out of Bluetooth range or busy with another phone. Move closer.",

@@ -16,6 +16,7 @@ export const devices: typeof english = {
     obstacle: {
       off: "Activa el Bluetooth para encontrar unidades cercanas.",
       denied: "Permite el Bluetooth para encontrar unidades cercanas.",
+      scanFailed: "La búsqueda de unidades cercanas ha fallado. Desactiva y activa el Bluetooth.",
       locationOff: "Activa la ubicación para encontrar unidades cercanas.",
       unsupported: "Este teléfono no tiene Bluetooth: las unidades necesitan Wi-Fi.",
     },

@@ -46,6 +46,7 @@ export const link: typeof english = {
     needsPin: "La unidad está cerca.",
     nearby: "La unidad está cerca. Conectando…",
     busy: "La unidad está cerca, pero ocupada.",
+    scanFailed: "La búsqueda por Bluetooth ha fallado. Desactiva y activa el Bluetooth.",
     locationOff: "Activa la ubicación: este teléfono la necesita para encontrarla por Bluetooth.",
     noFreeConnection:
       "Todas las conexiones Bluetooth de este teléfono están en uso. Reinténtalo en un momento.",
