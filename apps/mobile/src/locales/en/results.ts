@@ -86,7 +86,7 @@ export const results = {
     unchanged: "Nothing was changed, and nothing will be sent later.",
     oldPin: "The old PIN still applies.",
     pinLeftOpen:
-      "The new PIN may apply, now or within a minute, even if the old one still works. Keep both.",
+      "Keep both PINs. The new one may apply, now or within a minute, even if the old one still works.",
     mayBeUndone:
       "An earlier request got no answer, and could still undo this. Keep the app open for a minute.",
     copied: "{{copied}} of {{total}} channels copied from {{source}}",

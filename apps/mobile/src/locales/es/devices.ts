@@ -21,8 +21,8 @@ export const devices: typeof english = {
       unsupported: "Este teléfono no tiene Bluetooth: las unidades necesitan Wi-Fi.",
     },
     clearDamaged: "Quitar",
-    damaged_one: "No se puede leer {{count}} unidad guardada. Añádela de nuevo.",
-    damaged_other: "No se pueden leer {{count}} unidades guardadas. Añádelas de nuevo.",
+    damaged_one: "No se puede leer {{count}} unidad guardada. Si falta aquí, añádela de nuevo.",
+    damaged_other: "No se pueden leer {{count}} unidades guardadas. Añade de nuevo las que falten aquí.",
     newer_one: "Una versión más reciente guardó {{count}} unidad. Actualiza la app para verla.",
     newer_other:
       "Una versión más reciente guardó {{count}} unidades. Actualiza la app para verlas.",

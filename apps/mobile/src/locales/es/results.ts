@@ -93,7 +93,7 @@ export const results: typeof english = {
     unchanged: "No se cambió nada, y no se enviará nada más tarde.",
     oldPin: "Sigue valiendo el PIN anterior.",
     pinLeftOpen:
-      "El PIN nuevo puede valer ya o dentro de un minuto, aunque el anterior aún funcione. Conserva los dos.",
+      "Conserva los dos PIN. El nuevo puede valer ya o dentro de un minuto, aunque el anterior aún funcione.",
     mayBeUndone:
       "Una orden anterior quedó sin respuesta y aún podría deshacer esto. Mantén la app abierta un minuto.",
     copied: "{{copied}} de {{total}} canales copiados de {{source}}",
