@@ -1,6 +1,7 @@
 export type { PreviewedChanges } from "./actions/channel-actions";
 export {
   changedNothing,
+  hasTaken,
   needsAttention,
   type ActionLabel,
   type ActionResult,

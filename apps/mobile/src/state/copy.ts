@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import type { ActionResult, PreviewedChanges } from "@relay-control/unit-client";
+import { hasTaken, type ActionResult, type PreviewedChanges } from "@relay-control/unit-client";
 import type { Cancel } from "@relay-control/unit-protocol";
 
 import { client } from "./client";
@@ -14,7 +14,7 @@ export type CopyProgress = {
 };
 
 export function hasArrived(result: ActionResult | undefined): boolean {
-  return result?.outcome === "done" || result?.outcome === "nameNotKept";
+  return result !== undefined && hasTaken(result.outcome);
 }
 
 /** Another phone may have changed the source since this one last showed it. It asks for no PIN. */

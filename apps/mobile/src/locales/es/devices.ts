@@ -22,7 +22,8 @@ export const devices: typeof english = {
     },
     clearDamaged: "Quitar",
     damaged_one: "No se puede leer {{count}} unidad guardada. Si falta aquí, añádela de nuevo.",
-    damaged_other: "No se pueden leer {{count}} unidades guardadas. Añade de nuevo las que falten aquí.",
+    damaged_other:
+      "No se pueden leer {{count}} unidades guardadas. Añade de nuevo las que falten aquí.",
     newer_one: "Una versión más reciente guardó {{count}} unidad. Actualiza la app para verla.",
     newer_other:
       "Una versión más reciente guardó {{count}} unidades. Actualiza la app para verlas.",
