@@ -61,12 +61,15 @@ test("a name that the firmware never keeps is not blamed on a late write", async
   expect(summary(results)).toEqual(["save nameNotKept", "save nameNotKept"]);
 });
 
-test("a write that is asked for again is not taken for the lost one landing late", async () => {
-  const { control, save, outcome, results } = await pump();
-  for (const changes of [{ timeoutSec: 9 }, { timeoutSource: "KNOB" }]) {
-    control({ mishapNext: { op: "setChannel", kind: "lostRequest" } });
-    await outcome(save(1, changes));
-  }
-  await outcome(save(1, { timeoutSec: 9 }));
-  expect(summary(results)).toEqual(["save done", "save unconfirmed", "save done"]);
-});
+test.each([{}, { name: "Well" }])(
+  "a lost write is not blamed when a like one lands, with %o",
+  async (extra) => {
+    const { control, save, outcome, results } = await pump();
+    for (const changes of [{ timeoutSec: 9 }, { timeoutSource: "KNOB" }]) {
+      control({ mishapNext: { op: "setChannel", kind: "lostRequest" } });
+      await outcome(save(1, changes));
+    }
+    await outcome(save(1, { timeoutSec: 9, ...extra }));
+    expect(summary(results)).toEqual(["save done", "save unconfirmed", "save done"]);
+  },
+);

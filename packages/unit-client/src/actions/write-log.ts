@@ -189,11 +189,13 @@ export class WriteLog {
     const formerly = this.configsOf(request, earlier);
     const now = this.configsOf(request, state);
     if (!hasJustLanded(request, formerly, now)) return;
-    // Then it is rather the newer one that has landed, and this one may still come.
-    const hasLookalike = [...this.writes].some(
-      (other) => other.sentAt > write.sentAt && dequal(other.request, request),
-    );
-    if (hasLookalike) return;
+    // If a newer write shows too, it is rather that one which has landed, and this may still come.
+    const isLookalike = ({ request: other, sentAt }: Write): boolean =>
+      sentAt > write.sentAt &&
+      other.op === request.op &&
+      dequal(indexesOf(other), indexesOf(request)) &&
+      hasJustLanded(other, formerly, now);
+    if ([...this.writes].some(isLookalike)) return;
     const ageMs = this.unit.context.clock.now() - write.sentAt;
     const isRecent = ageMs < LATE_WRITE_MS + 2 * LAST_LOOK_MS;
     const undone = now.flatMap((config): LateWrite[] => {
