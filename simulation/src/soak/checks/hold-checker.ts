@@ -2,6 +2,7 @@ import type { ChannelView } from "@relay-control/unit-client";
 import {
   behavesAlike,
   fieldsOf,
+  isBlankSchedule,
   isEmpty,
   NO_TIMEOUT,
   POLL_INTERVAL_MS,
@@ -13,7 +14,7 @@ import { describe, isDone, type TrackedAction } from "../records/tracked-action"
 import { TrackedHold } from "../records/tracked-hold";
 import type { TrackedPhone } from "../records/tracked-phone";
 import { isSameSettings, type Landing } from "../records/tracked-unit";
-import { changesOf } from "../users/goals";
+import { changesOf, HOURS } from "../users/goals";
 import { lostRace, stateAtRead } from "./write-checker";
 
 /** What a hold leaves besides Manual and its toggle. Any other value is somebody's own. */
@@ -72,6 +73,7 @@ export function checkRestore(landing: Landing): void {
   if (restore?.state.cause !== landing.exchange || lostRace(landing, index)) return;
   const isSomebodys = ([field, value]: [string, unknown]): boolean => {
     if (field === "mode" || field === "manualOn") return field === "mode" && value !== "MANUAL";
+    if (HOURS.includes(field)) return !isBlankSchedule(landing.before.configs[index - 1]!.schedule);
     if (Reflect.get(LEFT_BY_HOLD, field) !== value) return true;
     const setter = history.filter(({ changes }) => field in changes).at(-1)?.state.cause;
     return setter?.phone === phone && isSaveOf(setter, field);

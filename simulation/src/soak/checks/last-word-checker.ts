@@ -8,7 +8,7 @@ import {
 import { isGranted, type Exchange } from "../records/exchange";
 import { describe, isDone, promisesNoChange, type TrackedAction } from "../records/tracked-action";
 import type { ChannelChange, TrackedUnit } from "../records/tracked-unit";
-import { changesOf } from "../users/goals";
+import { changesOf, HOURS } from "../users/goals";
 import { WATCH_MS } from "./late-write-checker";
 
 /** To act on a read that has come. */
@@ -33,7 +33,7 @@ function reversalsIn(change: ChannelChange, index: number): Reversal[] {
   // Outside Manual the toggle is out of sight, and firmware may blank a disabled schedule.
   const unseen = [
     ...(mode === "MANUAL" ? [] : ["manualOn"]),
-    ...(isBlankSchedule(schedule) ? ["days", "start", "end"] : []),
+    ...(isBlankSchedule(schedule) ? HOURS : []),
   ];
   return fields
     .filter((field) => !unseen.includes(field))
@@ -62,16 +62,29 @@ function stoodUntil({ change, write: { phone, unit }, index, field, newer }: Rev
     .slice(newer.order + 1)
     .filter((action) => action.unit === unit && action.goal.kind !== "offAgain")
     .filter((action) => !wasDropped(action, change.state.from))
-    .find(({ goal }) => goal.kind === "delete" || field in changesOf(goal, index));
+    .find(({ goal }) => {
+      const restoresIt = goal.index === index && goal.restores?.includes(field);
+      return goal.kind === "delete" || restoresIt || field in changesOf(goal, index);
+    });
   return Math.min(next?.state.from ?? Infinity, nextWord?.askedAt ?? Infinity, phone.run.now());
 }
 
-/** Another phone made the same change meanwhile, so the write looked as if it had landed. */
-function seemedLanded({ change, write, index, field }: Reversal): boolean {
+function isSameLaunch(other: Exchange | null, { phone, sentAt }: Exchange): boolean {
+  if (other?.phone !== phone) return false;
+  return phone.interruptionsIn(other.sentAt, sentAt, ["relaunch"]).length === 0;
+}
+
+/** Another phone or launch made the same change meanwhile, so the write looked as if it had landed. */
+function seemedLanded({ change, write, index }: Reversal): boolean {
+  const asked = Object.assign(
+    {},
+    ...write.actions.map(({ goal }) => changesOf(goal, index)),
+    change.changes,
+  );
   return write.unit.changesTo(index).some(({ place, state, changes }) => {
     const isMeanwhile = state.from > write.sentAt && place < change.place;
-    const isSame = changes[field] === change.changes[field];
-    return isMeanwhile && isSame && state.cause?.phone !== write.phone;
+    const isSame = Object.entries(changes).some(([field, value]) => asked[field] === value);
+    return isMeanwhile && isSame && !isSameLaunch(state.cause, write);
   });
 }
 

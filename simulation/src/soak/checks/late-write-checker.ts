@@ -42,6 +42,11 @@ export function offAgainFor(exchange: Exchange): TrackedAction[] {
   const { phone, unit, request, startedAt } = exchange;
   if (!("ch" in request)) return [];
   const index = request.ch;
+  const goal = toSendOffAgain(index);
+  const earlier = phone.actions.filter((one) => one.unit === unit && one.goal.name === goal.name);
+  // It may take several writes, and the user's next action may be waiting behind it meanwhile.
+  const isUnderWay = earlier.some(({ askedAt }) => phone.notices.every(({ at }) => at < askedAt));
+  if (!goal.covers(request) || (exchange.actions.length > 0 && !isUnderWay)) return [];
   const words = wordsOn(exchange, index);
   const lastOff = words.filter(({ goal }) => mayBeOff(changesOf(goal, index))).at(-1);
   const overdue = words
@@ -51,15 +56,13 @@ export function offAgainFor(exchange: Exchange): TrackedAction[] {
   const [oldest] = overdue;
   if (!oldest) return [];
 
-  const goal = toSendOffAgain(index);
-  const repeats = phone.actions
-    .filter((action) => action.unit === unit && action.goal.name === goal.name)
+  const repeats = earlier
     .flatMap(({ requests }) => requests)
     .filter(
       (one) =>
         contentOf(one) === contentOf(exchange) && one.sentAt > oldest.sentAt && isGranted(one),
     );
-  if (!goal.covers(request) || repeats.length >= overdue.length) return [];
+  if (repeats.length >= overdue.length) return [];
   const action = phone.begin(unit, goal);
   phone.tell(action, "unknown");
   return [action];

@@ -8,7 +8,7 @@ import {
 import { changesChannels, isAnswered, type Exchange } from "../records/exchange";
 import { describe, isDone, promisesNoChange, type TrackedAction } from "../records/tracked-action";
 import type { TrackedPhone } from "../records/tracked-phone";
-import type { Goal } from "../users/goals";
+import { HOURS, type Goal } from "../users/goals";
 import { checkNothingIsLost } from "./hold-checker";
 
 /** To reach the unit on either link, and then to confirm one write. */
@@ -70,7 +70,12 @@ function checkQueue(action: TrackedAction): void {
     phone.run.report("queue", `${describe(action)} ended unreachable on a good link`);
   }
   if (goal.kind !== "switch" || goal.on) return;
-  const dueAt = askedAt + OFF_WITHIN_MS;
+  // What was asked of the same channel before it goes first.
+  const ahead = phone.actions
+    .slice(0, action.order)
+    .filter((one) => one.unit === unit && (one.goal.index ?? goal.index) === goal.index)
+    .filter((one) => one.goal.kind !== "switch" && (one.endedAt ?? Infinity) > askedAt);
+  const dueAt = askedAt + OFF_WITHIN_MS * (1 + ahead.length);
   if ((requests[0]?.startedAt ?? endedAt!) <= dueAt || isSuperseded(action)) return;
   const isWaitingForUser = phone.interruptionsIn(askedAt, dueAt, ["pinSheet"]).length > 0;
   if (isWaitingForUser || !phone.hadGoodWifi(unit, askedAt, dueAt)) return;
@@ -84,8 +89,11 @@ function isBeyondProof(
 ): boolean {
   if (part === "name") return outcome === "doneButName";
   // Firmware may report any days and hours for a schedule that is disabled.
-  if (["days", "start", "end"].includes(part))
-    return isBlankSchedule(unit.config(goal.index!).schedule);
+  if (HOURS.includes(part)) return isBlankSchedule(unit.config(goal.index!).schedule);
+  // Without `hasPin`, a refused token is what confirms a delete, whatever else ended the token.
+  if (goal.kind === "delete") {
+    return unit.device.isMinimal && requests.at(-1)?.handled?.reply.err === "BAD_TOKEN";
+  }
   // A unit that had no address, and has one now, may have got back on its former network.
   const [join] = goal.kind === "join" ? requests.slice(-1) : [];
   if (join?.request.op !== "wifiSet" || isAnswered(join)) return false;

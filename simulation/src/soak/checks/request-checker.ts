@@ -74,7 +74,7 @@ export function checkSend(exchange: Exchange, units: TrackedUnit[]): void {
       action.goal.covers(request) &&
       !wasDropped(action, startedAt),
   );
-  if (exchange.actions.length === 0) exchange.actions = offAgainFor(exchange);
+  exchange.actions.push(...offAgainFor(exchange));
   for (const action of exchange.actions) action.requests.push(exchange);
   trackHold(exchange);
   checkMistypedPin(exchange);

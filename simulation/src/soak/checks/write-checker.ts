@@ -2,6 +2,7 @@ import {
   applyChanges,
   changesBetween,
   effectiveTimeoutSec,
+  isBlankSchedule,
   POLL_INTERVAL_MS,
   type ChannelConfig,
   type SavePreview,
@@ -9,7 +10,7 @@ import {
 
 import type { Exchange } from "../records/exchange";
 import { isSameConfig, type Landing, type UnitState } from "../records/tracked-unit";
-import { changesOf } from "../users/goals";
+import { changesOf, HOURS } from "../users/goals";
 
 /** A read counts as made just before a write for this long. One more read may lie between. */
 const FRESH_MS = 1500;
@@ -42,7 +43,11 @@ function checkFields(landing: Landing, index: number): void {
     exchange.actions.some(({ goal }) => {
       const values = [changesOf(goal, index), ...(goal.sideEffects ?? [])];
       const isRestored = goal.restores?.includes(field) && hasHad(field, value);
-      return isRestored || values.some((changes) => Reflect.get(changes, field) === value);
+      // Firmware may blank a schedule that a hold disables, and the hold then puts it back.
+      const isUnblanked = goal.restores && HOURS.includes(field) && isBlankSchedule(was.schedule);
+      return (
+        isRestored || isUnblanked || values.some((changes) => Reflect.get(changes, field) === value)
+      );
     });
   // A value that the phone had just read can only be the loser of one round trip's race.
   const isNew = ([field]: [string, unknown]): boolean => !read || field in changesBetween(read, is);

@@ -51,11 +51,8 @@ export function wasOverdue(write: Exchange): boolean {
   if (!isAnswered(write) || write.handled.isLate) return true;
   const { phone, unit, startedAt, answer } = write;
   if (phone.interruptionsIn(startedAt, answer.at, ["background"]).length > 0) return true;
-  const nextEnd = phone.actions.find(
-    (one) => one.unit === unit && one.askedAt > startedAt,
-  )?.endedAt;
-  if (nextEnd && (phone.lastRead(unit, "getConfig", nextEnd)?.startedAt ?? 0) < startedAt)
-    return true;
+  const endedAt = Math.min(...write.actions.map((action) => action.endedAt ?? Infinity));
+  if ((phone.lastRead(unit, "getConfig", endedAt)?.startedAt ?? 0) < startedAt) return true;
   const isNewer = (one: Exchange): boolean =>
     changesChannels(one.request) && one.startedAt > startedAt && one.startedAt < answer.at;
   return phone.lastExchange((one) => one.unit === unit && isNewer(one)) !== undefined;

@@ -158,7 +158,7 @@ export class TrackedUnit {
     if (due.length === 1 && request.op !== "wifiSet") return due[0];
     const isTwin = (one: Exchange): boolean =>
       isDeepStrictEqual({ ...one.request, mac: null }, { ...request, mac: null });
-    return due.filter(isTwin).at(-1) ?? open.filter(isTwin).at(-1);
+    return due.find(isTwin) ?? open.filter(isTwin).at(-1);
   }
 
   private hear(request: UnitRequest, reply: Record<string, unknown>): void {

@@ -36,6 +36,8 @@ export type Goal = {
   unmet(unit: TrackedUnit): string[];
 };
 
+export const HOURS = ["days", "start", "end"];
+
 export function changesOf(goal: Goal, index: number): ChannelChanges {
   return goal.changes?.(index) ?? {};
 }
