@@ -73,3 +73,14 @@ test.each([{}, { name: "Well" }])(
     expect(summary(results)).toEqual(["save done", "save unconfirmed", "save done"]);
   },
 );
+
+test("a late rename is told of, though someone's change has landed on it since", async () => {
+  const { control, time, look, save, outcome, results } = await pump();
+  control(late("setChannel"));
+  await outcome(save(1, { name: "Well" }));
+  await outcome(save(1, { name: "Yard" }));
+  await time.until(() => look().channels[0].name === "Well");
+  control({ channels: { 1: { timeoutSec: 9 } } });
+  await time.pass(4000);
+  expect(summary(results).at(-1)).toBe("lateWrite overwritten");
+});

@@ -51,5 +51,7 @@ export function hasJustLanded(
   // Firmware may drop a name or blank a schedule.
   const inEffect = (config: ChannelConfig): boolean =>
     request.op !== "setManual" && behavesAlike(config, effectOf(request, config));
-  return [exactly, inEffect].some((shows) => now.every(shows) && !before.every(shows));
+  // Its name stays on show even under a later write.
+  const byName = ({ name }: ChannelConfig): boolean => "name" in request && name === request.name;
+  return [exactly, inEffect, byName].some((shows) => now.every(shows) && !before.every(shows));
 }
