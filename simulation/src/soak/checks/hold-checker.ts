@@ -33,6 +33,12 @@ function isStillUnread(phone: TrackedPhone, { unit, origin }: TrackedHold): bool
   return phone.interruptionsIn(readAt, Infinity, ["storage", "relaunch"]).length > 0;
 }
 
+function followHold({ run }: TrackedPhone, hold: TrackedHold, view: ChannelView): void {
+  if (view.hold) hold.shownAt ??= run.now();
+  const isOver = hold.shownAt !== null && view.config && view.config.mode !== "MANUAL";
+  if (isOver) hold.overAt ??= run.now();
+}
+
 /** Files a write of a hold, or of its release, under the hold that it belongs to. */
 export function trackHold(exchange: Exchange): void {
   const { phone, unit, actions } = exchange;
@@ -42,7 +48,9 @@ export function trackHold(exchange: Exchange): void {
     if (kind !== "hold" && kind !== "release") continue;
     let hold = phone.holdOn(unit, index!);
     if (!read) continue;
-    const isShown = Boolean(phone.view(unit)?.channels[index! - 1]!.hold);
+    const view = phone.view(unit)?.channels[index! - 1];
+    if (hold && view) followHold(phone, hold, view);
+    const isShown = Boolean(view?.hold);
     if (
       kind === "hold" &&
       !(hold && (isShown || (hold.overAt === null && hold.actions.has(action))))
@@ -106,8 +114,8 @@ export function checkHoldIsShown(phone: TrackedPhone, hold: TrackedHold, view: C
   const { run } = phone;
   const { unit, index, normal } = hold;
   const event = `${phone.name} shows ${unit.name}, channel ${index}`;
+  followHold(phone, hold, view);
   if (view.hold) {
-    hold.shownAt ??= run.now();
     if (hold.overAt === null || mayHaveForgotten(phone, hold.origin.from)) return;
     // After a late write the channel may be held anew: by that write, or by the Off that follows.
     const { overAt } = hold;
@@ -116,11 +124,7 @@ export function checkHoldIsShown(phone: TrackedPhone, hold: TrackedHold, view: C
     if (phone.notices.some(({ at }) => at >= overAt) || phone.actions.some(isRepeated)) return;
     return run.report("hold", `${event} as held, though it has shown another mode since`);
   }
-  if (!view.config) return;
-  if (view.config.mode !== "MANUAL") {
-    if (hold.shownAt !== null) hold.overAt ??= run.now();
-    return;
-  }
+  if (view.config?.mode !== "MANUAL") return;
   const isReleased = [...hold.actions].some((one) => one.goal.kind === "release" && isDone(one));
   if (hold.overAt !== null || isReleased) return;
   const config = unit.config(index);

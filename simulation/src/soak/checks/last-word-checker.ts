@@ -55,16 +55,22 @@ function wasDropped(action: TrackedAction, time: number): boolean {
 
 /** Until something else changed the field, or its user asked for it anew. */
 function stoodUntil({ change, write: { phone, unit }, index, field, newer }: Reversal): number {
-  const next = unit
-    .changesTo(index)
-    .find(({ place, replaced }) => place > change.place && field in replaced);
+  const endsIt = ({ replaced, state }: ChannelChange): boolean => {
+    if (field in replaced) return true;
+    if (field === "manualOn") return "mode" in replaced;
+    // Under another phone's settings, nothing shows whose the field is.
+    return state.cause?.request.op === "setChannel" && state.cause.phone !== phone;
+  };
+  const next = unit.changesTo(index).find((one) => one.place > change.place && endsIt(one));
   const nextWord = phone.actions
     .slice(newer.order + 1)
     .filter((action) => action.unit === unit && action.goal.kind !== "offAgain")
     .filter((action) => !wasDropped(action, change.state.from))
     .find(({ goal }) => {
       const restoresIt = goal.index === index && goal.restores?.includes(field);
-      return goal.kind === "delete" || restoresIt || field in changesOf(goal, index);
+      return (
+        ["delete", "reset"].includes(goal.kind) || restoresIt || field in changesOf(goal, index)
+      );
     });
   return Math.min(next?.state.from ?? Infinity, nextWord?.askedAt ?? Infinity, phone.run.now());
 }

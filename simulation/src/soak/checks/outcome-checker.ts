@@ -92,7 +92,9 @@ function isBeyondProof(
   if (HOURS.includes(part)) return isBlankSchedule(unit.config(goal.index!).schedule);
   // Without `hasPin`, a refused token is what confirms a delete, whatever else ended the token.
   if (goal.kind === "delete") {
-    return unit.device.isMinimal && requests.at(-1)?.handled?.reply.err === "BAD_TOKEN";
+    return (
+      unit.device.isMinimal && requests.some(({ answer }) => answer?.text().includes("BAD_TOKEN"))
+    );
   }
   // A unit that had no address, and has one now, may have got back on its former network.
   const [join] = goal.kind === "join" ? requests.slice(-1) : [];

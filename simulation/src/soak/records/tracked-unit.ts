@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from "node:util";
 import {
   changesBetween,
   gateAt,
+  isRead,
   targetOf,
   type ChannelChanges,
   type ChannelConfig,
@@ -131,9 +132,11 @@ export class TrackedUnit {
 
   expect(exchange: Exchange): void {
     const oldest = exchange.sentAt - 3 * LATEST_DELIVERY_MS;
-    this.inbound = this.inbound.filter(({ handled, sentAt }) => !handled && sentAt > oldest);
+    this.inbound = this.inbound.filter(({ handled, sentAt }) =>
+      handled ? handled.at === exchange.sentAt : sentAt > oldest,
+    );
     this.inbound.push(exchange);
-    if (exchange.request.op === "status" || exchange.request.op === "getConfig") return;
+    if (isRead(exchange.request)) return;
     // Set before the link's own timer, so this runs in the instant before the request lands.
     for (const delayMs of this.delays) {
       this.run.world.time.after(this.transitMs(exchange) + delayMs, () => {
@@ -151,30 +154,39 @@ export class TrackedUnit {
     return this.run.now() - exchange.sentAt - this.transitMs(exchange);
   }
 
-  /** Requests carry no id, but their time of arrival gives them away. */
-  private identify(request: UnitRequest): Exchange | undefined {
-    const open = this.inbound.filter((one) => !one.handled && one.request.op === request.op);
-    const due = open.filter((one) => this.delays.has(this.delayOf(one)));
-    if (due.length === 1 && request.op !== "wifiSet") return due[0];
+  /**
+   * Requests carry no id, but their time of arrival gives them away. Equal reads that arrive
+   * together over Wi-Fi can't be told apart, and get equal replies, so all of them are given.
+   */
+  private identify(request: UnitRequest): Exchange[] {
+    const now = this.run.now();
+    const named = this.inbound.filter((one) => one.request.op === request.op);
     const isTwin = (one: Exchange): boolean =>
       isDeepStrictEqual({ ...one.request, mac: null }, { ...request, mac: null });
-    return due.find(isTwin) ?? open.filter(isTwin).at(-1);
+    const open = named.filter((one) => !one.handled);
+    const due = open.filter((one) => this.delays.has(this.delayOf(one)));
+    if (due.length === 1 && request.op !== "wifiSet") return due;
+    const twins = due.filter(isTwin);
+    if (twins.length > 0)
+      return isRead(request) && twins.every(({ ip }) => ip) ? twins : twins.slice(0, 1);
+    const seen = isRead(request) ? named.filter(({ handled }) => handled?.at === now) : [];
+    return (seen.length > 0 ? seen : open.filter(isTwin)).slice(-1);
   }
 
   private hear(request: UnitRequest, reply: Record<string, unknown>): void {
     const err = "err" in reply ? String(reply.err) : null;
-    const exchange = this.identify(request);
+    const [exchange, ...twins] = this.identify(request);
     if (!exchange) return this.run.report("crash", `${this.name} got a ${request.op} from nobody`);
     const isLate = this.delayOf(exchange) > 0;
     const before = this.state;
     if ("token" in reply) this.tokens.add(String(reply.token));
-    const isRead = request.op === "status" || request.op === "getConfig";
-    if (!isRead) this.record(exchange);
+    if (!isRead(request)) this.record(exchange);
     exchange.handled = { at: this.run.now(), reply, state: this.state, isLate };
     this.run.trace?.(
       `${this.name} answers ${exchange.phone.name}'s ${isLate ? "late " : ""}${request.op}: ${err ?? "ok"}`,
     );
-    if (isRead) return;
+    for (const twin of twins) twin.handled = exchange.handled;
+    if (isRead(request)) return;
     const contacts = before === this.state ? [] : this.device.relays.contacts;
     const moves = contacts.flatMap((closed, at) =>
       closed === this.contacts[at] ? [] : [{ ch: at + 1, closed }],
