@@ -84,3 +84,12 @@ test("a late rename is told of, though someone's change has landed on it since",
   await time.pass(4000);
   expect(summary(results).at(-1)).toBe("lateWrite overwritten");
 });
+
+test("a late change of hours is told of on firmware that drops the name it came with", async () => {
+  const { control, time, save, outcome, results } = await pump({ firmware: "minimal" });
+  control(late("setChannel"));
+  await outcome(save(1, { name: "Well", end: "21:00" }));
+  await outcome(save(1, { end: "22:00" }));
+  await time.pass(6000);
+  expect(summary(results).at(-1)).toBe("lateWrite overwritten");
+});

@@ -214,3 +214,16 @@ test("a row on Wi-Fi notices a new PIN, though the firmware's config does not sh
   control({ pin: "1357" });
   await time.until(() => view().connection === "live", 35_000);
 });
+
+test("a status from between two changes that cancel out is not shown as live", async () => {
+  const { control, time, unit, tap, shown } = await dashboard({ channels: { 1: manual(false) } });
+  control({ bluetooth: "away", mishapNext: { op: "setChannel", kind: "notApplied" } });
+  void unit.channels.save(1, { name: "Pump", days: 31 }, null);
+  await time.pass(500);
+  tap.fetch = (request, send) => {
+    control({ channels: { 1: manual(request.op === "status") } });
+    return send();
+  };
+  await time.until(() => shown.some(({ channels }) => channels[0].state === "ON"), 4000);
+  expect(shown.at(-1).channels[0]).toMatchObject({ isLive: false, config: manual(false) });
+});

@@ -40,18 +40,20 @@ export function undoes(
   return !isEmpty(unmetChanges(effectOf(request, applyChanges(config, changes)), changes));
 }
 
-/** Whether the channels went from not showing the write to showing it. */
-export function hasJustLanded(
+/**
+ * How surely the channels went from not showing the write to showing it: 0 if they did not. Firmware
+ * may drop a name or blank a schedule, and a later write can hide all but the name.
+ */
+export function signOfLanding(
   request: UnitRequest,
   before: ChannelConfig[],
   now: ChannelConfig[],
-): boolean {
-  const exactly = (config: ChannelConfig): boolean =>
-    isEmpty(changesBetween(config, effectOf(request, config)));
-  // Firmware may drop a name or blank a schedule.
+): number {
+  const byName = ({ name }: ChannelConfig): boolean => "name" in request && name === request.name;
   const inEffect = (config: ChannelConfig): boolean =>
     request.op !== "setManual" && behavesAlike(config, effectOf(request, config));
-  // Its name stays on show even under a later write.
-  const byName = ({ name }: ChannelConfig): boolean => "name" in request && name === request.name;
-  return [exactly, inEffect, byName].some((shows) => now.every(shows) && !before.every(shows));
+  const inFull = (config: ChannelConfig): boolean =>
+    isEmpty(changesBetween(config, { ...effectOf(request, config), name: config.name }));
+  const signs = [byName, inEffect, inFull].map((shows) => now.every(shows) && !before.every(shows));
+  return signs.lastIndexOf(true) + 1;
 }

@@ -17,7 +17,7 @@ import { LATE_WRITE_MS } from "../unit/holds";
 import type { UnitParts } from "../unit/unit-parts";
 import { channelsOf, type UnitState } from "../unit/unit-state";
 import type { ActionResult, Outcome } from "./result";
-import { askedBy, effectOf, hasJustLanded, indexesOf, undoes } from "./write-effects";
+import { askedBy, effectOf, indexesOf, signOfLanding, undoes } from "./write-effects";
 
 /** Long enough for one more poll. */
 const LAST_LOOK_MS = POLL_INTERVAL_MS + 1000;
@@ -188,13 +188,14 @@ export class WriteLog {
     const { request, newer } = write;
     const formerly = this.configsOf(request, earlier);
     const now = this.configsOf(request, state);
-    if (!hasJustLanded(request, formerly, now)) return;
-    // If a newer write shows too, it is rather that one which has landed, and this may still come.
+    const sign = signOfLanding(request, formerly, now);
+    if (sign === 0) return;
+    // If a newer write shows as well, it is rather that one which has landed, and this may still come.
     const isLookalike = ({ request: other, sentAt }: Write): boolean =>
       sentAt > write.sentAt &&
       other.op === request.op &&
       dequal(indexesOf(other), indexesOf(request)) &&
-      hasJustLanded(other, formerly, now);
+      signOfLanding(other, formerly, now) >= sign;
     if ([...this.writes].some(isLookalike)) return;
     const ageMs = this.unit.context.clock.now() - write.sentAt;
     const isRecent = ageMs < LATE_WRITE_MS + 2 * LAST_LOOK_MS;
@@ -207,7 +208,7 @@ export class WriteLog {
       const lost = unmetChanges(config, { ...byAnyone, ...asked });
       // Firmware that keeps no names has lost none to this write.
       if (config.name !== effectOf(request, config).name) delete lost.name;
-      if (isHarmless || !undoes(request, config, lost)) return [];
+      if (isHarmless || dequal(config, lastSeen) || !undoes(request, config, lost)) return [];
       return [{ request, earlier, lastSeen, config, asked, isRecent }];
     });
     // What looks like it may be a newer write of ours, with this one still to come.

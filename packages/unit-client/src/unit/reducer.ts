@@ -1,6 +1,7 @@
 // The one place where a unit's state changes. It is pure: `UnitStore` supplies the time.
 import {
   behavesAlike,
+  CHANNEL_INDEXES,
   channelAt,
   localWallTime,
   MINUTE_MS,
@@ -180,9 +181,13 @@ function withConfig(state: UnitState, read: UnitRead): UnitState {
   });
   const { status } = state;
   const doesStatusFit = !status || isRevisionCurrent(next, status.reply);
-  const changed = doesStatusFit
-    ? []
-    : changedChannels(before, config).filter((index) => !written.includes(index));
+  // Between two writes, a channel can be as neither the last config nor this one has it.
+  const isBetween = read.status?.reply.rev && !isRevisionCurrent(state, read.status.reply);
+  const busy = isBetween
+    ? CHANNEL_INDEXES.filter((index) => state.activities[index]?.isSending)
+    : [];
+  const suspects = doesStatusFit ? [] : [...changedChannels(before, config), ...busy];
+  const changed = suspects.filter((index) => !written.includes(index));
   return {
     ...next,
     config,
