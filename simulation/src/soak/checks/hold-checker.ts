@@ -81,10 +81,14 @@ export function checkRestore(landing: Landing): void {
   if (restore?.state.cause !== landing.exchange || lostRace(landing, index)) return;
   const isSomebodys = ([field, value]: [string, unknown]): boolean => {
     if (field === "mode" || field === "manualOn") return field === "mode" && value !== "MANUAL";
-    if (HOURS.includes(field)) return !isBlankSchedule(landing.before.configs[index - 1]!.schedule);
-    if (Reflect.get(LEFT_BY_HOLD, field) !== value) return true;
     const setter = history.filter(({ changes }) => field in changes).at(-1)?.state.cause;
-    return setter?.phone === phone && isSaveOf(setter, field);
+    const isOurs = setter?.phone === phone;
+    if (isOurs && setter.actions.some(({ goal }) => goal.kind === "hold")) return false;
+    if (HOURS.includes(field)) return !isBlankSchedule(landing.before.configs[index - 1]!.schedule);
+    return (
+      Reflect.get(LEFT_BY_HOLD, field) !== value ||
+      (isOurs && !setter.handled!.isLate && isSaveOf(setter, field))
+    );
   };
   const lost = Object.entries(restore.replaced).filter(isSomebodys);
   if (lost.length === 0) return;

@@ -54,12 +54,13 @@ function wasDropped(action: TrackedAction, time: number): boolean {
 }
 
 /** Until something else changed the field, or its user asked for it anew. */
-function stoodUntil({ change, write: { phone, unit }, index, field, newer }: Reversal): number {
+function stoodUntil({ change, write, index, field, newer }: Reversal): number {
+  const { phone, unit } = write;
   const endsIt = ({ replaced, state }: ChannelChange): boolean => {
     if (field in replaced) return true;
-    if (field === "manualOn") return "mode" in replaced;
-    // Under another phone's settings, nothing shows whose the field is.
-    return state.cause?.request.op === "setChannel" && state.cause.phone !== phone;
+    if (write.request.op === "setManual") return "mode" in replaced;
+    // Under a later write's settings, nothing shows whose the field is.
+    return state.cause?.request.op === "setChannel";
   };
   const next = unit.changesTo(index).find((one) => one.place > change.place && endsIt(one));
   const nextWord = phone.actions

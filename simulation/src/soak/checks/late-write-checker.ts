@@ -71,16 +71,21 @@ export function offAgainFor(exchange: Exchange): TrackedAction[] {
 /** A warning of a late write is true, or else another phone has made it look so. */
 export function checkNotice(phone: TrackedPhone, { unit, index }: Notice): void {
   const changes = unit.changesTo(index);
-  const mayHaveLanded = (write: Exchange): boolean =>
-    write.unit === unit &&
-    changesChannels(write.request) &&
-    wasOverdue(write) &&
-    changes.some(({ state: { from, cause } }) =>
-      cause?.phone === phone ? cause === write : from > write.sentAt,
-    );
-  const hasOverwritten = ({ state: { cause }, place }: ChannelChange): boolean =>
-    cause?.phone === phone && lostRace({ exchange: cause, before: unit.states[place - 1]! }, index);
-  if (phone.lastExchange(mayHaveLanded) || changes.some(hasOverwritten)) return;
+  const isOthers = changes.length > 0 && changes.at(-1)!.state.cause?.phone !== phone;
+  const explainsIt = ({ state: { cause, from }, place }: ChannelChange): boolean => {
+    if (cause?.phone === phone) {
+      return (
+        wasOverdue(cause) || lostRace({ exchange: cause, before: unit.states[place - 1]! }, index)
+      );
+    }
+    const wasOut = (write: Exchange): boolean =>
+      write.unit === unit &&
+      changesChannels(write.request) &&
+      write.sentAt < from &&
+      wasOverdue(write);
+    return phone.lastExchange(wasOut) !== undefined;
+  };
+  if (isOthers || changes.some(explainsIt)) return;
   const event = `${phone.name} told of a late write on ${unit.name}, channel ${index}`;
   phone.run.report("outcome", `${event}, where none landed`);
 }

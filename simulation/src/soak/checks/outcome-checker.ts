@@ -66,7 +66,8 @@ function checkDeadline(action: TrackedAction): void {
 /** The app's own queue neither lets an action expire nor keeps an Off waiting. */
 function checkQueue(action: TrackedAction): void {
   const { phone, unit, goal, askedAt, endedAt, requests, outcome } = action;
-  if (outcome === "unreachable" && phone.hadGoodWifi(unit, askedAt, endedAt!)) {
+  const wasClockSet = phone.interruptionsIn(askedAt, endedAt!, ["clock"]).length > 0;
+  if (outcome === "unreachable" && !wasClockSet && phone.hadGoodWifi(unit, askedAt, endedAt!)) {
     phone.run.report("queue", `${describe(action)} ended unreachable on a good link`);
   }
   if (goal.kind !== "switch" || goal.on) return;

@@ -20,10 +20,10 @@ const PROOF_MS = 1500;
 const BACKGROUND_LIMIT_MS = 60_000;
 
 function showsMac(exchange: Exchange): boolean {
-  if (!isGranted(exchange)) return false;
-  // Firmware that refuses another unit's `mac` also shows its own by taking a request that has it.
-  const isTaken = exchange.request.mac !== undefined && !exchange.unit.device.isMinimal;
-  return isTaken || "mac" in exchange.handled.reply;
+  const { request, unit, answer } = exchange;
+  if (isRead(request)) return isGranted(exchange) && "mac" in exchange.handled.reply;
+  // Firmware that refuses another unit's `mac` also shows its own by not refusing one.
+  return answer !== undefined && request.mac === unit.device.mac && !unit.device.isMinimal;
 }
 
 /** Over Wi-Fi, a PIN or a token goes only to an address that has just shown its unit's `mac`. */
@@ -98,13 +98,11 @@ function isRepeatOf(exchange: Exchange, earlier: Exchange): boolean {
   return !isUnseen && since.every(({ cause }) => !cause || cause === exchange);
 }
 
-/** How often the phone's older writes have landed on this action, each of which it may repair. */
-function repairsDue({ phone, unit, order, askedAt }: TrackedAction): number {
-  const isOlder = (write: Exchange): boolean =>
-    write.phone === phone && write.actions.some((action) => action.order < order);
-  return unit.states.filter(
-    ({ from, cause }) => from >= askedAt && cause && isOlder(cause) && wasOverdue(cause),
-  ).length;
+/** The phone's older writes that may land on this action, each of which it may repair. */
+function repairsDue({ phone, unit, order }: TrackedAction): number {
+  const older = phone.actions.slice(0, order).filter((action) => action.unit === unit);
+  const writes = new Set(older.flatMap(({ requests }) => requests));
+  return [...writes].filter((one) => changesChannels(one.request) && wasOverdue(one)).length;
 }
 
 /** Each tap, and each PIN typed, lets a unit take a request once. */

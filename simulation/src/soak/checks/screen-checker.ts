@@ -31,7 +31,10 @@ function outdatedTiles(
   const { from, cause, configs, acPresent } = unit.state;
   const isOurs = from > time && cause?.phone === phone && !cause.handled!.isLate;
   if (!isOurs || !cause.actions.every(isDone)) return [];
-  const before = unit.states.at(-2)!.configs;
+  const { configs: before, cause: earlier } = unit.states.at(-2)!;
+  // With no `rev`, nothing shows that a status fell between a late write and the one that undid it.
+  const hasNoRev = ["bare", "minimal"].includes(unit.device.conditions.firmware);
+  if (hasNoRev && earlier?.handled!.isLate) return [];
   return view.channels.filter(({ isLive, state }, at) => {
     const on = unit.headsOn(configs[at]!, acPresent);
     return isLive && state === (on ? "OFF" : "ON") && on !== unit.headsOn(before[at]!, acPresent);

@@ -63,6 +63,11 @@ export function isSameConfig(a: ChannelConfig, b: ChannelConfig): boolean {
   return a.knobSec === b.knobSec && isSameSettings(a, b);
 }
 
+/** It may still arrive. A read that was given its twin's reply may itself have been held up. */
+function isOpen({ request, handled, answer }: Exchange): boolean {
+  return !handled || (isRead(request) && !answer);
+}
+
 /** A stand-in unit, with a record of all that it held and was sent. The checks' ground truth. */
 export class TrackedUnit {
   readonly states: UnitState[] = [];
@@ -132,9 +137,7 @@ export class TrackedUnit {
 
   expect(exchange: Exchange): void {
     const oldest = exchange.sentAt - 3 * LATEST_DELIVERY_MS;
-    this.inbound = this.inbound.filter(({ handled, sentAt }) =>
-      handled ? handled.at === exchange.sentAt : sentAt > oldest,
-    );
+    this.inbound = this.inbound.filter((one) => isOpen(one) && one.sentAt > oldest);
     this.inbound.push(exchange);
     if (isRead(exchange.request)) return;
     // Set before the link's own timer, so this runs in the instant before the request lands.
@@ -159,18 +162,16 @@ export class TrackedUnit {
    * together over Wi-Fi can't be told apart, and get equal replies, so all of them are given.
    */
   private identify(request: UnitRequest): Exchange[] {
-    const now = this.run.now();
-    const named = this.inbound.filter((one) => one.request.op === request.op);
     const isTwin = (one: Exchange): boolean =>
       isDeepStrictEqual({ ...one.request, mac: null }, { ...request, mac: null });
-    const open = named.filter((one) => !one.handled);
+    const open = this.inbound.filter((one) => one.request.op === request.op && isOpen(one));
     const due = open.filter((one) => this.delays.has(this.delayOf(one)));
     if (due.length === 1 && request.op !== "wifiSet") return due;
-    const twins = due.filter(isTwin);
-    if (twins.length > 0)
-      return isRead(request) && twins.every(({ ip }) => ip) ? twins : twins.slice(0, 1);
-    const seen = isRead(request) ? named.filter(({ handled }) => handled?.at === now) : [];
-    return (seen.length > 0 ? seen : open.filter(isTwin)).slice(-1);
+    const twins = due.filter(isTwin).sort((a, b) => this.delayOf(a) - this.delayOf(b));
+    if (twins.length === 0) return open.filter(isTwin).slice(-1);
+    const fresh = twins.find(({ handled }) => !handled) ?? twins[0]!;
+    const isWifiRead = (one: Exchange): boolean => isRead(request) && one.ip !== null;
+    return isWifiRead(fresh) ? twins.filter(isWifiRead) : [fresh];
   }
 
   private hear(request: UnitRequest, reply: Record<string, unknown>): void {

@@ -106,7 +106,7 @@ export function toRelease(index: number, preview: SavePreview | null): Goal {
     name: `put channel ${index} back to normal`,
     index,
     preview,
-    restores: ["mode", "manualOn", "scheduleEnabled", "timeoutSource", "timeoutSec"],
+    restores: ["mode", "manualOn", "scheduleEnabled", "timeoutSource", "timeoutSec", ...HOURS],
     covers: (request) => "ch" in request && request.ch === index,
     unmet: () => [],
   };
