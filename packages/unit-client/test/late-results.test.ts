@@ -93,3 +93,14 @@ test("a late change of hours is told of on firmware that drops the name it came 
   await time.pass(6000);
   expect(summary(results).at(-1)).toBe("lateWrite overwritten");
 });
+
+test("a write is still watched for when only its name has shown", async () => {
+  const { control, time, save, outcome, results } = await pump();
+  control(late("setChannel", 20_000));
+  await outcome(save(1, { name: "Well", timeoutSec: 9 }));
+  control({ channels: { 1: { name: "Well" } } });
+  await time.pass(4000);
+  await outcome(save(1, { timeoutSec: 2 }));
+  await time.pass(15_000);
+  expect(summary(results).at(-1)).toBe("lateWrite overwritten");
+});

@@ -40,6 +40,9 @@ export function undoes(
   return !isEmpty(unmetChanges(effectOf(request, applyChanges(config, changes)), changes));
 }
 
+/** The weakest sign, which another write with the same name also gives. */
+export const NAME_ONLY = 1;
+
 /**
  * How surely the channels went from not showing the write to showing it: 0 if they did not. Firmware
  * may drop a name or blank a schedule, and a later write can hide all but the name.
@@ -54,6 +57,9 @@ export function signOfLanding(
     request.op !== "setManual" && behavesAlike(config, effectOf(request, config));
   const inFull = (config: ChannelConfig): boolean =>
     isEmpty(changesBetween(config, { ...effectOf(request, config), name: config.name }));
-  const signs = [byName, inEffect, inFull].map((shows) => now.every(shows) && !before.every(shows));
+  const withName = (config: ChannelConfig): boolean => inFull(config) && byName(config);
+  const signs = [byName, inEffect, inFull, withName].map(
+    (shows) => now.every(shows) && !before.every(shows),
+  );
   return signs.lastIndexOf(true) + 1;
 }

@@ -17,7 +17,7 @@ import { LATE_WRITE_MS } from "../unit/holds";
 import type { UnitParts } from "../unit/unit-parts";
 import { channelsOf, type UnitState } from "../unit/unit-state";
 import type { ActionResult, Outcome } from "./result";
-import { askedBy, effectOf, indexesOf, signOfLanding, undoes } from "./write-effects";
+import { askedBy, effectOf, indexesOf, NAME_ONLY, signOfLanding, undoes } from "./write-effects";
 
 /** Long enough for one more poll. */
 const LAST_LOOK_MS = POLL_INTERVAL_MS + 1000;
@@ -212,7 +212,8 @@ export class WriteLog {
       return [{ request, earlier, lastSeen, config, asked, isRecent }];
     });
     // What looks like it may be a newer write of ours, with this one still to come.
-    if (undone.length > 0 || (newer.size === 0 && !write.hasTwin)) write.scope.cancel();
+    const isSure = sign > NAME_ONLY && newer.size === 0 && !write.hasTwin;
+    if (undone.length > 0 || isSure) write.scope.cancel();
     undone.forEach(this.onLateWrite);
   }
 }
