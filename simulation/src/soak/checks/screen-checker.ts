@@ -31,10 +31,11 @@ function outdatedTiles(
   const { from, cause, configs, acPresent } = unit.state;
   const isOurs = from > time && cause?.phone === phone && !cause.handled!.isLate;
   if (!isOurs || !cause.actions.every(isDone)) return [];
-  const { configs: before, cause: earlier } = unit.states.at(-2)!;
-  // With no `rev`, nothing shows that a status fell between a late write and the one that undid it.
+  const former = unit.states.at(-2)!;
+  const before = former.configs;
+  // With no `rev`, nothing shows that a status fell between two changes that cancel out.
   const hasNoRev = ["bare", "minimal"].includes(unit.device.conditions.firmware);
-  if (hasNoRev && earlier?.handled!.isLate) return [];
+  if (hasNoRev && phone.lastRead(unit, "getConfig", from)?.handled.state !== former) return [];
   return view.channels.filter(({ isLive, state }, at) => {
     const on = unit.headsOn(configs[at]!, acPresent);
     return isLive && state === (on ? "OFF" : "ON") && on !== unit.headsOn(before[at]!, acPresent);
