@@ -242,3 +242,13 @@ test("a repeated Off leaves alone what a save ahead of it has changed", async ()
   await time.pass(10_000);
   expect(look().channels[0]).toMatchObject(manual(false, { timeoutSec: 5 }));
 });
+
+test("another phone's new mode is left alone, though it came with a lost write's name", async () => {
+  const { control, time, unit, look, save, outcome, results } = await pump();
+  control({ mishapNext: { op: "setChannel", kind: "lostRequest" } });
+  await outcome(save(1, { name: "Well" }));
+  await outcome(unit.channels.switchManual(1, false));
+  control({ channels: { 1: { name: "Well", mode: "ALWAYS" } } });
+  await time.pass(10_000);
+  expect([look().relays[0], summary(results).at(-1)]).toEqual([true, "switch done"]);
+});

@@ -60,14 +60,14 @@ export class SwitchActions {
     context.results.add(store.state.saved.record, label, { outcome: "overwritten" });
   }
 
-  private hasUndoneOff({ lastSeen, config, asked, isRecent }: LateWrite): boolean {
+  private hasUndoneOff({ lastSeen, config, asked, isOurs }: LateWrite): boolean {
     const ac = this.unit.store.state.status?.reply.ac;
     const isOn =
       (ac !== "LOST" && targetOf(config, true)) || (ac !== "PRESENT" && targetOf(config, false));
     const askedOff = asked.mode === "MANUAL" && asked.manualOn === false;
     // Another phone's change since then is a newer word, and so is an action under way here.
     const stoodOff = isEmpty(unmetChanges(lastSeen, MANUAL_OFF));
-    return isOn && askedOff && stoodOff && isRecent && !this.runner.mayWantOn(config.index);
+    return isOn && askedOff && stoodOff && isOurs && !this.runner.mayWantOn(config.index);
   }
 
   /** Puts back what the late write changed. A load that was held is held again. */

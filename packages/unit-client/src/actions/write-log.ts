@@ -54,8 +54,8 @@ export type LateWrite = {
   lastSeen: ChannelConfig;
   config: ChannelConfig;
   asked: ChannelChanges;
-  /** False if it was seen too late to be told from somebody's own change. */
-  isRecent: boolean;
+  /** False if it was seen too late, or by too little, to be told from somebody's own change. */
+  isOurs: boolean;
 };
 
 function askedSince({ newer }: Write, index: number): ChannelChanges {
@@ -198,7 +198,7 @@ export class WriteLog {
       signOfLanding(other, formerly, now) >= sign;
     if ([...this.writes].some(isLookalike)) return;
     const ageMs = this.unit.context.clock.now() - write.sentAt;
-    const isRecent = ageMs < LATE_WRITE_MS + 2 * LAST_LOOK_MS;
+    const isOurs = sign > NAME_ONLY && ageMs < LATE_WRITE_MS + 2 * LAST_LOOK_MS;
     const undone = now.flatMap((config): LateWrite[] => {
       const lastSeen = channelAt(formerly, config.index) ?? config;
       const byAnyone = changesBetween(channelAt(write.before, config.index) ?? lastSeen, lastSeen);
@@ -208,12 +208,13 @@ export class WriteLog {
       const lost = unmetChanges(config, { ...byAnyone, ...asked });
       // Firmware that keeps no names has lost none to this write.
       if (config.name !== effectOf(request, config).name) delete lost.name;
-      if (isHarmless || dequal(config, lastSeen) || !undoes(request, config, lost)) return [];
-      return [{ request, earlier, lastSeen, config, asked, isRecent }];
+      const isUndone = sign > NAME_ONLY ? undoes(request, config, lost) : "name" in lost;
+      if (isHarmless || dequal(config, lastSeen) || !isUndone) return [];
+      return [{ request, earlier, lastSeen, config, asked, isOurs }];
     });
     // What looks like it may be a newer write of ours, with this one still to come.
-    const isSure = sign > NAME_ONLY && newer.size === 0 && !write.hasTwin;
-    if (undone.length > 0 || isSure) write.scope.cancel();
+    const isOver = undone.length > 0 || (newer.size === 0 && !write.hasTwin);
+    if (isOver && sign > NAME_ONLY) write.scope.cancel();
     undone.forEach(this.onLateWrite);
   }
 }
