@@ -36,7 +36,7 @@ function connectOver(openSocket: () => WebSocket, onLost: () => void): RadioConn
     phase = "closed";
     const ending = socket;
     socket = null;
-    if (ending?.readyState === WebSocket.OPEN) {
+    if (ending && ending.readyState === ending.OPEN) {
       const closed = new Promise((resolve) => ending.addEventListener("close", resolve));
       closings = closings.then(() => closed);
     }
