@@ -24,7 +24,7 @@ export type { RepeatOffer } from "./setup/setup-memory";
 export type { CopyOffer, SetupStep } from "./setup/setup-step";
 export type { FoundUnit, ScanPhase, ScanState } from "./setup/unit-scan";
 export type { WifiJoin } from "./setup/wifi-join";
-export type { ListWatcher } from "./site/list-watcher";
+export type { UnitListPoller } from "./site/unit-list-poller";
 export type { SiteStatus } from "./site/site-controller";
 export type { UnitRecord, UnreadableRecords } from "./storage/unit-records";
 export { tryToStore, VersionedStorage } from "./storage/versioned-storage";

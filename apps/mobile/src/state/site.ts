@@ -1,7 +1,7 @@
 import { observable } from "@legendapp/state";
 import { useSelector } from "@legendapp/state/react";
 
-import type { ListWatcher, SiteStatus, UnreadableRecords } from "@relay-control/unit-client";
+import type { UnitListPoller, SiteStatus, UnreadableRecords } from "@relay-control/unit-client";
 
 import { client } from "./client";
 import { mirror } from "./mirror";
@@ -25,7 +25,7 @@ export function useSite<Picked>(pick: (site: SiteStatus) => Picked): Picked {
   return useSelector(() => pick(site$.get()));
 }
 
-export function watchList(): ListWatcher {
+export function watchList(): UnitListPoller {
   return client.site.watchList();
 }
 

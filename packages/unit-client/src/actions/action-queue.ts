@@ -2,7 +2,7 @@ import { limitInBackground } from "../async/background-limit";
 import { CancelledError, type CancelScope } from "../async/cancel-scope";
 import { renewingIfRefused, type UnitAuth } from "../auth/unit-auth";
 import type { UnitParts } from "../unit/unit-parts";
-import { ActionError, endingOf, type ActionLabel, type Ending } from "./result";
+import { ActionEndedError, endingOf, type ActionLabel, type Ending } from "./result";
 
 /** What has not gone out when the app has been away this long never will. */
 const BACKGROUND_LIMIT_MS = 10_000;
@@ -96,7 +96,7 @@ export class ActionQueue {
 
   private async renew(action: Action, purpose: ActionLabel, isRenewal: boolean): Promise<void> {
     // Nobody has asked for this one, so no prompt may open for it.
-    if (purpose.type === "repeatOff") throw new ActionError("refused");
+    if (purpose.type === "repeatOff") throw new ActionEndedError("refused");
     const { session } = this.unit.bluetooth();
     const refused = session.token;
     // Another action's prompt may have brought a token while this one waited.

@@ -11,7 +11,7 @@ import type { ActionQueue } from "./action-queue";
 import { planChanges, RESET_PLAN } from "./channel-plans";
 import { ChannelRunner, type ChannelTask } from "./channel-runner";
 import { HoldActions } from "./hold-actions";
-import { PendingChange } from "./pending-change";
+import { ChangeProgress } from "./change-progress";
 import type { ActionResult } from "./result";
 import { SwitchActions } from "./switch-actions";
 import { WriteLog } from "./write-log";
@@ -94,7 +94,7 @@ export class ChannelActions {
 
   async resetAll(): Promise<ActionResult> {
     const label = { type: "reset" } as const;
-    const change = new PendingChange({ plan: () => RESET_PLAN });
+    const change = new ChangeProgress({ plan: () => RESET_PLAN });
     await this.runner.runChanges({ label, keys: CHANNEL_INDEXES, needs: "freshPin" }, [change]);
     return this.runner.publish(label, change);
   }

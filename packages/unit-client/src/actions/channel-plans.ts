@@ -23,7 +23,7 @@ import {
   type SavePreview,
 } from "@relay-control/unit-protocol";
 
-import type { Plan, PlannedWrite } from "./pending-change";
+import type { Plan, PlannedWrite } from "./change-progress";
 import type { Outcome } from "./result";
 
 /** What a config lacks. Firmware that has taken our settings may blank a disabled schedule. */

@@ -10,7 +10,7 @@ import type { UnitParts } from "../unit/unit-parts";
 import { channelsOf } from "../unit/unit-state";
 import type { ActionQueue, ActionRequest } from "./action-queue";
 import { writeAndConfirm } from "./confirmed-write";
-import { PendingChange, type ChangeOptions, type Plan } from "./pending-change";
+import { ChangeProgress, type ChangeOptions, type Plan } from "./change-progress";
 import {
   hasTaken,
   isSwitchingOff,
@@ -59,10 +59,10 @@ export class ChannelRunner {
   }
 
   /** Resolves with a change for each task, all of them ended. */
-  run(request: ChannelRequest, tasks: ChannelTask[]): Promise<PendingChange[]> {
+  run(request: ChannelRequest, tasks: ChannelTask[]): Promise<ChangeProgress[]> {
     const changes = tasks.map(
       ({ index, plan, hasPreview, beforeWrite }) =>
-        new PendingChange({
+        new ChangeProgress({
           beforeWrite,
           readsChannel: hasPreview ? index : undefined,
           plan({ channels }) {
@@ -77,7 +77,7 @@ export class ChannelRunner {
 
   async runChanges(
     request: ActionRequest & ChannelRequest,
-    changes: PendingChange[],
+    changes: ChangeProgress[],
   ): Promise<void> {
     const { unit, writeLog } = this;
     const { label, keys } = request;
@@ -118,7 +118,7 @@ export class ChannelRunner {
   /** `asked` is the user's word on the channel, where the change may have needed no write for it. */
   publish(
     label: ActionLabel,
-    change: PendingChange,
+    change: ChangeProgress,
     { asked, ...fields }: Partial<Ending> & { asked?: ChannelChanges; groupId?: number } = {},
   ): ActionResult {
     const { context, store } = this.unit;

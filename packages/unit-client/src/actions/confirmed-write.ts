@@ -12,7 +12,7 @@ import { readConfig, readStatusAndConfig } from "../unit/read-unit";
 import { readingOf } from "../unit/select-snapshot";
 import type { UnitParts } from "../unit/unit-parts";
 import type { Action } from "./action-queue";
-import type { PendingChange, PlannedWrite, SentWrite } from "./pending-change";
+import type { ChangeProgress, PlannedWrite, SentWrite } from "./change-progress";
 import { endingOf } from "./result";
 import { indexesOf } from "./write-effects";
 import type { LoggedWrite, WriteLog } from "./write-log";
@@ -50,7 +50,7 @@ class ConfirmedWrite {
 
   constructor(
     private readonly options: ConfirmedWriteOptions,
-    private readonly changes: PendingChange[],
+    private readonly changes: ChangeProgress[],
     private readonly scope: CancelScope,
   ) {
     this.startedAt = this.now;
@@ -60,7 +60,7 @@ class ConfirmedWrite {
     return this.options.unit.context.clock.now();
   }
 
-  private get open(): PendingChange[] {
+  private get open(): ChangeProgress[] {
     return this.changes.filter(({ ending }) => !ending);
   }
 
@@ -154,7 +154,7 @@ class ConfirmedWrite {
 
   /** A preview is judged on the state as it is after the PIN, and under the settings just read. */
   private lacksReading(
-    { hasBegun, options: { readsChannel } }: PendingChange,
+    { hasBegun, options: { readsChannel } }: ChangeProgress,
     at: number,
   ): boolean {
     if (hasBegun || readsChannel === undefined) return false;
@@ -165,7 +165,7 @@ class ConfirmedWrite {
 
   private async send(
     turn: Turn,
-    change: PendingChange,
+    change: ChangeProgress,
     write: PlannedWrite,
     deadlineMs: number,
   ): Promise<void> {
@@ -198,7 +198,7 @@ class ConfirmedWrite {
   }
 }
 
-function mayResend(change: PendingChange): boolean {
+function mayResend(change: ChangeProgress): boolean {
   return change.mayResend;
 }
 
@@ -208,7 +208,7 @@ function mayResend(change: PendingChange): boolean {
  */
 export async function writeAndConfirm(
   options: ConfirmedWriteOptions,
-  changes: PendingChange[],
+  changes: ChangeProgress[],
 ): Promise<void> {
   const { action } = options;
   await action.withToken(() =>

@@ -72,7 +72,7 @@ export type ActionResult = Ending & {
 };
 
 /** Ends an action early with this outcome. */
-export class ActionError extends ExpectedError {
+export class ActionEndedError extends ExpectedError {
   constructor(readonly outcome: Outcome) {
     super(`The action ended: ${outcome}`);
   }
@@ -80,7 +80,7 @@ export class ActionError extends ExpectedError {
 
 /** How an action ends that met this error before any of its writes landed. */
 export function endingOf(error: unknown): Ending {
-  if (error instanceof ActionError) return { outcome: error.outcome };
+  if (error instanceof ActionEndedError) return { outcome: error.outcome };
   if (error instanceof StorageError) return { outcome: "notStored" };
   if (error instanceof CancelledError) return { outcome: "expired" };
   const failure = failureOf(error);

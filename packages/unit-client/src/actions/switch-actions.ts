@@ -13,7 +13,7 @@ import type { UnitParts } from "../unit/unit-parts";
 import { planOf, planSwitch } from "./channel-plans";
 import type { ChannelRunner, ChannelTask } from "./channel-runner";
 import { restoreOf, type HoldActions } from "./hold-actions";
-import type { PendingChange } from "./pending-change";
+import type { ChangeProgress } from "./change-progress";
 import {
   changedNothing,
   isSwitchingOff,
@@ -115,7 +115,11 @@ export class SwitchActions {
   }
 
   /** It is the last word all the same. If an On went out before it, nobody knows how the load is. */
-  private publishUnsentOff(label: ActionLabel, change: PendingChange, index: number): ActionResult {
+  private publishUnsentOff(
+    label: ActionLabel,
+    change: ChangeProgress,
+    index: number,
+  ): ActionResult {
     const { runner, writeLog } = this;
     writeLog.noteAsked(index, MANUAL_OFF);
     if (!writeLog.mayUndo(index)) return runner.publish(label, change);

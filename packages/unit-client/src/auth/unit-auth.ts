@@ -1,6 +1,6 @@
 import { isRefusal, type Cancel } from "@relay-control/unit-protocol";
 
-import { ActionError } from "../actions/result";
+import { ActionEndedError } from "../actions/result";
 import type { CancelScope } from "../async/cancel-scope";
 import type { LinkKind } from "../transport/transport";
 import { readConfig } from "../unit/read-unit";
@@ -46,11 +46,11 @@ export class UnitAuth {
 
   /**
    * Asks until the unit takes a PIN, and resolves with it, or with null if the question was
-   * skipped. Rejects with an `ActionError` if the user cancels or the unit has no PIN.
+   * skipped. Rejects with an `ActionEndedError` if the user cancels or the unit has no PIN.
    */
   async ask({ only, ...question }: UnitPinQuestion): Promise<string | null> {
     const { bluetooth, context, store } = this.unit;
-    if (!store.state.hasPin) throw new ActionError("needsSetup");
+    if (!store.state.hasPin) throw new ActionEndedError("needsSetup");
     if (only === "bluetooth" || isWifiInDoubt(store.state)) this.connectAhead(question.scope);
     const answer = await context.pinPrompter.ask({
       ...question,
@@ -59,8 +59,8 @@ export class UnitAuth {
       check: async (pin, scope) => ((await this.check(pin, scope, only)) ? pin : null),
     });
     if (answer === "skipped") return null;
-    if (answer === "cancelled") throw new ActionError("cancelled");
-    if (answer.checked === null) throw new ActionError("needsSetup");
+    if (answer === "cancelled") throw new ActionEndedError("cancelled");
+    if (answer.checked === null) throw new ActionEndedError("needsSetup");
     return answer.checked;
   }
 }

@@ -1,6 +1,6 @@
 import { isRefusal, LinkError, UnreadableReplyError } from "@relay-control/unit-protocol";
 
-import { ActionError } from "../actions/result";
+import { ActionEndedError } from "../actions/result";
 import { CancelledError, type CancelScope } from "../async/cancel-scope";
 import { untilActive } from "../async/foreground";
 import { pinProblemOf, type PinProblem, type PinPrompter } from "../auth/pin-prompter";
@@ -41,7 +41,7 @@ export class SetupAuth {
     return verdict;
   }
 
-  /** Rejects with an `ActionError` if the user cancels or the unit has lost its PIN. */
+  /** Rejects with an `ActionEndedError` if the user cancels or the unit has lost its PIN. */
   async renew(prompter: PinPrompter, scope: CancelScope): Promise<void> {
     const answer = await prompter.ask({
       purpose: { type: "setup" },
@@ -51,9 +51,9 @@ export class SetupAuth {
       session: this.link.transport.session,
       check: (pin, check) => this.enter(pin, check),
     });
-    if (typeof answer === "string") throw new ActionError("cancelled");
+    if (typeof answer === "string") throw new ActionEndedError("cancelled");
     if (answer.checked instanceof UnreadableReplyError) throw answer.checked;
-    if (typeof answer.checked !== "string") throw new ActionError("needsSetup");
+    if (typeof answer.checked !== "string") throw new ActionEndedError("needsSetup");
   }
 
   private async ask(

@@ -1,6 +1,6 @@
 import { WIFI_JOIN_DEADLINE_MS, type Cancel } from "@relay-control/unit-protocol";
 
-import { ActionError } from "../actions/result";
+import { ActionEndedError } from "../actions/result";
 import { CancelledError, type CancelScope } from "../async/cancel-scope";
 import { whileActive } from "../async/foreground";
 import { Store } from "../async/store";
@@ -28,7 +28,7 @@ export type WifiJoinOptions = JoinReporterOptions & {
   /** Ending it ends even a join that is under way. */
   scope: CancelScope;
   link: SetupLink;
-  /** Rejects with an `ActionError` if the unit gets no PIN. */
+  /** Rejects with an `ActionEndedError` if the unit gets no PIN. */
   askPin(scope: CancelScope, isRenewal: boolean): Promise<unknown>;
   /** Tells of each config that the unit gives, on any link. */
   onConfig(listener: (config: ConfigRead) => void): Cancel;
@@ -39,7 +39,7 @@ export type WifiJoinOptions = JoinReporterOptions & {
 /** Null if the user gave no PIN, which is no failure. */
 function wifiFailureOf(error: unknown): WifiFailure | null {
   if (error instanceof CancelledError) return null;
-  if (!(error instanceof ActionError)) return failureOf(error);
+  if (!(error instanceof ActionEndedError)) return failureOf(error);
   return error.outcome === "needsSetup" ? { kind: "needsSetup" } : null;
 }
 
@@ -156,7 +156,7 @@ export class WifiJoin {
     const scope = this.enter("unlocking");
     try {
       await scope.race(this.context.radio.requestPermission());
-      if ((await link.readHasPin(scope)) === false) throw new ActionError("needsSetup");
+      if ((await link.readHasPin(scope)) === false) throw new ActionEndedError("needsSetup");
       await this.askPin(scope, false);
     } catch (error) {
       const failure = this.failureOf(error);
@@ -187,7 +187,8 @@ export class WifiJoin {
     job: () => Promise<Result>,
   ): Promise<Result | WifiFailure | null> {
     const renew = async (): Promise<void> => {
-      if (!(await this.options.link.findOutIfPinIsSet(scope))) throw new ActionError("needsSetup");
+      if (!(await this.options.link.findOutIfPinIsSet(scope)))
+        throw new ActionEndedError("needsSetup");
       await this.askPin(scope, true);
     };
     return renewingIfRefused(renew, job).catch((error: unknown) => this.failureOf(error));

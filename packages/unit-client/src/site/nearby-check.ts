@@ -1,6 +1,6 @@
 import type { Cancel } from "@relay-control/unit-protocol";
 
-import { ActionError, endingOf } from "../actions/result";
+import { ActionEndedError, endingOf } from "../actions/result";
 import { limitInBackground } from "../async/background-limit";
 import type { CancelScope } from "../async/cancel-scope";
 import { pinProblemOf, PROMPT_BACKGROUND_LIMIT_MS, type PinProblem } from "../auth/pin-prompter";
@@ -73,7 +73,7 @@ class NearbyCheck {
       scope: this.scope,
       check: (pin, scope) => this.tryOn(first, (this.pin = pin), scope),
     });
-    if (typeof answer === "string") throw new ActionError("cancelled");
+    if (typeof answer === "string") throw new ActionEndedError("cancelled");
     return answer.checked;
   }
 

@@ -2,7 +2,7 @@ import { Store, type Readable } from "../async/store";
 import type { ClientContext } from "../context";
 import type { BluetoothStatus, UnitSnapshot } from "../unit/snapshot";
 import type { UnitController } from "../unit/unit-controller";
-import { ListWatcher } from "./list-watcher";
+import { UnitListPoller } from "./unit-list-poller";
 import { checkNearbyUnits, isAnswering } from "./nearby-check";
 
 const RADIO_OBSTACLES = ["off", "denied", "locationOff", "unsupported", "scanFailed"] as const;
@@ -44,8 +44,8 @@ export class SiteController {
   }
 
   /** For as long as the list of units is shown. The caller stops it. */
-  watchList(): ListWatcher {
-    return new ListWatcher(this.context.scope.child(), this.units);
+  watchList(): UnitListPoller {
+    return new UnitListPoller(this.context.scope.child(), this.units);
   }
 
   async checkNearby(): Promise<void> {

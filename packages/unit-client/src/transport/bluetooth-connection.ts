@@ -13,7 +13,7 @@ import { NotDeliveredError } from "../errors";
 import { exchange, isConfig, macIn, type Exchange, type ExchangeOptions } from "./transport";
 
 /** The unit ended a connection on a read that came before any admission. */
-export class HangUpError extends LinkError {
+export class HungUpBeforeAuthError extends LinkError {
   constructor() {
     super("dropped");
   }
@@ -79,6 +79,6 @@ export class BluetoothConnection {
       return new RefusedError("BAD_TOKEN");
     }
     const isDrop = error instanceof LinkError && error.kind === "dropped";
-    return isDrop && !this.isAdmitted && !this.isClosedByUs ? new HangUpError() : error;
+    return isDrop && !this.isAdmitted && !this.isClosedByUs ? new HungUpBeforeAuthError() : error;
   }
 }

@@ -12,7 +12,7 @@ import { SerialQueue, type Priority } from "../async/serial-queue";
 import { Session } from "../auth/session";
 import { BluetoothLink } from "../links/bluetooth-link";
 import type { ClientPlatform } from "../platform";
-import { BluetoothConnection, HangUpError } from "./bluetooth-connection";
+import { BluetoothConnection, HungUpBeforeAuthError } from "./bluetooth-connection";
 import type { BluetoothPool, PoolMember } from "./bluetooth-pool";
 import { HangUps } from "./hang-ups";
 import { bluetoothProblemOf, isUnexpected, NotDeliveredError } from "../errors";
@@ -156,7 +156,7 @@ export class BluetoothTransport implements Transport, PoolMember {
         try {
           return await scope.race(turn.finally(() => this.closeIfUnneeded()));
         } catch (error) {
-          if (!(error instanceof HangUpError)) throw error;
+          if (!(error instanceof HungUpBeforeAuthError)) throw error;
         }
       }
     } finally {
@@ -175,8 +175,8 @@ export class BluetoothTransport implements Transport, PoolMember {
     await this.send(connection, { op: "status" }, options).catch((error: unknown) => {
       if (connection.hasAnswered) return;
       // Now sure of the unit's ways, the next connection opens with the PIN.
-      if (isForAuth && this.opensWithAuth) throw new HangUpError();
-      const isLost = error instanceof LinkError && !(error instanceof HangUpError);
+      if (isForAuth && this.opensWithAuth) throw new HungUpBeforeAuthError();
+      const isLost = error instanceof LinkError && !(error instanceof HungUpBeforeAuthError);
       throw isLost ? new NotDeliveredError(bluetoothProblemOf(error)) : error;
     });
   }
@@ -200,7 +200,7 @@ export class BluetoothTransport implements Transport, PoolMember {
         onSend,
       });
     } catch (error) {
-      if (!(error instanceof HangUpError)) throw error;
+      if (!(error instanceof HungUpBeforeAuthError)) throw error;
       this.hangUps.add();
       throw this.opensWithAuth ? new RefusedError("BAD_TOKEN") : error;
     } finally {

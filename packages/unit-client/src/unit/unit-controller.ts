@@ -2,7 +2,7 @@ import type { Cancel, UnitAddress } from "@relay-control/unit-protocol";
 
 import { ActionQueue } from "../actions/action-queue";
 import { ChannelActions } from "../actions/channel-actions";
-import { PinActions } from "../actions/pin-actions";
+import { AccessActions } from "../actions/access-actions";
 import type { Readable } from "../async/store";
 import { UnitAuth } from "../auth/unit-auth";
 import type { ClientContext } from "../context";
@@ -60,7 +60,7 @@ function assemble(context: ClientContext, saved: SavedUnit, onAddress: OnAddress
 /** One saved unit. Every screen watches it and acts through it. */
 export class UnitController {
   readonly channels: ChannelActions;
-  readonly pin: PinActions;
+  readonly pin: AccessActions;
   /** For the site and setup. Screens use neither. */
   readonly parts: UnitParts;
   readonly auth: UnitAuth;
@@ -74,7 +74,7 @@ export class UnitController {
     this.auth = new UnitAuth(this.parts);
     const queue = new ActionQueue(this.parts, this.auth);
     this.channels = new ChannelActions(this.parts, queue);
-    this.pin = new PinActions(this.parts, queue, this.auth, this.channels.writeLog);
+    this.pin = new AccessActions(this.parts, queue, this.auth, this.channels.writeLog);
   }
 
   get snapshot(): Readable<UnitSnapshot> {

@@ -3,7 +3,7 @@ import { router, useFocusEffect } from "expo-router";
 import { useCallback, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { ListWatcher } from "@relay-control/unit-client";
+import type { UnitListPoller } from "@relay-control/unit-client";
 
 import { ActionButton } from "@/components/ui/action-button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -24,8 +24,8 @@ function addUnit(): void {
 }
 
 /** Watches the units while this screen is in front. Returns the way to say which are in view. */
-function useListWatcher(): (visibleIds: string[]) => void {
-  const watcher = useRef<ListWatcher>(null);
+function useUnitListPoller(): (visibleIds: string[]) => void {
+  const watcher = useRef<UnitListPoller>(null);
   const visible = useRef<string[]>(null);
   useFocusEffect(
     useCallback(() => {
@@ -44,7 +44,7 @@ export function DevicesScreen(): ReactNode {
   const { t } = useTranslation();
   const ids = useUnitIds();
   const hasFooter = useSite(hasNearbyOffer);
-  const setVisible = useListWatcher();
+  const setVisible = useUnitListPoller();
 
   if (ids.length === 0) {
     return (

@@ -24,7 +24,7 @@ function outageOf(units: UnitController[]): Outage {
 }
 
 /** Decides who is polled while the list of units is shown, so that its length costs little. */
-export class ListWatcher {
+export class UnitListPoller {
   private readonly rows = new Map<UnitController, Row>();
   private visibleIds: string[] | null = null;
   private turn = 0;

@@ -36,7 +36,7 @@ export type SentWrite = SentRequest & {
 };
 
 /** How far one change has come: it plans, and counts its writes as a config shows each. */
-export class PendingChange {
+export class ChangeProgress {
   ending: Ending | null = null;
   /** The write that is out, and that no config has shown yet. */
   sent: SentWrite | null = null;

@@ -13,8 +13,8 @@ import type { UnitParts } from "../unit/unit-parts";
 import { isWifiInDoubt } from "../unit/unit-state";
 import { PIN_KEY, type Action, type ActionQueue } from "./action-queue";
 import { writeAndConfirm } from "./confirmed-write";
-import { PendingChange, type Plan } from "./pending-change";
-import { ActionError, type ActionResult, type Ending, type Outcome } from "./result";
+import { ChangeProgress, type Plan } from "./change-progress";
+import { ActionEndedError, type ActionResult, type Ending, type Outcome } from "./result";
 import type { WriteLog } from "./write-log";
 
 const FORGET_PLAN: Plan = {
@@ -43,8 +43,8 @@ const DELETE_OUTCOMES: Partial<Record<Outcome, Outcome>> = {
   notUnderstood: "pinKept",
 };
 
-/** What a user can do with a unit's PIN. */
-export class PinActions {
+/** Connecting with a unit's PIN, changing it, and having the unit forget it. */
+export class AccessActions {
   constructor(
     private readonly unit: UnitParts,
     private readonly queue: ActionQueue,
@@ -92,7 +92,7 @@ export class PinActions {
   async forget(keepsPin: boolean): Promise<Ending> {
     const { unit, writeLog } = this;
     const label = { type: "delete", keepsPin } as const;
-    const change = new PendingChange({ plan: () => FORGET_PLAN });
+    const change = new ChangeProgress({ plan: () => FORGET_PLAN });
     const request = { label, keys: [PIN_KEY, ...CHANNEL_INDEXES], needs: "none" } as const;
     const stopped = await this.queue.run(request, async (action) => {
       const verdict = await this.findOutIfPinIsSet(action);
@@ -136,7 +136,7 @@ export class PinActions {
         check: async (pin) => pin,
       }),
     );
-    if (typeof answer === "string") throw new ActionError("cancelled");
+    if (typeof answer === "string") throw new ActionEndedError("cancelled");
     return answer.checked;
   }
 
