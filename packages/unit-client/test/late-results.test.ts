@@ -74,6 +74,17 @@ test.each([{}, { name: "Well" }])(
   },
 );
 
+test("a lost write is not blamed for a newer one that only lacks its name", async () => {
+  const { control, save, outcome, results } = await pump();
+  for (const changes of [{ name: "Well", timeoutSec: 9 }, { days: 31 }]) {
+    control({ mishapNext: { op: "setChannel", kind: "lostRequest" } });
+    await outcome(save(1, changes));
+  }
+  await outcome(save(1, { name: "Well" }));
+  await outcome(save(1, { timeoutSec: 9 }));
+  expect(summary(results)).not.toContain("lateWrite overwritten");
+});
+
 test("a late rename is told of, though someone's change has landed on it since", async () => {
   const { control, time, look, save, outcome, results } = await pump();
   control(late("setChannel"));

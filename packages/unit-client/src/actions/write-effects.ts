@@ -58,7 +58,7 @@ export function signOfLanding(
   const inFull = (config: ChannelConfig): boolean =>
     isEmpty(changesBetween(config, { ...effectOf(request, config), name: config.name }));
   const withName = (config: ChannelConfig): boolean => inFull(config) && byName(config);
-  const signs = [byName, inEffect, inFull, withName].map(
+  const signs = [byName, withName, inEffect, inFull].map(
     (shows) => now.every(shows) && !before.every(shows),
   );
   return signs.lastIndexOf(true) + 1;
