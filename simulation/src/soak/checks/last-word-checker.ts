@@ -81,7 +81,7 @@ function isSameLaunch(other: Exchange | null, { phone, sentAt }: Exchange): bool
   return phone.interruptionsIn(other.sentAt, sentAt, ["relaunch"]).length === 0;
 }
 
-/** Another phone or launch made the same change meanwhile, so the write looked as if it had landed. */
+/** Another phone or launch made the same change, so the write looked as if it had landed. */
 function seemedLanded({ change, write, index }: Reversal): boolean {
   const asked = Object.assign(
     {},

@@ -85,7 +85,7 @@ function checkLoad(landing: Landing, index: number): void {
   const event = `${phone.name} turned ${unit.name}, channel ${index} ${on ? "on" : "off"}`;
   const askers = actions.filter(({ goal }) => {
     if (goal.kind === "hold" || goal.kind === "offAgain") return goal.on === on;
-    // What a release restores is checked field by field, and where it takes the load by its preview.
+    // Where a release takes the load is judged by its preview alone.
     return goal.kind === "release" || headsOn(applyChanges(was, changesOf(goal, index))) === on;
   });
   if (askers.length === 0) return phone.run.report("relay", `${event} unasked`);
