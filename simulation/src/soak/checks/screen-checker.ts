@@ -10,6 +10,9 @@ import { checkHoldIsShown } from "./hold-checker";
 /** Three polls may fail before a unit is called offline, and each of them can take 3 s. */
 const LIVE_FOR_MS = 5 * POLL_INTERVAL_MS;
 
+/** A poll over either link is through by then. */
+const SETTLED_MS = 1000;
+
 type StatusBody = { ac: string; ch: { s: string }[] };
 
 function isSourceOf(
@@ -35,7 +38,8 @@ function outdatedTiles(
   const before = former.configs;
   // With no `rev`, nothing shows that a status fell between two changes that cancel out.
   const hasNoRev = ["bare", "minimal"].includes(unit.device.conditions.firmware);
-  if (hasNoRev && phone.lastRead(unit, "getConfig", from)?.handled.state !== former) return [];
+  const wasUnread = phone.lastRead(unit, "getConfig", from)?.handled.state !== former;
+  if (hasNoRev && (wasUnread || from - former.from < SETTLED_MS)) return [];
   return view.channels.filter(({ isLive, state }, at) => {
     const on = unit.headsOn(configs[at]!, acPresent);
     return isLive && state === (on ? "OFF" : "ON") && on !== unit.headsOn(before[at]!, acPresent);
