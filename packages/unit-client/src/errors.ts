@@ -50,6 +50,15 @@ export function hadNoEffect(error: unknown): boolean {
   return error instanceof RefusedError || error instanceof NotDeliveredError;
 }
 
+/** Whether only a new PIN gets past this error. */
+export function needsNewPin(error: unknown): boolean {
+  return isRefusal(error, "BAD_TOKEN") || isRefusal(error, "LOCKED");
+}
+
+export function isPairingError(error: unknown): boolean {
+  return error instanceof LinkError && bluetoothProblemOf(error) !== "away";
+}
+
 export function bluetoothProblemOf(error: unknown): BluetoothProblem {
   if (error instanceof NotDeliveredError) return error.bluetoothProblem;
   const kind = error instanceof LinkError ? error.kind : null;

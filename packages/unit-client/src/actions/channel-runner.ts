@@ -109,10 +109,7 @@ export class ChannelRunner {
     for (const change of changes) change.stop(ending);
     this.running.delete(request);
     mark(null);
-    if (changes.some(({ sent }) => sent)) {
-      unit.store.dispatch({ type: "reloadAsked" });
-      unit.monitor.pollNow();
-    }
+    if (changes.some(({ sent }) => sent)) unit.monitor.reload();
   }
 
   /** `asked` is the user's word on the channel, where the change may have needed no write for it. */

@@ -6,7 +6,7 @@ import {
 } from "@relay-control/unit-protocol";
 
 import { CancelledError, type CancelScope } from "../async/cancel-scope";
-import { hadNoEffect, isUnexpected, NotDeliveredError } from "../errors";
+import { hadNoEffect, isUnexpected, needsNewPin, NotDeliveredError } from "../errors";
 import type { Turn } from "../transport/transport";
 import { readConfig, readStatusAndConfig } from "../unit/read-unit";
 import { readingOf } from "../unit/select-snapshot";
@@ -188,8 +188,7 @@ class ConfirmedWrite {
       if (!hadNoEffect(error)) throw error;
       logged?.forget();
       if (change.sent === sent) change.sent = former && { ...former, isResent: true };
-      const needsPin = isRefusal(error, "BAD_TOKEN") || isRefusal(error, "LOCKED");
-      if (error instanceof NotDeliveredError || needsPin) throw error;
+      if (error instanceof NotDeliveredError || needsNewPin(error)) throw error;
       if (former) return;
       // Once more after a pause, and by then on a config that is read anew.
       if (isRefusal(error, "BUSY") && (change.timesBusy += 1) === 1) this.pauseMs = BUSY_PAUSE_MS;

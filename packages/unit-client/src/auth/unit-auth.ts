@@ -2,6 +2,7 @@ import { isRefusal, type Cancel } from "@relay-control/unit-protocol";
 
 import { ActionEndedError } from "../actions/result";
 import type { CancelScope } from "../async/cancel-scope";
+import { needsNewPin } from "../errors";
 import type { LinkKind } from "../transport/transport";
 import { readConfig } from "../unit/read-unit";
 import type { UnitParts } from "../unit/unit-parts";
@@ -74,7 +75,7 @@ export async function renewingIfRefused<Result>(
     try {
       return await job();
     } catch (error) {
-      if (!isRefusal(error, "BAD_TOKEN") && !isRefusal(error, "LOCKED")) throw error;
+      if (!needsNewPin(error)) throw error;
       await renew();
     }
   }

@@ -8,7 +8,7 @@ import {
 
 import type { CancelScope } from "../async/cancel-scope";
 import { Store } from "../async/store";
-import { bluetoothProblemOf, NotDeliveredError } from "../errors";
+import { bluetoothProblemOf, isPairingError, NotDeliveredError } from "../errors";
 import type { BluetoothTransport } from "../transport/bluetooth-transport";
 import { retryOnceIfBusy, type Exchange, type OnSend, type Turn } from "../transport/transport";
 
@@ -80,8 +80,7 @@ export class SetupLink {
   private readOnce(scope: CancelScope): Promise<ConfigRead> {
     const read = this.saved?.readConfig ?? ((turn: Turn) => turn.send({ op: "getConfig" }));
     return this.run(scope, read).catch((error: unknown) => {
-      const isPairing = error instanceof LinkError && error.kind.startsWith("pairing");
-      throw isPairing ? new NotDeliveredError(bluetoothProblemOf(error)) : error;
+      throw isPairingError(error) ? new NotDeliveredError(bluetoothProblemOf(error)) : error;
     });
   }
 

@@ -1,8 +1,8 @@
-import { LinkError, RefusedError, type Cancel } from "@relay-control/unit-protocol";
+import { isRead, LinkError, RefusedError, type Cancel } from "@relay-control/unit-protocol";
 
 import type { CancelScope } from "../async/cancel-scope";
 import type { BluetoothTransport } from "./bluetooth-transport";
-import { bluetoothProblemOf, isUnexpected, NotDeliveredError } from "../errors";
+import { bluetoothProblemOf, isPairingError, isUnexpected, NotDeliveredError } from "../errors";
 import {
   retryOnceIfBusy,
   type LinkKind,
@@ -56,7 +56,7 @@ export class LinkSelector {
       ...turn,
       send: (request, onSend) =>
         turn.send(request, (sent) => {
-          if (request.op === "status" || request.op === "getConfig") return;
+          if (isRead(request)) return;
           writer = turn.link;
           for (const [link, other] of started) if (link !== writer) other.cancel();
           onSend?.(sent);
@@ -71,7 +71,7 @@ export class LinkSelector {
         // One lost read, or an address that has just been mended, is worth a second try.
         const isPassing =
           error instanceof LinkError
-            ? !error.kind.startsWith("pairing")
+            ? !isPairingError(error)
             : link === "wifi" && error instanceof NotDeliveredError;
         if (writer || !isPassing) throw error;
         if (!only) start("bluetooth");

@@ -72,6 +72,12 @@ export class UnitMonitor {
     this.bluetooth.runNow();
   }
 
+  /** Reads the status and the config again, now. */
+  reload(): void {
+    this.options.store.dispatch({ type: "reloadAsked" });
+    this.pollNow();
+  }
+
   /** One poll over Wi-Fi, for a unit that is otherwise not polled. */
   pollOnce(): void {
     const { scope, store } = this.options;

@@ -96,8 +96,7 @@ export class UnitController {
 
   /** Reads the status and the config again, now. */
   reload(): void {
-    this.parts.store.dispatch({ type: "reloadAsked" });
-    this.parts.monitor.pollNow();
+    this.parts.monitor.reload();
   }
 
   /** For a tap on a remedy, which is the only time that a system prompt may open. */

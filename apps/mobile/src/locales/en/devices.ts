@@ -6,7 +6,6 @@ export const devices = {
     emptyHint: "Power a relay unit and stand near it. Setup runs over Bluetooth.",
     count_one: "{{count}} unit",
     count_other: "{{count}} units",
-    noAddress: "No address",
     bluetoothOnly: "Bluetooth only",
     checkNearby: "Check nearby units",
     lastKnown: "{{state}} · {{time}}",

@@ -33,7 +33,6 @@ export const link = {
     notUnderstood: "The app doesn't understand this firmware's reply.",
     busy: "The unit is busy.",
     phoneOffWifi: "This phone is not on Wi-Fi.",
-    noAddress: "The unit has no Wi-Fi address.",
     notLocal: "The unit's address is not a local one, so only Bluetooth is used.",
     otherUnit: "Another unit now has its address.",
   },

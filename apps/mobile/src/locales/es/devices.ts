@@ -8,7 +8,6 @@ export const devices: typeof english = {
     emptyHint: "Enciende una unidad de relés y acércate a ella. Se configura por Bluetooth.",
     count_one: "{{count}} unidad",
     count_other: "{{count}} unidades",
-    noAddress: "Sin dirección",
     bluetoothOnly: "Solo Bluetooth",
     checkNearby: "Comprobar unidades cercanas",
     lastKnown: "{{state}} · {{time}}",

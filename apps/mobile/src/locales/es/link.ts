@@ -36,7 +36,6 @@ export const link: typeof english = {
     notUnderstood: "La app no entiende la respuesta de este firmware.",
     busy: "La unidad está ocupada.",
     phoneOffWifi: "Este teléfono no está en una red Wi-Fi.",
-    noAddress: "La unidad no tiene dirección Wi-Fi.",
     notLocal: "La dirección de la unidad no es local, así que solo se usa Bluetooth.",
     otherUnit: "Otra unidad tiene ahora su dirección.",
   },
